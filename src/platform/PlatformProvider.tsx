@@ -1,0 +1,21 @@
+import {createContext, useContext, type ReactElement, type ReactNode} from 'react';
+import type {DevicePlatform} from './devicePlatform';
+
+const PlatformContext = createContext<DevicePlatform | null>(null);
+
+interface PlatformProviderProps {
+  platform: DevicePlatform;
+  children: ReactNode;
+}
+
+export function PlatformProvider({platform, children}: PlatformProviderProps): ReactElement {
+  return <PlatformContext value={platform}>{children}</PlatformContext>;
+}
+
+export function usePlatform(): DevicePlatform {
+  const platform = useContext(PlatformContext);
+  if (!platform) {
+    throw new Error('usePlatform must be called inside a PlatformProvider');
+  }
+  return platform;
+}
