@@ -1,11 +1,11 @@
-const { getDefaultConfig, mergeConfig } = require('@react-native/metro-config');
+const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 
-/**
- * Metro configuration
- * https://reactnative.dev/docs/metro
- *
- * @type {import('@react-native/metro-config').MetroConfig}
- */
-const config = {};
+/** @type {import('@react-native/metro-config').MetroConfig} */
+const config = {
+  resolver: {
+    // The app imports server/src/domain, which uses no package.
+    blockList: [/[/\\]server[/\\](node_modules|dist)[/\\]/],
+  },
+};
 
 module.exports = mergeConfig(getDefaultConfig(__dirname), config);
