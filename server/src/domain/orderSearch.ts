@@ -1,0 +1,59 @@
+import {matchesOrderLabel, parseOrderLabelCode, type OrderLabel} from './orderReference.ts';
+import type {Order} from './records.ts';
+
+const MIN_PHONE_QUERY_LENGTH = 3;
+
+export interface OrderSearch {
+  /** Matches an order whose getOrderSearchText contains it. */
+  text: string;
+  /** Each matches one order exactly. */
+  labels: OrderLabel[];
+}
+
+/** Removes case, accents and repeated spaces, so that "cafe" finds "Café". */
+export function normalizeSearchText(text: string): string {
+  return text
+    .normalize('NFD')
+    .replace(/[\u0300-\u036f]/g, '')
+    .replace(/\s+/g, ' ')
+    .trim()
+    .toLowerCase();
+}
+
+export function extractPhoneDigits(phone: string | null): string {
+  return phone?.replace(/\D/g, '') ?? '';
+}
+
+export function getOrderSearchText(
+  order: Pick<Order, 'customer_name' | 'customer_phone' | 'external_number'>,
+): string {
+  const text = normalizeSearchText(`${order.customer_name} ${order.external_number ?? ''}`);
+  return `${text} ${extractPhoneDigits(order.customer_phone)}`;
+}
+
+/** Identifies a customer by phone number, or by name when the order has none. */
+export function getCustomerKey(order: Pick<Order, 'customer_name' | 'customer_phone'>): string {
+  const digits = extractPhoneDigits(order.customer_phone);
+  return digits ? `phone:${digits}` : `name:${normalizeSearchText(order.customer_name)}`;
+}
+
+export function parseOrderSearch(query: string): OrderSearch {
+  const text = normalizeSearchText(query).replace(/^#/, '');
+  const digits = extractPhoneDigits(text);
+  const isPhoneNumber = /^[\d ()+.-]+$/.test(text) && digits.length >= MIN_PHONE_QUERY_LENGTH;
+  return {
+    text: isPhoneNumber ? digits : text,
+    labels: [text, `ORD-${text}`, `REF-${text}`].flatMap(code => parseOrderLabelCode(code) ?? []),
+  };
+}
+
+/** `searchText` is the order's getOrderSearchText, which a caller with many orders caches. */
+export function matchesOrderSearch(
+  order: Pick<Order, 'id' | 'number'>,
+  searchText: string,
+  search: OrderSearch,
+): boolean {
+  return (
+    searchText.includes(search.text) || search.labels.some(label => matchesOrderLabel(order, label))
+  );
+}
