@@ -1,9 +1,20 @@
-/**
- * @format
- */
+// The polyfills must load before any module that uses them.
+import './src/platform/native/polyfills';
+import {AppRegistry} from 'react-native';
+import {name as appName} from './app.json';
+import {App} from './src/App';
+import {createNativePlatform} from './src/platform/native/createNativePlatform';
+import {IosDateDialogHost} from './src/platform/native/IosDateDialog';
 
-import { AppRegistry } from 'react-native';
-import App from './App';
-import { name as appName } from './app.json';
+const nativePlatform = createNativePlatform();
 
-AppRegistry.registerComponent(appName, () => App);
+function Root() {
+  return (
+    <>
+      <App platform={nativePlatform} />
+      <IosDateDialogHost />
+    </>
+  );
+}
+
+AppRegistry.registerComponent(appName, () => Root);

@@ -1,4 +1,9 @@
-import {MAX_STORAGE_VALUE_BYTES, type KeyValueStorage, type TokenStorage} from '../../src/platform';
+import {
+  assertBatchSize,
+  MAX_STORAGE_VALUE_BYTES,
+  type KeyValueStorage,
+  type TokenStorage,
+} from '../../src/platform';
 
 /** `full` rejects `setMany` only, so that removing keys still works. */
 export type StorageFailure = 'read' | 'write' | 'full';
@@ -29,6 +34,7 @@ export function createFakeStorage(values = new Map<string, string>()): FakeStora
     },
     async setMany(entries) {
       throwOnFailure('write', 'full');
+      assertBatchSize(entries);
       Object.entries(entries).forEach(([key, value]) => assertValueSize(key, value));
       Object.entries(entries).forEach(([key, value]) => values.set(key, value));
     },
