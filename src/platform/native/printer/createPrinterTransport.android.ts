@@ -1,0 +1,1 @@
+export {createClassicTransport as createPrinterTransport} from './classicTransport';
