@@ -8,6 +8,7 @@ const TRANSFORMED_PACKAGES = [
   '@reduxjs',
   'react-redux',
   'immer',
+  'p-timeout',
   'uuid',
 ];
 

@@ -20,6 +20,7 @@ import {
   type FakeStorage,
   type FakeTokenStorage,
 } from './fakeStorage';
+import {FakePrinterTransport} from './printer/FakePrinterTransport';
 
 /** A `DevicePlatform` in which each capability also has controls for tests and the dev panel. */
 export interface FakePlatform extends DevicePlatform {
@@ -32,6 +33,7 @@ export interface FakePlatform extends DevicePlatform {
   links: FakeLinks;
   network: FakeNetwork;
   permissions: FakePermissions;
+  printer: FakePrinterTransport;
   sharing: FakeSharing;
   storage: FakeStorage;
   tokenStorage: FakeTokenStorage;
@@ -54,6 +56,7 @@ export function createFakePlatform(overrides: Partial<FakePlatform> = {}): FakeP
     links: createFakeLinks(),
     network: createFakeNetwork(),
     permissions,
+    printer: new FakePrinterTransport(),
     sharing: createFakeSharing(),
     storage: createFakeStorage(),
     tokenStorage: createFakeTokenStorage(),

@@ -6,6 +6,7 @@ import type {Links} from './links';
 import type {NetworkMonitor} from './network';
 import type {Permissions} from './permissions';
 import type {DatePicker, FilePicker, ImagePicker} from './pickers';
+import type {PrinterTransport} from './printer';
 import type {Sharing} from './sharing';
 import type {KeyValueStorage, TokenStorage} from './storage';
 
@@ -21,6 +22,7 @@ export interface DevicePlatform {
   links: Links;
   network: NetworkMonitor;
   permissions: Permissions;
+  printer: PrinterTransport;
   sharing: Sharing;
   storage: KeyValueStorage;
   tokenStorage: TokenStorage;

@@ -8,6 +8,7 @@ export * from './network';
 export * from './permissions';
 export * from './pickers';
 export * from './PlatformProvider';
+export * from './printer';
 export * from './sharing';
 export * from './storage';
 export * from './subscription';

@@ -4,6 +4,7 @@ import {
   type PrinterDevice,
   type PrinterTransport,
 } from '../../../src/platform/printer';
+import {createEmitter} from '../../../src/platform/subscription';
 import {EscPosParser, type Printout} from './EscPosParser';
 
 export const FAKE_PRINTER_58 = {id: '02:00:00:00:00:58', name: 'POS-58', columnCount: 32};
@@ -26,7 +27,7 @@ export interface FakePrinterState {
 /** A Bluetooth adapter with a 58 mm and an 80 mm printer in range, which parse what they receive. */
 export class FakePrinterTransport implements PrinterTransport {
   readonly type = 'classic';
-  private readonly listeners = new Set<() => void>();
+  private readonly emitter = createEmitter<void>();
   private parser: EscPosParser | null = null;
   private state: FakePrinterState = {
     adapterState: 'on',
@@ -40,17 +41,14 @@ export class FakePrinterTransport implements PrinterTransport {
 
   readonly getState = (): FakePrinterState => this.state;
 
-  readonly subscribe = (listener: () => void): (() => void) => {
-    this.listeners.add(listener);
-    return () => this.listeners.delete(listener);
-  };
+  readonly subscribe = this.emitter.subscribe;
 
   setState(changes: Partial<FakePrinterState>): void {
     this.state = {...this.state, ...changes};
     if (!this.state.isPoweredOn || this.state.adapterState !== 'on') {
       this.state.connectedDeviceId = null;
     }
-    this.listeners.forEach(listener => listener());
+    this.emitter.emit();
   }
 
   async getAdapterState(): Promise<BluetoothAdapterState> {
