@@ -1,0 +1,5 @@
+export type {Tone} from './colors';
+export * from './createStyles';
+export * from './metrics';
+export * from './ThemeProvider';
+export {getForegroundColor, type ForegroundColor, type Theme} from './themes';
