@@ -7,6 +7,7 @@ const TRANSFORMED_PACKAGES = [
   '@shopify/flash-list',
   '@reduxjs',
   'react-redux',
+  'iconv-lite',
   'immer',
   'p-timeout',
   'uuid',

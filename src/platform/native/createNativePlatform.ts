@@ -10,6 +10,7 @@ import {links} from './links';
 import {NativeCamera} from './NativeCamera';
 import {createNetworkMonitor} from './network';
 import {permissions} from './permissions';
+import {createPrinterTransport} from './printer/createPrinterTransport';
 import {sharing} from './sharing';
 import {createTokenStorage} from './tokenStorage';
 
@@ -25,6 +26,7 @@ export function createNativePlatform(): DevicePlatform {
     links,
     network: createNetworkMonitor(),
     permissions,
+    printer: createPrinterTransport(),
     sharing,
     storage: createKeyValueStorage('packrun'),
     // The install marker has its own database, so that clearing `storage` keeps the session.
