@@ -1,0 +1,11 @@
+import type {IconName} from '../components';
+import type {ScreenName} from './routes';
+
+export interface DrawerItem {
+  label: string;
+  icon: IconName;
+  screen: ScreenName;
+}
+
+/** In display order, after Home. A role sees the items whose screens it may open. */
+export const DRAWER_ITEMS: DrawerItem[] = [];

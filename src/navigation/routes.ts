@@ -1,0 +1,38 @@
+import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
+import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
+import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {OrderFilter} from '../features/orders/orderFilter';
+import type {OrderPrefill} from '../features/orders/form/orderPrefill';
+
+export type TabParamList = {
+  Home: undefined;
+  Orders: {filter: OrderFilter} | undefined;
+  Scan: undefined;
+  Catalogue: {filter: 'low_stock'} | undefined;
+  Dispatch: undefined;
+};
+
+export type DrawerParamList = {
+  Tabs: NavigatorScreenParams<TabParamList> | undefined;
+};
+
+export type RootStackParamList = {
+  Main: NavigatorScreenParams<DrawerParamList> | undefined;
+  OrderDetail: {orderId: string};
+  OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
+};
+
+export type ScreenName = keyof RootStackParamList;
+
+export type ScreenProps<Name extends ScreenName> = NativeStackScreenProps<RootStackParamList, Name>;
+
+export type TabScreenProps<Name extends keyof TabParamList> = CompositeScreenProps<
+  BottomTabScreenProps<TabParamList, Name>,
+  ScreenProps<'Main'>
+>;
+
+declare global {
+  namespace ReactNavigation {
+    interface RootParamList extends RootStackParamList {}
+  }
+}
