@@ -2,9 +2,9 @@
 export const ERROR_STATUSES = {
   validation_failed: 400,
   wrong_password: 400,
+  invalid_code: 400,
   unauthenticated: 401,
   invalid_credentials: 401,
-  invalid_code: 401,
   forbidden: 403,
   membership_required: 403,
   membership_ended: 403,

@@ -1,0 +1,19 @@
+import type pg from 'pg';
+import type {Logger} from 'pino';
+import type {ServerKeys} from './auth/keys.ts';
+import type {ServerConfig} from './config.ts';
+import type {Database} from './database/database.ts';
+import type {JobQueue} from './jobs/jobQueue.ts';
+import type {Mailer} from './mail/mailer.ts';
+
+/** The dependencies of route and job handlers. */
+export interface ServerContext {
+  config: ServerConfig;
+  keys: ServerKeys;
+  logger: Logger;
+  database: Database;
+  /** The pool under `database`, for named prepared statements. */
+  pool: pg.Pool;
+  jobs: JobQueue;
+  mailer: Mailer;
+}

@@ -1,0 +1,38 @@
+import compression from 'compression';
+import express, {type Express} from 'express';
+import helmet from 'helmet';
+import type {ServerContext} from '../context.ts';
+import {DomainError} from '../domain/index.ts';
+import {createRouteHandler} from './createRouteHandler.ts';
+import type {Route} from './defineRoute.ts';
+import {createErrorHandler} from './errorHandler.ts';
+import {createRequestLogger} from './requestLogger.ts';
+
+/** Smaller responses fit in a few packets, where compression costs more than it saves. */
+const COMPRESSION_THRESHOLD_BYTES = 8 * 1024;
+
+export function createApp(context: ServerContext, routes: Route[]): Express {
+  const app = express();
+  app.disable('etag');
+  app.set('trust proxy', context.config.TRUST_PROXY ?? false);
+  app.use(
+    createRequestLogger(context.logger),
+    helmet(),
+    compression({threshold: COMPRESSION_THRESHOLD_BYTES}),
+  );
+  app.use((request, response, next) => {
+    if (context.config.TRUST_PROXY && !request.secure) {
+      throw new DomainError('validation_failed', 'Requests must use HTTPS');
+    }
+    response.set('Cache-Control', 'no-store');
+    next();
+  });
+  for (const route of routes) {
+    app[route.method](route.path, createRouteHandler(context, route));
+  }
+  app.use(() => {
+    throw new DomainError('not_found', 'No route matches this method and path');
+  });
+  app.use(createErrorHandler(context.logger));
+  return app;
+}

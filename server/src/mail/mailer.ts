@@ -1,0 +1,76 @@
+import {createTransport} from 'nodemailer';
+import {encryptText} from '../auth/encryption.ts';
+import {isLoopbackHost} from '../config.ts';
+import type {ServerContext} from '../context.ts';
+import {retryMailJob} from './retryMailJob.ts';
+
+const SMTP_TIMEOUT_MS = 10_000;
+const FIRST_RETRY_DELAY_SECONDS = 2;
+
+export interface MailMessage {
+  to: string;
+  subject: string;
+  text: string;
+  html: string;
+}
+
+export interface Mailer {
+  /** Delivers in the background, and hands the message to a retry job if SMTP fails. */
+  send(message: MailMessage): void;
+  /** Makes one delivery attempt. */
+  deliver(message: MailMessage): Promise<void>;
+  /** Resolves when every message passed to `send` is delivered or queued for retry. */
+  flush(): Promise<void>;
+}
+
+export function createMailer({
+  config,
+  keys,
+  jobs,
+  logger,
+}: Pick<ServerContext, 'config' | 'keys' | 'jobs' | 'logger'>): Mailer {
+  const isLoopback = isLoopbackHost(new URL(config.SMTP_URL).hostname);
+  const transport = createTransport({
+    url: config.SMTP_URL,
+    requireTLS: !isLoopback,
+    ignoreTLS: isLoopback,
+    connectionTimeout: SMTP_TIMEOUT_MS,
+    greetingTimeout: SMTP_TIMEOUT_MS,
+    socketTimeout: SMTP_TIMEOUT_MS,
+  });
+  const pendingSends = new Set<Promise<void>>();
+
+  async function deliver(message: MailMessage): Promise<void> {
+    await transport
+      .sendMail({from: config.MAIL_FROM, ...message})
+      .catch((error: {code?: string; responseCode?: number}) => {
+        // The original message can quote the recipient, which must stay out of logs.
+        throw new Error(
+          `SMTP delivery failed: code ${error.code}, reply ${error.responseCode ?? 'none'}`,
+        );
+      });
+  }
+
+  async function deliverOrEnqueue(message: MailMessage): Promise<void> {
+    try {
+      await deliver(message);
+    } catch (error) {
+      logger.warn({err: error}, 'Queuing mail for retry');
+      const encryptedMessage = await encryptText(keys, JSON.stringify(message));
+      await jobs.enqueue(retryMailJob, {encryptedMessage}, {startAfter: FIRST_RETRY_DELAY_SECONDS});
+    }
+  }
+
+  return {
+    deliver,
+    send(message) {
+      const pendingSend = deliverOrEnqueue(message)
+        .catch((error: unknown) => logger.error({err: error}, 'Cannot queue mail for retry'))
+        .finally(() => pendingSends.delete(pendingSend));
+      pendingSends.add(pendingSend);
+    },
+    async flush() {
+      await Promise.all(pendingSends);
+    },
+  };
+}

@@ -1,0 +1,67 @@
+import {once} from 'node:events';
+import {readFileSync} from 'node:fs';
+import http from 'node:http';
+import https from 'node:https';
+import type {AddressInfo} from 'node:net';
+import type {Logger} from 'pino';
+import {createServerKeys} from './auth/keys.ts';
+import type {ServerConfig} from './config.ts';
+import type {ServerContext} from './context.ts';
+import {createDatabase} from './database/database.ts';
+import {createPool} from './database/pool.ts';
+import {createApp} from './http/createApp.ts';
+import {createJobQueue} from './jobs/jobQueue.ts';
+import {jobDefinitions} from './jobs/registry.ts';
+import {createLogger} from './logger.ts';
+import {createMailer} from './mail/mailer.ts';
+import {routes} from './routes.ts';
+
+/** Longer than the app's 30-second pull interval and the 60-second idle timeout of most proxies. */
+const KEEP_ALIVE_TIMEOUT_MS = 65_000;
+
+export interface RunningServer {
+  context: ServerContext;
+  port: number;
+  /** Finishes requests, mail and jobs in progress, then closes every connection. */
+  stop(): Promise<void>;
+}
+
+function createHttpServer({TLS_CERT_FILE, TLS_KEY_FILE}: ServerConfig): http.Server {
+  const options = {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS};
+  return TLS_CERT_FILE && TLS_KEY_FILE
+    ? https.createServer({
+        ...options,
+        cert: readFileSync(TLS_CERT_FILE),
+        key: readFileSync(TLS_KEY_FILE),
+      })
+    : http.createServer(options);
+}
+
+/** Starts the API and the job workers. The database must be migrated. */
+export async function startServer(
+  config: ServerConfig,
+  logger: Logger = createLogger(config.LOG_LEVEL),
+): Promise<RunningServer> {
+  const httpServer = createHttpServer(config);
+  const keys = await createServerKeys(config.JWT_SECRET);
+  const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
+  const database = createDatabase(pool);
+  const jobs = createJobQueue(pool, logger);
+  const mailer = createMailer({config, keys, jobs, logger});
+  const context: ServerContext = {config, keys, logger, database, pool, jobs, mailer};
+
+  await jobs.start(context, jobDefinitions);
+  httpServer.on('request', createApp(context, routes));
+  await once(httpServer.listen(config.PORT, config.HOST), 'listening');
+  const {port} = httpServer.address() as AddressInfo;
+  logger.info({host: config.HOST, port}, 'Server listening');
+
+  async function stop(): Promise<void> {
+    await once(httpServer.close(), 'close');
+    await mailer.flush();
+    await jobs.stop();
+    await pool.end();
+  }
+
+  return {context, port, stop};
+}

@@ -1,0 +1,3 @@
+export * from './apiClient.ts';
+export * from './testBusiness.ts';
+export * from './testServer.ts';

@@ -1,0 +1,3 @@
+import {getLocalDatabaseUrl} from '../../scripts/localDatabase.ts';
+
+export const TEST_DATABASE_URL = getLocalDatabaseUrl('_test');
