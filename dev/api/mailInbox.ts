@@ -1,0 +1,59 @@
+import {createApiClient} from './apiClient';
+
+const POLL_INTERVAL_MS = 50;
+const MAIL_TIMEOUT_MS = 15_000;
+
+export interface ReceivedMail {
+  subject: string;
+  text: string;
+  /** The first URL in the text. */
+  link?: string;
+  /** The `token` parameter of the link. */
+  token?: string;
+  code?: string;
+}
+
+export interface MailInbox {
+  /** Waits for the newest mail to `recipient` whose text matches, and deletes it. */
+  takeMail(recipient: string, textPattern?: RegExp): Promise<ReceivedMail>;
+}
+
+interface StoredMail {
+  id: string;
+  subject: string;
+  text: string;
+}
+
+/** Reads mail through MailDev's REST API. */
+export function createMailInbox(inboxUrl: string): MailInbox {
+  const {sendRequest} = createApiClient(inboxUrl);
+
+  async function waitForMail(recipient: string, textPattern: RegExp): Promise<StoredMail> {
+    const params = {'to.address': recipient, sort: 'desc'};
+    const deadline = Date.now() + MAIL_TIMEOUT_MS;
+    while (Date.now() < deadline) {
+      const mails = await sendRequest<StoredMail[]>({url: '/api/email', params});
+      const mail = mails.find(({text}) => textPattern.test(text));
+      if (mail) {
+        return mail;
+      }
+      await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
+    }
+    throw new Error(`No mail to ${recipient} matched ${textPattern} in ${MAIL_TIMEOUT_MS} ms`);
+  }
+
+  return {
+    async takeMail(recipient, textPattern = /./) {
+      const {id, subject, text} = await waitForMail(recipient, textPattern);
+      await sendRequest({url: `/api/email/${id}`, method: 'DELETE'});
+      const link = /https?:\/\/\S+/.exec(text)?.[0];
+      return {
+        subject,
+        text,
+        link,
+        token: /[?&]token=([\w-]+)/.exec(text)?.[1],
+        code: /Code: (\w+)/.exec(text)?.[1],
+      };
+    },
+  };
+}

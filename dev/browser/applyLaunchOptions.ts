@@ -1,0 +1,16 @@
+import type {LaunchOptions, PreviewPlatform} from '../previewPlatform';
+
+/** Applies the options in the page URL and removes them, so that a reload is a plain restart. */
+export async function applyLaunchOptions(platform: PreviewPlatform): Promise<void> {
+  const optionsJson = new URLSearchParams(location.search).get('launch') ?? '{}';
+  const {tokens, initialUrl, deniedPermissions = []}: LaunchOptions = JSON.parse(optionsJson);
+  history.replaceState(null, '', location.pathname);
+
+  deniedPermissions.forEach(permission => platform.permissions.setStatus(permission, 'blocked'));
+  if (initialUrl) {
+    platform.links.setInitialUrl(initialUrl);
+  }
+  if (tokens) {
+    await platform.tokenStorage.write(JSON.stringify(tokens));
+  }
+}

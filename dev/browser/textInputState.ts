@@ -1,0 +1,9 @@
+import {TextInput} from 'react-native';
+
+/** Reports the page itself while the dev panel has focus, so that the app does not take it back. */
+function currentlyFocusedInput(): Element | null {
+  return document.hasFocus() ? document.querySelector(':is(input, textarea):focus') : document.body;
+}
+
+// react-native-web lacks this function, which the hardware scanner input calls.
+Object.assign(TextInput.State, {currentlyFocusedInput});

@@ -1,0 +1,83 @@
+import type {OrderStatus} from '../../src/domain';
+import {
+  DELIVERY_CUSTOMERS,
+  HANDOVER_CUSTOMERS,
+  WALK_IN_CUSTOMERS,
+  type DemoCustomer,
+} from './demoCustomers';
+
+export const MS_PER_MINUTE = 60_000;
+const OPENING_HOUR = 9;
+const PAST_ORDER_INTERVAL_MINUTES = 53;
+const RECENT_ORDER_INTERVAL_MINUTES = 13;
+
+const ORDER_COUNTS_BY_PAST_DAY = [3, 4, 3, 5, 6, 4, 2, 4, 5, 4, 6, 7, 5];
+const PAST_CUSTOMER_GROUPS = [
+  DELIVERY_CUSTOMERS,
+  WALK_IN_CUSTOMERS,
+  DELIVERY_CUSTOMERS,
+  HANDOVER_CUSTOMERS,
+];
+const CANCELLATION_INTERVAL = 19;
+
+// Oldest first.
+const RECENT_ORDERS: [OrderStatus, DemoCustomer[]][] = [
+  ['delivered', DELIVERY_CUSTOMERS],
+  ['delivered', DELIVERY_CUSTOMERS],
+  ['failed', DELIVERY_CUSTOMERS],
+  ['delivered', WALK_IN_CUSTOMERS],
+  ['out_for_delivery', DELIVERY_CUSTOMERS],
+  ['out_for_delivery', DELIVERY_CUSTOMERS],
+  ['out_for_delivery', DELIVERY_CUSTOMERS],
+  ['cancelled', HANDOVER_CUSTOMERS],
+  ['assigned', DELIVERY_CUSTOMERS],
+  ['assigned', DELIVERY_CUSTOMERS],
+  ['packed', HANDOVER_CUSTOMERS],
+  ['packed', DELIVERY_CUSTOMERS],
+  ['packed', DELIVERY_CUSTOMERS],
+  ['delivered', WALK_IN_CUSTOMERS],
+  ['packing', DELIVERY_CUSTOMERS],
+  ['confirmed', DELIVERY_CUSTOMERS],
+  ['confirmed', HANDOVER_CUSTOMERS],
+  ['confirmed', DELIVERY_CUSTOMERS],
+  ['new', DELIVERY_CUSTOMERS],
+  ['new', HANDOVER_CUSTOMERS],
+  ['new', DELIVERY_CUSTOMERS],
+];
+
+export interface ScheduledOrder {
+  status: OrderStatus;
+  customers: DemoCustomer[];
+  createdAt: Date;
+}
+
+export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
+  return items[index % items.length]!;
+}
+
+export function getPastTime(daysAgo: number, minutesAfterOpening = 0): Date {
+  const time = new Date();
+  time.setDate(time.getDate() - daysAgo);
+  time.setHours(OPENING_HOUR, minutesAfterOpening);
+  return time;
+}
+
+/** Lists two weeks of closed orders and a few hours of orders in every status, oldest first. */
+export function listScheduledOrders(): ScheduledOrder[] {
+  const pastTimes = ORDER_COUNTS_BY_PAST_DAY.flatMap((orderCount, dayIndex) => {
+    const daysAgo = ORDER_COUNTS_BY_PAST_DAY.length - dayIndex;
+    return Array.from({length: orderCount}, (_, index) =>
+      getPastTime(daysAgo, dayIndex + index * PAST_ORDER_INTERVAL_MINUTES),
+    );
+  });
+  const pastOrders = pastTimes.map((createdAt, index): ScheduledOrder => ({
+    status: (index + 1) % CANCELLATION_INTERVAL === 0 ? 'cancelled' : 'delivered',
+    customers: getCyclicItem(PAST_CUSTOMER_GROUPS, index),
+    createdAt,
+  }));
+  const recentOrders = RECENT_ORDERS.map(([status, customers], index) => {
+    const minutesAgo = (RECENT_ORDERS.length - index) * RECENT_ORDER_INTERVAL_MINUTES;
+    return {status, customers, createdAt: new Date(Date.now() - minutesAgo * MS_PER_MINUTE)};
+  });
+  return [...pastOrders, ...recentOrders];
+}

@@ -1,0 +1,12 @@
+import {MailDev} from 'maildev';
+import {LOOPBACK_HOST, type ServicePorts} from './addresses';
+
+export async function startInbox({smtp, inbox}: ServicePorts): Promise<void> {
+  await new MailDev({
+    ip: LOOPBACK_HOST,
+    smtp,
+    webIp: LOOPBACK_HOST,
+    web: inbox,
+    silent: true,
+  }).start();
+}

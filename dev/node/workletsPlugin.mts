@@ -1,0 +1,29 @@
+import {transformAsync} from '@babel/core';
+import type {Plugin} from 'vite';
+
+/**
+ * Runs the worklets Babel plugin, from which Reanimated learns the dependencies of a hook. Babel is
+ * slow, so it receives only the app files that can contain a worklet.
+ */
+export function createWorkletsPlugin(): Plugin {
+  return {
+    name: 'worklets',
+    enforce: 'pre',
+    transform: {
+      filter: {
+        id: {include: /\.tsx?$/, exclude: /node_modules/},
+        code: /react-native-(reanimated|worklets)/,
+      },
+      async handler(source, filename) {
+        const result = await transformAsync(source, {
+          filename,
+          configFile: false,
+          parserOpts: {plugins: filename.endsWith('.tsx') ? ['typescript', 'jsx'] : ['typescript']},
+          plugins: [['react-native-worklets/plugin', {omitNativeOnlyData: true}]],
+          sourceMaps: true,
+        });
+        return {code: result?.code ?? source, map: result?.map};
+      },
+    },
+  };
+}

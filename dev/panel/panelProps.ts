@@ -1,0 +1,9 @@
+import type {LaunchOptions, PreviewPlatform} from '../previewPlatform';
+
+export interface PanelProps {
+  /** Replaced each time the app launches. */
+  platform: PreviewPlatform;
+  launchApp(options?: LaunchOptions): void;
+  isSmall: boolean;
+  setIsSmall(isSmall: boolean): void;
+}

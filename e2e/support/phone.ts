@@ -1,0 +1,95 @@
+import {expect, type FileChooser, type Locator, type Page} from '@playwright/test';
+import type {DevicePermission, PermissionStatus} from '../../src/platform';
+
+/** The app counts a code again only after the camera has not seen it for a second. */
+const RESCAN_DELAY_MS = 1100;
+
+/** One browser context that runs the app. `page.evaluate` reaches the fakes as `previewPlatform`. */
+export class Phone {
+  readonly page: Page;
+  private readonly scanTimesByCode = new Map<string, number>();
+
+  constructor(page: Page) {
+    this.page = page;
+  }
+
+  getButton(name: string | RegExp): Locator {
+    return this.page.getByRole('button', {name, exact: true});
+  }
+
+  getField(name: string | RegExp): Locator {
+    const options = {name, exact: true};
+    return this.page.getByRole('textbox', options).or(this.page.getByRole('searchbox', options));
+  }
+
+  /** Unlike `page.getByText`, ignores the screens that stay mounted behind the current one. */
+  getText(text: string | RegExp): Locator {
+    const exposedElements = this.page.locator(':not([aria-hidden="true"] *)');
+    return this.page.getByText(text, {exact: true}).and(exposedElements).filter({visible: true});
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.getButton(name).click();
+  }
+
+  async openTab(name: string): Promise<void> {
+    await this.page.getByRole('tab', {name}).click();
+  }
+
+  async openDrawerItem(name: string): Promise<void> {
+    await this.pressButton('Open menu');
+    await this.pressButton(name);
+  }
+
+  /** Shows `code` to the camera once, so that it counts as one scan. */
+  async scanCode(code: string): Promise<void> {
+    await this.page.waitForFunction(() => previewPlatform.camera.getMountedCount() > 0);
+    const rescanTime = (this.scanTimesByCode.get(code) ?? 0) + RESCAN_DELAY_MS;
+    await this.page.waitForTimeout(Math.max(0, rescanTime - Date.now()));
+    await this.page.evaluate(value => previewPlatform.camera.showOnce(value), code);
+    this.scanTimesByCode.set(code, Date.now());
+  }
+
+  async setOnline(isOnline: boolean): Promise<void> {
+    await this.page.evaluate(value => previewPlatform.network.setConnected(value), isOnline);
+  }
+
+  async setPermission(permission: DevicePermission, status: PermissionStatus): Promise<void> {
+    const parameters = [permission, status] as const;
+    await this.page.evaluate(
+      values => previewPlatform.permissions.setStatus(...values),
+      parameters,
+    );
+  }
+
+  async openLink(url: string): Promise<void> {
+    await this.page.evaluate(value => previewPlatform.links.receiveUrl(value), url);
+  }
+
+  /** Presses `trigger`, and answers the file or image picker that it opens. */
+  async pickFile(trigger: Locator, file: Parameters<FileChooser['setFiles']>[0]): Promise<void> {
+    const [chooser] = await Promise.all([this.page.waitForEvent('filechooser'), trigger.click()]);
+    await chooser.setFiles(file);
+  }
+
+  /** Presses `trigger`, and answers the date picker that it opens with a YYYY-MM-DD date. */
+  async pickDate(trigger: Locator, date: string): Promise<void> {
+    await trigger.click();
+    await this.page.getByLabel('Calendar day').fill(date);
+    await this.pressButton('OK');
+  }
+
+  /** Keeps the storage, the network setting and the permissions. */
+  async restartApp(): Promise<void> {
+    await this.page.reload();
+  }
+
+  /** Waits until the sync badge reports a connection and an empty queue. */
+  async waitUntilOnline(): Promise<void> {
+    await this.waitForText('Online');
+  }
+
+  async waitForText(text: string | RegExp): Promise<void> {
+    await expect(this.getText(text).first()).toBeVisible();
+  }
+}
