@@ -52,5 +52,5 @@ export * from './lists/ValueRow';
 export * from './sheets/ConfirmSheet';
 export * from './sheets/MenuSheet';
 export * from './sheets/Sheet';
-export {SheetHost} from './sheets/SheetHost';
+export {SheetHost, useIsCoveredBySheet} from './sheets/SheetHost';
 export * from './Text';

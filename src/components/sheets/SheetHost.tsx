@@ -21,6 +21,12 @@ interface SheetEntry {
 type UpdateEntries = (update: (entries: SheetEntry[]) => SheetEntry[]) => void;
 
 const SheetHostContext = createContext<UpdateEntries | null>(null);
+const IsCoveredContext = createContext(false);
+
+/** True under an open sheet, and inside a sheet that is closing. */
+export function useIsCoveredBySheet(): boolean {
+  return useContext(IsCoveredContext);
+}
 
 /**
  * Draws sheets above the navigators, and hides all but the top one from screen readers. A native
@@ -37,10 +43,12 @@ export function SheetHost({children}: {children: ReactNode}): ReactElement {
   return (
     <SheetHostContext value={setEntries}>
       <View aria-hidden={topEntry !== undefined} collapsable={false} style={styles.app}>
-        {children}
+        <IsCoveredContext value={topEntry !== undefined}>{children}</IsCoveredContext>
       </View>
       {entries.map(entry => (
-        <SheetPanel key={entry.id} {...entry} isTop={entry === topEntry} onRemove={removeEntry} />
+        <IsCoveredContext key={entry.id} value={entry !== topEntry}>
+          <SheetPanel {...entry} isTop={entry === topEntry} onRemove={removeEntry} />
+        </IsCoveredContext>
       ))}
     </SheetHostContext>
   );
