@@ -1,0 +1,33 @@
+import {combineReducers, type Reducer} from '@reduxjs/toolkit';
+
+import {preferencesSlice} from '../features/preferences/preferencesSlice';
+import {draftsErased, lastSessionSlice, sessionSlice} from '../features/session/sessionSlice';
+import {baseApi} from '../services/baseApi';
+import {syncReducer} from '../sync/state/syncReducer';
+
+/** Persisted, and kept when the user signs out. */
+const settingsReducers = {
+  preferences: preferencesSlice.reducer,
+  lastSession: lastSessionSlice.reducer,
+};
+
+/** Persisted, and erased when the user signs out or another one signs in. */
+const draftReducers = {};
+
+/** Never stored. */
+const memoryReducers = {
+  session: sessionSlice.reducer,
+  sync: syncReducer,
+  [baseApi.reducerPath]: baseApi.reducer,
+};
+
+export const PERSISTED_KEYS = Object.keys({...settingsReducers, ...draftReducers});
+
+const combinedReducer = combineReducers({...settingsReducers, ...draftReducers, ...memoryReducers});
+
+export type RootState = ReturnType<typeof combinedReducer>;
+
+const ERASED_DRAFTS = Object.fromEntries(Object.keys(draftReducers).map(key => [key, undefined]));
+
+export const rootReducer: Reducer<RootState> = (state, action) =>
+  combinedReducer(draftsErased.match(action) ? {...state, ...ERASED_DRAFTS} : state, action);

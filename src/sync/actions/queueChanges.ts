@@ -1,0 +1,25 @@
+import type {AppThunk} from '../../store';
+import {createQueueDraft, type ChangeInput} from '../changes/queueDraft';
+import {requireSyncEngine} from '../lifecycle';
+import {changesSaved} from '../state/queueSlice';
+
+/**
+ * Queues all of the changes or none, and resolves once they are in storage. Rejects with a
+ * DomainError when a rule refuses one, or with a StorageError.
+ */
+export function queueChanges(inputs: ChangeInput[]): AppThunk<Promise<void>> {
+  return async (_dispatch, _getState, services) => {
+    const {context, requestSync} = requireSyncEngine(services);
+    await context.lockQueue(async () => {
+      const draft = createQueueDraft(context);
+      const changes = inputs.map(input => draft.addChange(input));
+      await context.queueStorage.add(changes);
+      context.dispatch(changesSaved(changes));
+    });
+    requestSync();
+  };
+}
+
+export function queueChange(input: ChangeInput): AppThunk<Promise<void>> {
+  return queueChanges([input]);
+}

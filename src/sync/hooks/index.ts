@@ -1,0 +1,5 @@
+export * from './useErrorToast';
+export * from './useOrder';
+export * from './usePendingPhoto';
+export * from './useQueueChange';
+export * from './useRefresh';

@@ -1,0 +1,35 @@
+import {useCallback, useEffect, useState} from 'react';
+
+import type {Order} from '../../domain';
+import {toApiError, type ApiError} from '../../services/apiError';
+import {useAppDispatch, useAppSelector} from '../../store';
+import {loadOrder} from '../actions/refresh';
+import {selectOrderById} from '../selectors/recordSelectors';
+
+/** The order is loading while both `order` and `error` are undefined. */
+export interface OrderQuery {
+  order: Order | undefined;
+  error: ApiError | undefined;
+  retry(): Promise<void>;
+}
+
+/** Returns an order from the cache, and loads it into the cache when it is older than that. */
+export function useOrder(orderId: string): OrderQuery {
+  const dispatch = useAppDispatch();
+  const order = useAppSelector(state => selectOrderById(state, orderId));
+  const [error, setError] = useState<ApiError>();
+  const isCached = order !== undefined;
+
+  const load = useCallback(async () => {
+    setError(undefined);
+    await dispatch(loadOrder(orderId)).catch(thrown => setError(toApiError(thrown)));
+  }, [dispatch, orderId]);
+
+  useEffect(() => {
+    if (!isCached) {
+      void load();
+    }
+  }, [isCached, load]);
+
+  return {order, error: isCached ? undefined : error, retry: load};
+}

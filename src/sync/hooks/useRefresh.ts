@@ -1,0 +1,21 @@
+import {useCallback} from 'react';
+
+import {useAppDispatch} from '../../store';
+import {syncNow} from '../actions/refresh';
+import {useErrorToast} from './useErrorToast';
+
+/** Returns the `onRefresh` handler of a list or screen. */
+export function useRefresh(): () => Promise<void> {
+  const dispatch = useAppDispatch();
+  const showError = useErrorToast();
+
+  return useCallback(
+    async function refresh() {
+      const error = await dispatch(syncNow());
+      if (error) {
+        showError(error, refresh);
+      }
+    },
+    [dispatch, showError],
+  );
+}

@@ -1,0 +1,21 @@
+// Nothing exported here imports react-native, so it also runs in Node. Hooks are in ./hooks.
+export * from './actions/assignOrders';
+export * from './actions/failedChanges';
+export * from './actions/photos';
+export * from './actions/queueChanges';
+export * from './actions/refresh';
+export {getSubjectId, type PendingChange, type QueuedPayload} from './changes/pendingChange';
+export type {ChangeInput} from './changes/queueDraft';
+export {restartSync} from './lifecycle';
+export {selectProductByCode, selectShelfQty} from './selectors/productLookup';
+export * from './selectors/queueSelectors';
+export * from './selectors/recordSelectors';
+export * from './selectors/statusSelectors';
+export type {PendingPhoto} from './state/queueSlice';
+export type {ConnectionState, SyncStatus} from './state/statusSlice';
+export {changeFailed, orderAssigned} from './state/syncActions';
+export {createIndexSelector} from './tables/createIndexSelector';
+export {createListSelector} from './tables/createListSelector';
+export {memoizeByRecord} from './tables/memoizeByRecord';
+export type {RecordTable} from './tables/recordTable';
+export {compareText} from './tables/sortedList';
