@@ -1,0 +1,75 @@
+import {useEffect, useRef, useState, type ReactElement} from 'react';
+import {StyleSheet, TextInput} from 'react-native';
+
+// No event reports that another field has released the focus.
+const FOCUS_POLL_INTERVAL_MS = 200;
+const MAX_BUFFER_LENGTH = 1000;
+
+interface HardwareScannerInputProps {
+  onCode: (code: string) => void;
+}
+
+/**
+ * An invisible field for Bluetooth and USB scanners, which type a code followed by Enter.
+ *
+ * React Native drops `clear()` when a keystroke arrives first, so clearing after each code would
+ * join fast scans. The field is multiline instead, and each complete line is one code.
+ */
+export function HardwareScannerInput({onCode}: HardwareScannerInputProps): ReactElement {
+  const inputRef = useRef<TextInput>(null);
+  const consumedLength = useRef(0);
+  const [isBufferFull, setIsBufferFull] = useState(false);
+
+  useEffect(() => {
+    const focusWhenIdle = () => {
+      if (!TextInput.State.currentlyFocusedInput()) {
+        inputRef.current?.focus();
+      }
+    };
+    focusWhenIdle();
+    const timer = setInterval(focusWhenIdle, FOCUS_POLL_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, []);
+
+  // `clear()` carries the event count of the last render, so it must run after that render.
+  useEffect(() => {
+    if (isBufferFull) {
+      inputRef.current?.clear();
+    }
+  }, [isBufferFull]);
+
+  const handleChangeText = (text: string) => {
+    const wasCleared =
+      consumedLength.current > MAX_BUFFER_LENGTH && text.length <= MAX_BUFFER_LENGTH;
+    const lines = text.slice(wasCleared ? 0 : consumedLength.current).split('\n');
+    const incompleteLine = lines.pop() ?? '';
+    consumedLength.current = text.length - incompleteLine.length;
+    lines
+      .map(line => line.trim())
+      .filter(Boolean)
+      .forEach(code => onCode(code));
+    setIsBufferFull(incompleteLine === '' && text.length > MAX_BUFFER_LENGTH);
+  };
+
+  return (
+    <TextInput
+      ref={inputRef}
+      aria-label="External reader input"
+      multiline
+      showSoftInputOnFocus={false}
+      autoCapitalize="none"
+      autoComplete="off"
+      autoCorrect={false}
+      spellCheck={false}
+      caretHidden
+      contextMenuHidden
+      onChangeText={handleChangeText}
+      style={styles.input}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  // Android gives no focus to a view of size zero.
+  input: {position: 'absolute', top: 0, width: '100%', height: 1, padding: 0, opacity: 0},
+});

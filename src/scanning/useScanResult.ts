@@ -1,0 +1,29 @@
+import {useCallback, useState} from 'react';
+import {AccessibilityInfo} from 'react-native';
+import type {ScanResult} from './scan';
+import {useFeedback} from './useFeedback';
+
+export interface ScanResultState {
+  result: ScanResult | null;
+  /** Sets `result`, plays its tone and haptic, and announces it to screen readers. */
+  showResult: (result: ScanResult) => void;
+  clearResult: () => void;
+}
+
+export function useScanResult(): ScanResultState {
+  const playFeedback = useFeedback();
+  const [result, setResult] = useState<ScanResult | null>(null);
+
+  const showResult = useCallback(
+    (nextResult: ScanResult) => {
+      const {status, title, detail} = nextResult;
+      setResult(nextResult);
+      playFeedback(status);
+      AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
+    },
+    [playFeedback],
+  );
+  const clearResult = useCallback(() => setResult(null), []);
+
+  return {result, showResult, clearResult};
+}
