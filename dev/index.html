@@ -3,7 +3,7 @@
   <head>
     <meta charset="utf-8" />
     <meta name="viewport" content="width=device-width, initial-scale=1" />
-    <link rel="icon" href="../ios/Packrun/Images.xcassets/LaunchLogo.imageset/LaunchLogo@2x.png" />
+    <link rel="icon" href="./panel/favicon.png" />
     <title>Packrun preview</title>
   </head>
   <body>
