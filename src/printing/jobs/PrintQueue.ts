@@ -4,6 +4,7 @@ import {
   type DevicePlatform,
   type PrinterErrorCode,
 } from '../../platform';
+import {createSerialQueue} from '../../platform/serialQueue';
 import {findBluetoothProblem} from '../bluetoothStatus';
 import {encodeLayout} from '../encodeLayout';
 import {layoutDocument} from '../layout/layoutDocument';
@@ -37,7 +38,7 @@ export class PrintQueue {
   private readonly platform: DevicePlatform;
   private readonly connection: PrinterConnection;
   private readonly jobs = createObservable<PrintJob[]>([]);
-  private lastOutcome: Promise<unknown> = Promise.resolve();
+  private readonly runSerially = createSerialQueue();
   private lastJobId = 0;
 
   readonly getJobs = this.jobs.getValue;
@@ -83,9 +84,7 @@ export class PrintQueue {
   }
 
   private scheduleJob(job: PrintJob, printer: PrinterConfig): PrintAttempt {
-    const outcome = this.lastOutcome.then(() => this.runJob(job, printer));
-    this.lastOutcome = outcome;
-    return {jobId: job.id, outcome};
+    return {jobId: job.id, outcome: this.runSerially(() => this.runJob(job, printer))};
   }
 
   private async runJob(job: PrintJob, printer: PrinterConfig): Promise<PrintOutcome> {

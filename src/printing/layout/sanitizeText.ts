@@ -24,17 +24,18 @@ const UNASSIGNED_CODE_POINT = 0xfffd;
 const extendedCharactersByCodePage = new Map<CodePage, Set<string>>();
 
 /**
- * The characters at 0x80 to 0xFF. The tables also map symbols such as `←` to bytes below 0x20,
- * which a printer executes as commands, so the lower half is deliberately excluded.
+ * The characters that encode to 0x80-0xFF. The encoder maps symbols such as `←` to bytes below
+ * 0x20, which a printer executes as commands. It does so even for `§`, which is also in the upper
+ * half of CP850, so each character is checked after encoding.
  */
 function getExtendedCharacters(codePage: CodePage): Set<string> {
   let characters = extendedCharactersByCodePage.get(codePage);
   if (!characters) {
     characters = new Set(
       CodepageEncoder.getCodepoints(codePage, true)
-        .slice(0x80)
         .filter(codePoint => codePoint !== UNASSIGNED_CODE_POINT)
-        .map(codePoint => String.fromCodePoint(codePoint)),
+        .map(codePoint => String.fromCodePoint(codePoint))
+.filter(character => CodepageEncoder.encode(character, codePage).every(byte => byte >= 0x80)),
     );
     extendedCharactersByCodePage.set(codePage, characters);
   }
