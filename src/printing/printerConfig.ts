@@ -19,7 +19,14 @@ export const CODE_PAGE_NUMBERS = {
 
 export type CodePage = keyof typeof CODE_PAGE_NUMBERS;
 
-export const CODE_PAGE_NAMES: Record<CodePage, string> = {cp437: 'CP437', cp850: 'CP850', windows1252: 'Windows-1252', cp866: 'CP866', cp852: 'CP852', cp858: 'CP858'};
+export const CODE_PAGE_NAMES: Record<CodePage, string> = {
+  cp437: 'CP437',
+  cp850: 'CP850',
+  windows1252: 'Windows-1252',
+  cp866: 'CP866',
+  cp852: 'CP852',
+  cp858: 'CP858',
+};
 
 export interface PrintFormat {
   width_mm: PaperWidthMm;

@@ -4,7 +4,12 @@ import {StyleSheet, View} from 'react-native';
 import Svg, {Path} from 'react-native-svg';
 import type {BarcodeRow, BarcodeSymbology} from '../layout/types';
 
-const JSBARCODE_FORMATS: Record<BarcodeSymbology, string> = {code128: 'CODE128B', ean13: 'EAN13', ean8: 'EAN8', upca: 'UPC'};
+const JSBARCODE_FORMATS: Record<BarcodeSymbology, string> = {
+  code128: 'CODE128B',
+  ean13: 'EAN13',
+  ean8: 'EAN8',
+  upca: 'UPC',
+};
 
 /** Returns one character for each module: "1" for a bar and "0" for a space. */
 function encodeModules({symbology, value}: BarcodeRow): string {
@@ -21,7 +26,10 @@ interface BarcodeGraphicProps {
 
 export function BarcodeGraphic({row, pointsPerDot, color}: BarcodeGraphicProps): ReactElement {
   const modules = encodeModules(row);
-  const path = Array.from(modules.matchAll(/1+/g), bar => `M${bar.index} 0h${bar[0].length}v1H${bar.index}z`).join('');
+  const path = Array.from(
+    modules.matchAll(/1+/g),
+    bar => `M${bar.index} 0h${bar[0].length}v1H${bar.index}z`,
+  ).join('');
   return (
     <View accessible role="img" aria-label={`Barcode ${row.value}`} style={styles.container}>
       <Svg

@@ -19,7 +19,13 @@ function PaperLine({row, columnWidth}: {row: TextRow; columnWidth: number}): Rea
   // The right margin stays available to the text, so font size rounding never wraps a full line.
   const marginLeft = (MARGIN_COLUMN_COUNT + row.indent) * columnWidth;
   return (
-    <Text allowFontScaling={false} style={[styles.line, row.isBold && styles.bold, {fontSize, lineHeight, minHeight: lineHeight, marginLeft}]}>
+    <Text
+      allowFontScaling={false}
+      style={[
+        styles.line,
+        row.isBold && styles.bold,
+        {fontSize, lineHeight, minHeight: lineHeight, marginLeft},
+      ]}>
       {row.text}
     </Text>
   );
@@ -40,7 +46,12 @@ export function Paper({rows, columnCount, width}: PaperProps): ReactElement {
         row.type === 'text' ? (
           <PaperLine key={index} row={row} columnWidth={columnWidth} />
         ) : (
-          <BarcodeGraphic key={index} row={row} pointsPerDot={columnWidth / COLUMN_WIDTH_DOTS} color={INK_COLOR} />
+          <BarcodeGraphic
+            key={index}
+            row={row}
+            pointsPerDot={columnWidth / COLUMN_WIDTH_DOTS}
+            color={INK_COLOR}
+          />
         ),
       )}
     </View>

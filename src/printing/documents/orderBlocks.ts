@@ -1,4 +1,12 @@
-import {formatGroupedAmount, formatOrderNumber, getBusinessDay, getOrderLabelCode, sumBy, type Business, type Order} from '../../domain';
+import {
+  formatGroupedAmount,
+  formatOrderNumber,
+  getBusinessDay,
+  getOrderLabelCode,
+  sumBy,
+  type Business,
+  type Order,
+} from '../../domain';
 import {formatCount, formatDay, formatTime} from '../../formatting';
 import type {BarcodeBlock, PairBlock, TextBlock} from '../layout/types';
 
@@ -12,7 +20,10 @@ export function formatPrintedDateTime(timestamp: string, {utc_offsets}: Business
 }
 
 export function formatItemCount(order: Order): string {
-  return formatCount(sumBy(order.lines, line => line.qty), 'item');
+  return formatCount(
+    sumBy(order.lines, line => line.qty),
+    'item',
+  );
 }
 
 export function createOptionalPair(label: string, value: string | null): PairBlock[] {
@@ -20,7 +31,13 @@ export function createOptionalPair(label: string, value: string | null): PairBlo
 }
 
 export function createOrderHeading(order: Order): TextBlock {
-  return {type: 'text', text: formatOrderNumber(order), align: 'center', isBold: true, isLarge: true};
+  return {
+    type: 'text',
+    text: formatOrderNumber(order),
+    align: 'center',
+    isBold: true,
+    isLarge: true,
+  };
 }
 
 export function createCustomerBlocks(order: Order): TextBlock[] {

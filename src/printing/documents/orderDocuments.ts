@@ -9,11 +9,23 @@ export const ORDER_DOCUMENT_TYPES = ['label', 'slip', 'receipt'] as const;
 
 export type OrderDocumentType = (typeof ORDER_DOCUMENT_TYPES)[number];
 
-export const ORDER_DOCUMENT_LABELS: Record<OrderDocumentType, string> = {label: 'Label', slip: 'Slip', receipt: 'Receipt'};
+export const ORDER_DOCUMENT_LABELS: Record<OrderDocumentType, string> = {
+  label: 'Label',
+  slip: 'Slip',
+  receipt: 'Receipt',
+};
 
-const DOCUMENT_FACTORIES = {label: createShippingLabel, slip: createPackingSlip, receipt: createReceipt};
+const DOCUMENT_FACTORIES = {
+  label: createShippingLabel,
+  slip: createPackingSlip,
+  receipt: createReceipt,
+};
 
-export function createOrderPrintRequest(type: OrderDocumentType, orders: readonly Order[], business: Business): PrintRequest {
+export function createOrderPrintRequest(
+  type: OrderDocumentType,
+  orders: readonly Order[],
+  business: Business,
+): PrintRequest {
   const [firstOrder] = orders;
   return {
     title:

@@ -1,7 +1,14 @@
 import type {Business, Order, OrderLine} from '../../domain';
 import {formatDay, FULFILMENT_LABELS} from '../../formatting';
 import type {PrintDocument, TextBlock} from '../layout/types';
-import {createCustomerBlocks, createOptionalPair, createOrderBarcode, createOrderHeading, formatItemCount, formatPrintedDateTime} from './orderBlocks';
+import {
+  createCustomerBlocks,
+  createOptionalPair,
+  createOrderBarcode,
+  createOrderHeading,
+  formatItemCount,
+  formatPrintedDateTime,
+} from './orderBlocks';
 
 function createChecklist(lines: OrderLine[]): TextBlock[] {
   const qtyWidth = Math.max(...lines.map(line => String(line.qty).length));
@@ -28,7 +35,12 @@ export function createPackingSlip(order: Order, business: Business): PrintDocume
     {type: 'divider'},
     ...createChecklist(order.lines),
     {type: 'divider'},
-    {type: 'pair', label: FULFILMENT_LABELS[order.fulfilment_method], value: formatItemCount(order), isBold: true},
+    {
+      type: 'pair',
+      label: FULFILMENT_LABELS[order.fulfilment_method],
+      value: formatItemCount(order),
+      isBold: true,
+    },
     {type: 'text', prefix: 'Note: ', text: order.note},
     {type: 'blank'},
     createOrderBarcode(order),

@@ -2,7 +2,11 @@ import {listBarcodes, parseGtin, type Product} from '../../domain';
 import type {Barcode, BarcodeSymbology, PrintDocument} from '../layout/types';
 import {formatPrintedMoney} from './orderBlocks';
 
-const SYMBOLOGIES_BY_GTIN_LENGTH: Partial<Record<number, BarcodeSymbology>> = {8: 'ean8', 12: 'upca', 13: 'ean13'};
+const SYMBOLOGIES_BY_GTIN_LENGTH: Partial<Record<number, BarcodeSymbology>> = {
+  8: 'ean8',
+  12: 'upca',
+  13: 'ean13',
+};
 
 function toBarcode(code: string): Barcode {
   if (parseGtin(code) === undefined) {
@@ -18,7 +22,13 @@ export function createProductLabel(product: Product, currency: string): PrintDoc
   const skuBarcode: Barcode = {symbology: 'code128', value: product.sku.toUpperCase()};
   return [
     {type: 'text', text: product.name, align: 'center', isBold: true},
-    {type: 'text', text: formatPrintedMoney(product.price_cents, currency), align: 'center', isBold: true, isLarge: true},
+    {
+      type: 'text',
+      text: formatPrintedMoney(product.price_cents, currency),
+      align: 'center',
+      isBold: true,
+      isLarge: true,
+    },
     {type: 'barcode', candidates: [...listBarcodes(product).map(toBarcode), skuBarcode]},
     {type: 'text', text: `SKU ${product.sku}`, align: 'center'},
   ];

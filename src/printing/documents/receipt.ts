@@ -1,7 +1,19 @@
-import {formatGroupedAmount, formatOrderNumber, type Business, type Order, type OrderLine, type Payment} from '../../domain';
+import {
+  formatGroupedAmount,
+  formatOrderNumber,
+  type Business,
+  type Order,
+  type OrderLine,
+  type Payment,
+} from '../../domain';
 import {PAYMENT_METHOD_LABELS} from '../../formatting';
 import type {PairBlock, PrintBlock, PrintDocument} from '../layout/types';
-import {createBalanceBlock, createOrderBarcode, formatPrintedDateTime, formatPrintedMoney} from './orderBlocks';
+import {
+  createBalanceBlock,
+  createOrderBarcode,
+  formatPrintedDateTime,
+  formatPrintedMoney,
+} from './orderBlocks';
 
 type LabelledAmount = [label: string, cents: number];
 
@@ -20,7 +32,11 @@ function createLineBlocks(line: OrderLine, currency: string): PrintBlock[] {
       label: `${line.qty} x ${formatGroupedAmount(line.unit_price_cents, currency)}`,
       value: formatGroupedAmount(line.qty * line.unit_price_cents, currency),
     },
-    {type: 'text', prefix: '  ', text: line.returned_qty > 0 ? `${line.returned_qty} returned` : null},
+    {
+      type: 'text',
+      prefix: '  ',
+      text: line.returned_qty > 0 ? `${line.returned_qty} returned` : null,
+    },
   ];
 }
 
@@ -58,8 +74,16 @@ export function createReceipt(order: Order, business: Business): PrintDocument {
     ...order.lines.flatMap(line => createLineBlocks(line, currency)),
     {type: 'divider'},
     ...createChargeBlocks(order, currency),
-    {type: 'pair', label: 'TOTAL', value: formatPrintedMoney(order.grand_total_cents, currency), isBold: true},
-    ...createNonZeroAmounts([[returnLabel, -order.returned_cents], ...order.payments.map(toLabelledAmount)], currency),
+    {
+      type: 'pair',
+      label: 'TOTAL',
+      value: formatPrintedMoney(order.grand_total_cents, currency),
+      isBold: true,
+    },
+    ...createNonZeroAmounts(
+      [[returnLabel, -order.returned_cents], ...order.payments.map(toLabelledAmount)],
+      currency,
+    ),
     {type: 'divider'},
     createBalanceBlock(order, currency),
     {type: 'blank'},

@@ -1,7 +1,13 @@
 import type {Business, FulfilmentMethod, Order} from '../../domain';
 import {formatDay} from '../../formatting';
 import type {PrintDocument} from '../layout/types';
-import {createBalanceBlock, createCustomerBlocks, createOptionalPair, createOrderBarcode, createOrderHeading} from './orderBlocks';
+import {
+  createBalanceBlock,
+  createCustomerBlocks,
+  createOptionalPair,
+  createOrderBarcode,
+  createOrderHeading,
+} from './orderBlocks';
 
 const RECIPIENT_HEADINGS: Record<FulfilmentMethod, string> = {
   delivery: 'DELIVER TO',

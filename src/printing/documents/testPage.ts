@@ -1,12 +1,30 @@
 import {isPrintable} from '../layout/sanitizeText';
 import type {PrintDocument} from '../layout/types';
-import {CODE_PAGE_NAMES, COLUMN_COUNTS, type PrinterConfig} from '../printerConfig';
+import {CODE_PAGE_NAMES, COLUMN_COUNTS, type CodePage, type PrinterConfig} from '../printerConfig';
 
-const SAMPLE_WORDS = ['Café', 'Müller', 'Niño', 'São', 'Smørrebrød', 'Łódź', 'Čaj', 'Győr', 'Пекарня', 'Мёд', '£', '€'];
+const SAMPLE_WORDS = [
+  'Café',
+  'Müller',
+  'Niño',
+  'São',
+  'Brød',
+  'Łódź',
+  'Čaj',
+  'Győr',
+  'Пекарня',
+  'Мёд',
+  '£',
+  '€',
+];
 
 /** Returns "1234567890123...", with one digit for each column. */
 function createColumnRuler(columnCount: number): string {
   return Array.from({length: columnCount}, (_, index) => (index + 1) % 10).join('');
+}
+
+/** Returns words whose accents and symbols come out wrong if the printer lacks `codePage`. */
+export function getCharacterSample(codePage: CodePage): string {
+  return SAMPLE_WORDS.filter(word => isPrintable(word, codePage)).join(' ');
 }
 
 export function createTestPage({name, width_mm, code_page}: PrinterConfig): PrintDocument {
@@ -23,7 +41,7 @@ export function createTestPage({name, width_mm, code_page}: PrinterConfig): Prin
     {type: 'text', text: createColumnRuler(columnCount)},
     {type: 'blank'},
     {type: 'text', text: 'These letters match the screen:', isBold: true},
-    {type: 'text', text: SAMPLE_WORDS.filter(word => isPrintable(word, code_page)).join(' ')},
+    {type: 'text', text: getCharacterSample(code_page)},
     {type: 'blank'},
     {type: 'barcode', candidates: [{symbology: 'code128', value: 'PACKRUN-TEST'}]},
   ];

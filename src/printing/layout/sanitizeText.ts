@@ -35,7 +35,9 @@ function getExtendedCharacters(codePage: CodePage): Set<string> {
       CodepageEncoder.getCodepoints(codePage, true)
         .filter(codePoint => codePoint !== UNASSIGNED_CODE_POINT)
         .map(codePoint => String.fromCodePoint(codePoint))
-.filter(character => CodepageEncoder.encode(character, codePage).every(byte => byte >= 0x80)),
+        .filter(character =>
+          CodepageEncoder.encode(character, codePage).every(byte => byte >= 0x80),
+        ),
     );
     extendedCharactersByCodePage.set(codePage, characters);
   }

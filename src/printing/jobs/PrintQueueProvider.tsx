@@ -1,0 +1,44 @@
+import {
+  createContext,
+  useContext,
+  useEffect,
+  useState,
+  useSyncExternalStore,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
+import {selectSessionStatus} from '../../features/session';
+import {usePlatform} from '../../platform';
+import {useAppSelector} from '../../store';
+import {PrintQueue, type PrintJob} from './PrintQueue';
+
+const PrintQueueContext = createContext<PrintQueue | null>(null);
+
+export function PrintQueueProvider({children}: {children: ReactNode}): ReactElement {
+  const platform = usePlatform();
+  const [queue] = useState(() => new PrintQueue(platform));
+  const isSessionActive = useAppSelector(selectSessionStatus) === 'active';
+
+  // Jobs contain customer details, which the next user of this phone must not be able to print.
+  useEffect(() => {
+    if (!isSessionActive) {
+      queue.discardAllJobs();
+    }
+  }, [isSessionActive, queue]);
+
+  return <PrintQueueContext value={queue}>{children}</PrintQueueContext>;
+}
+
+export function usePrintQueue(): PrintQueue {
+  const queue = useContext(PrintQueueContext);
+  if (!queue) {
+    throw new Error('usePrintQueue must be called inside PrintQueueProvider');
+  }
+  return queue;
+}
+
+/** Returns the jobs that are waiting, being sent or failed. */
+export function usePrintJobs(): PrintJob[] {
+  const queue = usePrintQueue();
+  return useSyncExternalStore(queue.subscribe, queue.getJobs);
+}

@@ -1,0 +1,70 @@
+import {useEffect, useRef} from 'react';
+import {useToast} from '../../components';
+import {useAppStore} from '../../store';
+import {PRINTER_ERROR_TEXT} from '../printerErrorText';
+import {selectPrinter} from '../printerSettingsSlice';
+import type {PrintAttempt, PrintJob, PrintRequest} from './PrintQueue';
+import {usePrintQueue} from './PrintQueueProvider';
+
+interface PrintActionOptions {
+  /** True while the caller displays the job's failure. Otherwise a toast offers Retry. */
+  isJobVisible: boolean;
+  onSent?: () => void;
+}
+
+interface PrintActions {
+  /** Returns the job's id, or null when no printer is set up. */
+  submitJob: (request: PrintRequest) => number | null;
+  retryJob: (job: Pick<PrintJob, 'id' | 'title'>) => void;
+  discardJob: (job: PrintJob) => void;
+}
+
+export function usePrintActions({isJobVisible, onSent}: PrintActionOptions): PrintActions {
+  const queue = usePrintQueue();
+  const store = useAppStore();
+  const showToast = useToast();
+
+  // A job can outlive the component that submitted it.
+  const isJobVisibleRef = useRef(false);
+  useEffect(() => {
+    isJobVisibleRef.current = isJobVisible;
+    return () => {
+      isJobVisibleRef.current = false;
+    };
+  }, [isJobVisible]);
+
+  async function reportOutcome(attempt: PrintAttempt, title: string): Promise<void> {
+    const outcome = await attempt.outcome;
+    if (outcome === 'sent') {
+      showToast(`${title} sent to the printer`);
+      if (isJobVisibleRef.current) {
+        onSent?.();
+      }
+    } else if (outcome !== 'discarded' && !isJobVisibleRef.current) {
+      showToast(`${title} not sent. ${PRINTER_ERROR_TEXT[outcome].title}.`, {
+        tone: 'danger',
+        action: {label: 'Retry', onPress: () => retryJob({id: attempt.jobId, title})},
+      });
+    }
+  }
+
+  function submitJob(request: PrintRequest): number | null {
+    const printer = selectPrinter(store.getState());
+    if (!printer) {
+      return null;
+    }
+    const attempt = queue.enqueueJob(request, printer);
+    void reportOutcome(attempt, request.title);
+    return attempt.jobId;
+  }
+
+  function retryJob({id, title}: Pick<PrintJob, 'id' | 'title'>): void {
+    const printer = selectPrinter(store.getState());
+    const attempt = printer && queue.retryJob(id, printer);
+    if (attempt) {
+      void reportOutcome(attempt, title);
+    }
+  }
+
+  return {submitJob, retryJob, discardJob: job => queue.discardJob(job.id)};
+}

@@ -1,0 +1,21 @@
+import {useAppStore} from '../store';
+import {selectBusiness, selectOrderById} from '../sync';
+import {createOrderPrintRequest} from './documents/orderDocuments';
+import {usePrintActions} from './jobs/usePrintActions';
+import {selectShouldPrintLabelWhenPacked} from './printerSettingsSlice';
+
+/** Returns the function to call after "Mark packed". It prints the label if that setting is on. */
+export function usePrintPackedLabel(): (orderId: string) => void {
+  const store = useAppStore();
+  const {submitJob} = usePrintActions({isJobVisible: false});
+
+  return orderId => {
+    // Read at call time, because a packing override can have just changed the amount due.
+    const state = store.getState();
+    const order = selectOrderById(state, orderId);
+    const business = selectBusiness(state);
+    if (order && business && selectShouldPrintLabelWhenPacked(state)) {
+      submitJob(createOrderPrintRequest('label', [order], business));
+    }
+  };
+}
