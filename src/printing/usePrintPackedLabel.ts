@@ -2,7 +2,8 @@ import {useAppStore} from '../store';
 import {selectBusiness, selectOrderById} from '../sync';
 import {createOrderPrintRequest} from './documents/orderDocuments';
 import {usePrintActions} from './jobs/usePrintActions';
-import {selectShouldPrintLabelWhenPacked} from './printerSettingsSlice';
+import {layoutDocument} from './layout/layoutDocument';
+import {selectPrinter, selectShouldPrintLabelWhenPacked} from './printerSettingsSlice';
 
 /** Returns the function to call after "Mark packed". It prints the label if that setting is on. */
 export function usePrintPackedLabel(): (orderId: string) => void {
@@ -14,8 +15,15 @@ export function usePrintPackedLabel(): (orderId: string) => void {
     const state = store.getState();
     const order = selectOrderById(state, orderId);
     const business = selectBusiness(state);
-    if (order && business && selectShouldPrintLabelWhenPacked(state)) {
-      submitJob(createOrderPrintRequest('label', [order], business));
+    const printer = selectPrinter(state);
+    if (!order || !business || !printer || !selectShouldPrintLabelWhenPacked(state)) {
+      return;
     }
+    const request = createOrderPrintRequest('label', [order], business);
+    const hasMissingCharacters = request.documents.some(
+      blocks => layoutDocument(blocks, printer).missingCharacters.length > 0,
+    );
+    const warning = `${request.title} sent. Check it: some letters could not be printed.`;
+    submitJob(hasMissingCharacters ? {...request, warning} : request);
   };
 }

@@ -16,6 +16,8 @@ export interface PrintRequest {
   /** Names the job to the user, such as "Label #1047". */
   title: string;
   documents: PrintDocument[];
+  /** Shown once the job is sent, for a job that the user did not preview. */
+  warning?: string;
 }
 
 export interface PrintJob extends PrintRequest {

@@ -15,7 +15,7 @@ interface PrintActionOptions {
 interface PrintActions {
   /** Returns the job's id, or null when no printer is set up. */
   submitJob: (request: PrintRequest) => number | null;
-  retryJob: (job: Pick<PrintJob, 'id' | 'title'>) => void;
+  retryJob: (job: PrintJob) => void;
   discardJob: (job: PrintJob) => void;
 }
 
@@ -33,17 +33,18 @@ export function usePrintActions({isJobVisible, onSent}: PrintActionOptions): Pri
     };
   }, [isJobVisible]);
 
-  async function reportOutcome(attempt: PrintAttempt, title: string): Promise<void> {
+  async function reportOutcome(attempt: PrintAttempt, request: PrintRequest): Promise<void> {
+    const {title, warning} = request;
     const outcome = await attempt.outcome;
     if (outcome === 'sent') {
-      showToast(`${title} sent to the printer`);
+      showToast(warning ?? `${title} sent to the printer`, {tone: warning ? 'warning' : 'success'});
       if (isJobVisibleRef.current) {
         onSent?.();
       }
     } else if (outcome !== 'discarded' && !isJobVisibleRef.current) {
       showToast(`${title} not sent. ${PRINTER_ERROR_TEXT[outcome].title}.`, {
         tone: 'danger',
-        action: {label: 'Retry', onPress: () => retryJob({id: attempt.jobId, title})},
+        action: {label: 'Retry', onPress: () => retryJob({...request, id: attempt.jobId})},
       });
     }
   }
@@ -54,15 +55,15 @@ export function usePrintActions({isJobVisible, onSent}: PrintActionOptions): Pri
       return null;
     }
     const attempt = queue.enqueueJob(request, printer);
-    void reportOutcome(attempt, request.title);
+    void reportOutcome(attempt, request);
     return attempt.jobId;
   }
 
-  function retryJob({id, title}: Pick<PrintJob, 'id' | 'title'>): void {
+  function retryJob(job: PrintRequest & {id: number}): void {
     const printer = selectPrinter(store.getState());
-    const attempt = printer && queue.retryJob(id, printer);
+    const attempt = printer && queue.retryJob(job.id, printer);
     if (attempt) {
-      void reportOutcome(attempt, title);
+      void reportOutcome(attempt, job);
     }
   }
 
