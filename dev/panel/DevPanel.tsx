@@ -5,6 +5,7 @@ import {DeviceSection} from './DeviceSection';
 import {MailSection} from './MailSection';
 import {OutputSection} from './OutputSection';
 import type {PanelProps} from './panelProps';
+import {PrinterSection} from './PrinterSection';
 import {SignInSection} from './SignInSection';
 
 export function DevPanel(props: PanelProps): ReactElement {
@@ -24,6 +25,7 @@ export function DevPanel(props: PanelProps): ReactElement {
       <div className="column">
         <CameraSection {...props} />
         <OutputSection {...props} />
+        <PrinterSection {...props} />
       </div>
     </aside>
   );

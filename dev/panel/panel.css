@@ -164,3 +164,12 @@ button {
   overflow-wrap: anywhere;
   white-space: pre-wrap;
 }
+
+.printouts {
+  display: grid;
+  justify-content: center;
+  gap: 12px;
+  max-height: 420px;
+  padding: 8px 0;
+  overflow-y: auto;
+}

@@ -8,4 +8,6 @@ export interface DrawerItem {
 }
 
 /** In display order, after Home. A role sees the items whose screens it may open. */
-export const DRAWER_ITEMS: DrawerItem[] = [];
+export const DRAWER_ITEMS: DrawerItem[] = [
+  {label: 'Printers', icon: 'printer-outline', screen: 'Printers'},
+];

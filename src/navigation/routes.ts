@@ -20,6 +20,7 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
+  Printers: {hasWaitingJob: boolean} | undefined;
 };
 
 export type ScreenName = keyof RootStackParamList;

@@ -1,5 +1,6 @@
 import type {ComponentType} from 'react';
 import type {Permission} from '../domain';
+import {PrintersScreen} from '../screens/printers/PrintersScreen';
 import type {ScreenName, ScreenProps} from './routes';
 
 export type ScreenEntry = {
@@ -20,4 +21,4 @@ export const NO_BUSINESS_SCREENS: ScreenEntry[] = [];
 export const ACCESS_ENDED_SCREENS: ScreenEntry[] = [];
 
 /** Pushed above the drawer and tabs. */
-export const MEMBER_SCREENS: ScreenEntry[] = [];
+export const MEMBER_SCREENS: ScreenEntry[] = [{name: 'Printers', component: PrintersScreen}];

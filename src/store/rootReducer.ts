@@ -2,12 +2,14 @@ import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
 import {preferencesSlice} from '../features/preferences/preferencesSlice';
 import {draftsErased, lastSessionSlice, sessionSlice} from '../features/session/sessionSlice';
+import {printerSettingsSlice} from '../printing/printerSettingsSlice';
 import {baseApi} from '../services/baseApi';
 import {syncReducer} from '../sync/state/syncReducer';
 
 /** Persisted, and kept when the user signs out. */
 const settingsReducers = {
   preferences: preferencesSlice.reducer,
+  printerSettings: printerSettingsSlice.reducer,
   lastSession: lastSessionSlice.reducer,
 };
 

@@ -1,8 +1,9 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {ListRow, RowGroup, Stepper, type SheetControlProps} from '../../components';
 import type {Product} from '../../domain';
-import {useFormatter} from '../../features/business/useFormatter';
 import {formatCount} from '../../formatting';
+import {useAppSelector} from '../../store';
+import {selectBusiness} from '../../sync';
 import {createProductLabel} from '../documents/productLabel';
 import type {PrintDocument} from '../layout/types';
 import {PrintSheet} from './PrintSheet';
@@ -18,13 +19,15 @@ export function ProductLabelSheet({
   isOpen,
   onClose,
 }: ProductLabelSheetProps): ReactElement {
-  const {currency} = useFormatter();
+  const currency = useAppSelector(selectBusiness)?.currency;
   const [copyCount, setCopyCount] = useState(1);
   const documents = useMemo(
     () =>
-      (isOpen ? products : []).flatMap(product =>
-        new Array<PrintDocument>(copyCount).fill(createProductLabel(product, currency)),
-      ),
+      isOpen && currency
+        ? products.flatMap(product =>
+            new Array<PrintDocument>(copyCount).fill(createProductLabel(product, currency)),
+          )
+        : [],
     [copyCount, currency, isOpen, products],
   );
   const title = formatCount(documents.length, 'label');

@@ -1,4 +1,4 @@
-import {listBarcodes, parseGtin, type Product} from '../../domain';
+import {listBarcodes, normalizeBarcode, type Product} from '../../domain';
 import type {Barcode, BarcodeSymbology, PrintDocument} from '../layout/types';
 import {formatPrintedMoney} from './orderBlocks';
 
@@ -9,12 +9,11 @@ const SYMBOLOGIES_BY_GTIN_LENGTH: Partial<Record<number, BarcodeSymbology>> = {
 };
 
 function toBarcode(code: string): Barcode {
-  if (parseGtin(code) === undefined) {
-    return {symbology: 'code128', value: code};
-  }
   // A GTIN-14 with a leading zero identifies the same product as the EAN-13 without it.
   const value = code.replace(/^0(?=\d{13}$)/, '');
-  return {symbology: SYMBOLOGIES_BY_GTIN_LENGTH[value.length] ?? 'code128', value};
+  const symbology = SYMBOLOGIES_BY_GTIN_LENGTH[value.length];
+  const isValidGtin = normalizeBarcode(value) === value.padStart(14, '0');
+  return symbology && isValidGtin ? {symbology, value} : {symbology: 'code128', value: code};
 }
 
 export function createProductLabel(product: Product, currency: string): PrintDocument {
