@@ -2,6 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 import type {ApiError} from '../../services/apiError';
 import type {SyncOwner} from '../owner';
+import {changesSaved} from './queueSlice';
 
 export type ConnectionState = 'connecting' | 'online' | 'offline';
 
@@ -15,7 +16,7 @@ export interface SyncStatus {
   syncError: ApiError | null;
   /** What a full sync has downloaded so far. */
   progress: {productCount: number; orderCount: number} | null;
-  /** True from a failed write until the cache is next stored. */
+  /** True from a failed write until writes succeed again. */
   hasStorageFailure: boolean;
   /** Stored changes that this version of the app cannot parse. They are left in storage. */
   unreadableChangeCount: number;
@@ -43,6 +44,11 @@ export const statusSlice = createSlice({
       state.hasStorageFailure = true;
     },
   },
+  extraReducers: builder =>
+    builder.addCase(changesSaved, state => {
+      // A small write can succeed while the cache still does not fit.
+      state.hasStorageFailure &&= state.syncError?.code === 'storage_failed';
+    }),
 });
 
 export const {statusUpdated, storageWriteFailed} = statusSlice.actions;

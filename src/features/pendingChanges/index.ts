@@ -1,0 +1,3 @@
+export * from './describeChange';
+export * from './groupChanges';
+export * from './listChangeDetails';

@@ -1,0 +1,4 @@
+export * from './ErrorBoundary';
+export * from './SyncBadge';
+export * from './SyncGate';
+export * from './SyncNotices';
