@@ -22,6 +22,7 @@ export * from './feedback/useAnnouncement';
 export * from './forms/createAmountSchema';
 export * from './forms/createValidator';
 export * from './forms/FormFields';
+export * from './forms/FormScrollView';
 export * from './forms/useDiscardGuard';
 export * from './Icon';
 export * from './inputs/Chip';

@@ -20,6 +20,8 @@ export type RootStackParamList = {
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
+  SaleComplete: {orderId: string; changeCents: number};
+  Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };
 

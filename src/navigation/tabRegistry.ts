@@ -1,6 +1,8 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../components';
 import type {Permission} from '../domain';
+import {HomeScreen} from '../screens/home/HomeScreen';
+import {OrderListScreen} from '../screens/orders/list/OrderListScreen';
 import type {TabParamList, TabScreenProps} from './routes';
 
 export type TabEntry = {
@@ -15,4 +17,12 @@ export type TabEntry = {
 }[keyof TabParamList];
 
 /** In display order: Home, Orders, Scan, Catalogue, Dispatch. */
-export const TABS: TabEntry[] = [];
+export const TABS: TabEntry[] = [
+  {name: 'Home', component: HomeScreen, icon: 'home-outline', activeIcon: 'home'},
+  {
+    name: 'Orders',
+    component: OrderListScreen,
+    icon: 'receipt-text-outline',
+    activeIcon: 'receipt-text',
+  },
+];

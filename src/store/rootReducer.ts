@@ -1,5 +1,6 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
+import {orderDraftsSlice} from '../features/orders/form/orderDraftsSlice';
 import {preferencesSlice} from '../features/preferences/preferencesSlice';
 import {draftsErased, lastSessionSlice, sessionSlice} from '../features/session/sessionSlice';
 import {printerSettingsSlice} from '../printing/printerSettingsSlice';
@@ -14,7 +15,9 @@ const settingsReducers = {
 };
 
 /** Persisted, and erased when the user signs out or another one signs in. */
-const draftReducers = {};
+const draftReducers = {
+  orderDrafts: orderDraftsSlice.reducer,
+};
 
 /** Never stored. */
 const memoryReducers = {

@@ -1,4 +1,14 @@
-import type {OrderChannel, OrderStatus} from '../../domain';
+import {
+  addDays,
+  getDayStart,
+  matchesOrderSearch,
+  parseOrderSearch,
+  type Order,
+  type OrderChannel,
+  type OrderStatus,
+  type UtcOffset,
+} from '../../domain';
+import {getCachedSearchText} from './orderSearchIndex';
 
 export interface OrderFilter {
   search?: string;
@@ -9,4 +19,48 @@ export interface OrderFilter {
   toDay?: string;
   isUnpaid?: boolean;
   isClosedToday?: boolean;
+}
+
+export interface BusinessCalendar {
+  today: string;
+  utcOffsets: UtcOffset[];
+}
+
+/** Converts the filter's days to timestamps: `from` is inclusive and `to` is exclusive. */
+export function getCreationRange(
+  {fromDay, toDay}: OrderFilter,
+  utcOffsets: UtcOffset[],
+): {from?: string; to?: string} {
+  return {
+    from: fromDay && getDayStart(fromDay, utcOffsets),
+    to: toDay && getDayStart(addDays(toDay, 1), utcOffsets),
+  };
+}
+
+export function isFilterEmpty(filter: OrderFilter): boolean {
+  return !Object.values(filter).some(Boolean);
+}
+
+export function filterOrders(
+  orders: Order[],
+  filter: OrderFilter,
+  {today, utcOffsets}: BusinessCalendar,
+): Order[] {
+  if (isFilterEmpty(filter)) {
+    return orders;
+  }
+  const {status, channel, isUnpaid} = filter;
+  const {from, to} = getCreationRange(filter, utcOffsets);
+  const closedFrom = filter.isClosedToday && getDayStart(today, utcOffsets);
+  const search = filter.search && parseOrderSearch(filter.search);
+  return orders.filter(
+    order =>
+      (!status || order.status === status) &&
+      (!channel || order.channel === channel) &&
+      (!isUnpaid || order.amount_due_cents > 0) &&
+      (!from || order.created_at >= from) &&
+      (!to || order.created_at < to) &&
+      (!closedFrom || (order.closed_at ?? '') >= closedFrom) &&
+      (!search || matchesOrderSearch(order, getCachedSearchText(order), search)),
+  );
 }

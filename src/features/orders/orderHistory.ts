@@ -1,0 +1,44 @@
+import {addDays, CLOSED_RECORD_RETENTION_DAYS} from '../../domain';
+import {baseApi} from '../../services/baseApi';
+import type {Order} from '../../domain';
+import {getCreationRange, type BusinessCalendar, type OrderFilter} from './orderFilter';
+
+type ListOrdersApiArg = Record<string, string | boolean | undefined>;
+type ListOrdersApiResponse = {orders: Order[]; next_cursor: string | null};
+
+// The generated API has no infinite queries, so this one pages GET /orders with its types.
+export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
+  endpoints: build => ({
+    orderHistory: build.infiniteQuery<ListOrdersApiResponse, ListOrdersApiArg, string | null>({
+      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      query: ({queryArg, pageParam}) => ({
+        url: '/orders',
+        params: {...queryArg, cursor: pageParam ?? undefined},
+      }),
+    }),
+  }),
+});
+
+/**
+ * The cache holds every order created within the retention period, so the query covers only the
+ * days up to that period's first. Returns null when the filter excludes all of those days.
+ */
+export function buildHistoryQuery(
+  filter: OrderFilter,
+  {today, utcOffsets}: BusinessCalendar,
+): ListOrdersApiArg | null {
+  const lastHistoryDay = addDays(today, -CLOSED_RECORD_RETENTION_DAYS + 1);
+  const toDay = filter.toDay && filter.toDay < lastHistoryDay ? filter.toDay : lastHistoryDay;
+  if (filter.isClosedToday || (filter.fromDay && filter.fromDay > toDay)) {
+    return null;
+  }
+  const {from, to} = getCreationRange({...filter, toDay}, utcOffsets);
+  return {
+    search: filter.search?.trim() || undefined,
+    status: filter.status,
+    channel: filter.channel,
+    unpaid: filter.isUnpaid || undefined,
+    created_from: from,
+    created_to: to,
+  };
+}

@@ -1,0 +1,77 @@
+import {skipToken} from '@reduxjs/toolkit/query';
+import {useEffect, useMemo} from 'react';
+import type {Order} from '../../domain';
+import {useAppSelector} from '../../store';
+import {compareNewestFirst, selectIsOnline, selectOrders, selectOrderTable} from '../../sync';
+import {useFormatter} from '../business/useFormatter';
+import {useDebouncedValue} from '../useDebouncedValue';
+import {filterOrders, type OrderFilter} from './orderFilter';
+import {buildHistoryQuery, useOrderHistoryInfiniteQuery} from './orderHistory';
+import {startSearchIndexing} from './orderSearchIndex';
+
+export type HistoryStatus = 'loading' | 'more' | 'complete' | 'offline' | 'failed';
+
+interface OrderList {
+  orders: Order[];
+  historyStatus: HistoryStatus;
+  /** Loads the next page of history, or repeats the request that failed. */
+  loadMore: () => void;
+}
+
+/** Lists the cached orders that match `filter`, merged with older ones from the server. */
+export function useOrderList(filter: OrderFilter): OrderList {
+  const calendar = useFormatter();
+  const cachedOrders = useAppSelector(selectOrders);
+  const orderTable = useAppSelector(selectOrderTable);
+  const isOnline = useAppSelector(selectIsOnline);
+
+  const search = useDebouncedValue(filter.search);
+  const query = buildHistoryQuery({...filter, search}, calendar);
+  const history = useOrderHistoryInfiniteQuery(query ?? skipToken);
+  const pages = history.currentData?.pages;
+
+  useEffect(() => startSearchIndexing(cachedOrders), [cachedOrders]);
+
+  const orders = useMemo(() => {
+    const olderOrders = (pages ?? [])
+      .flatMap(page => page.orders)
+      .filter(order => !orderTable.get(order.id));
+    return mergeOrders(
+      filterOrders(cachedOrders, filter, calendar),
+      filterOrders(olderOrders, filter, calendar),
+    );
+  }, [cachedOrders, orderTable, pages, filter, calendar]);
+
+  const getHistoryStatus = (): HistoryStatus => {
+    if (!query) {
+      return 'complete';
+    }
+    if (!isOnline) {
+      return pages && !history.hasNextPage ? 'complete' : 'offline';
+    }
+    if (history.isFetching || search !== filter.search) {
+      return 'loading';
+    }
+    if (history.isError) {
+      return 'failed';
+    }
+    return history.hasNextPage ? 'more' : 'complete';
+  };
+
+  return {
+    orders,
+    historyStatus: getHistoryStatus(),
+    loadMore: () => void (pages ? history.fetchNextPage() : history.refetch()),
+  };
+}
+
+/** Both lists are newest first. Only the few cached orders that overlap the history are sorted. */
+function mergeOrders(cachedOrders: Order[], olderOrders: Order[]): Order[] {
+  const newestTime = olderOrders[0]?.created_at;
+  if (!newestTime) {
+    return cachedOrders;
+  }
+  const recentOrders = cachedOrders.filter(order => order.created_at > newestTime);
+  const remainingOrders = [...cachedOrders.slice(recentOrders.length), ...olderOrders];
+  return recentOrders.concat(remainingOrders.sort(compareNewestFirst));
+}

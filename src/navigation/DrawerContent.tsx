@@ -1,0 +1,51 @@
+import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
+import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ScrollView, View} from 'react-native';
+import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {usePermissionCheck} from '../features/business/usePermission';
+import {createStyles, spacing} from '../theme';
+import {DrawerHeader} from './DrawerHeader';
+import {DRAWER_ITEMS} from './drawerItems';
+import {DrawerRow} from './DrawerRow';
+import {MEMBER_SCREENS} from './screenRegistry';
+
+export function DrawerContent({state, navigation}: DrawerContentComponentProps): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  const isOpen = useDrawerStatus() === 'open';
+  const isPermitted = usePermissionCheck();
+  const activeTabName = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Home';
+  const items = DRAWER_ITEMS.filter(item =>
+    MEMBER_SCREENS.some(({name, permission}) => name === item.screen && isPermitted(permission)),
+  );
+
+  const openScreen = (name: string, params?: object) => {
+    navigation.closeDrawer();
+    navigation.navigate(name, params);
+  };
+
+  return (
+    <View aria-hidden={!isOpen} style={[styles.drawer, {paddingBottom: insets.bottom}]}>
+      <ScrollView bounces={false}>
+        <DrawerHeader />
+        <View style={styles.items}>
+          <DrawerRow
+            label="Home"
+            icon="view-dashboard-outline"
+            isActive={activeTabName === 'Home'}
+            onPress={() => openScreen('Tabs', {screen: 'Home'})}
+          />
+          {items.map(({screen, ...item}) => (
+            <DrawerRow key={screen} {...item} onPress={() => openScreen(screen)} />
+          ))}
+        </View>
+      </ScrollView>
+    </View>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  drawer: {flex: 1, backgroundColor: colors.background},
+  items: {padding: spacing.md},
+}));

@@ -1,0 +1,32 @@
+import type {ReactElement} from 'react';
+import {Screen} from '../../components';
+import {usePermissionCheck} from '../../features/business/usePermission';
+import {useAppSelector} from '../../store';
+import {selectCurrentRole} from '../../sync';
+import {useRefresh} from '../../sync/hooks';
+import {FirstStepsSection} from './components/FirstStepsSection';
+import {HomeHeading} from './components/HomeHeading';
+import {LowStockSection} from './components/LowStockSection';
+import {NewOrderButtons} from './components/NewOrderButtons';
+import {NextOrderSection} from './components/NextOrderSection';
+import {SalesSection} from './components/SalesSection';
+import {StatusCountsSection} from './components/StatusCountsSection';
+
+export function StaffHome(): ReactElement {
+  const role = useAppSelector(selectCurrentRole);
+  const isPermitted = usePermissionCheck();
+  const refresh = useRefresh();
+  return (
+    <Screen
+      title="Home"
+      onRefresh={refresh}
+      floatingButton={isPermitted('orders.edit') && <NewOrderButtons />}>
+      <HomeHeading />
+      {role === 'admin' && <FirstStepsSection />}
+      {isPermitted('reports.read') && <SalesSection />}
+      {role === 'warehouse' && <NextOrderSection />}
+      <StatusCountsSection />
+      <LowStockSection />
+    </Screen>
+  );
+}

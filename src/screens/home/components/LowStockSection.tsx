@@ -1,0 +1,46 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {ListRow, ProductTile, RowGroup, SectionHeader, Tag} from '../../../components';
+import {selectLowStockProducts} from '../../../features/home/homeSelectors';
+import {formatNumber} from '../../../formatting';
+import {navigateToTab} from '../../../navigation/navigateToTab';
+import {useAppSelector} from '../../../store';
+
+const VISIBLE_PRODUCT_COUNT = 4;
+
+export function LowStockSection(): ReactElement | null {
+  const navigation = useNavigation();
+  const products = useAppSelector(selectLowStockProducts);
+  if (products.length === 0) {
+    return null;
+  }
+
+  const openLowStock = () => navigateToTab(navigation, 'Catalogue', {filter: 'low_stock'});
+
+  return (
+    <>
+      <SectionHeader
+        title="Low stock"
+        action={{label: `See all ${formatNumber(products.length)}`, onPress: openLowStock}}
+      />
+      <RowGroup>
+        {products.slice(0, VISIBLE_PRODUCT_COUNT).map(({id, name, sku, stock}) => (
+          <ListRow
+            key={id}
+            title={name}
+            subtitle={sku}
+            leading={<ProductTile name={name} />}
+            trailing={
+              stock > 0 ? (
+                <Tag label={`${formatNumber(stock)} left`} tone="warning" icon="alert-outline" />
+              ) : (
+                <Tag label="None left" tone="danger" icon="close-circle-outline" />
+              )
+            }
+            onPress={openLowStock}
+          />
+        ))}
+      </RowGroup>
+    </>
+  );
+}

@@ -1,0 +1,68 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {
+  Button,
+  Card,
+  IconTile,
+  ListRow,
+  Row,
+  RowGroup,
+  SectionHeader,
+  Stack,
+  StatusTag,
+  Text,
+} from '../../../components';
+import {formatOrderNumber} from '../../../domain';
+import {selectOrdersToPack} from '../../../features/home/homeSelectors';
+import {countUnits} from '../../../features/orders/orderStatistics';
+import {formatCount, formatNumber, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {DueTag} from '../../orders/components/DueTag';
+
+export function NextOrderSection(): ReactElement {
+  const navigation = useNavigation();
+  const orders = useAppSelector(selectOrdersToPack);
+  const [order] = orders;
+
+  if (!order) {
+    return (
+      <RowGroup>
+        <ListRow
+          title="Nothing to pack"
+          subtitle="Orders appear here as soon as they're confirmed."
+          leading={<IconTile icon="check-all" tone="success" />}
+        />
+      </RowGroup>
+    );
+  }
+  return (
+    <>
+      <SectionHeader title={`Next to pack · ${formatNumber(orders.length)} waiting`} />
+      <Card>
+        <Row wrap>
+          <Text variant="overline" color="muted" fill>
+            {formatOrderNumber(order)}
+          </Text>
+          <DueTag order={order} />
+          <StatusTag status={order.status} />
+        </Row>
+        <Stack gap="xxs">
+          <Text variant="title" numberOfLines={2}>
+            {order.customer_name}
+          </Text>
+          <Text color="muted">
+            {joinDetails(
+              formatCount(countUnits(order.lines), 'item'),
+              FULFILMENT_LABELS[order.fulfilment_method],
+            )}
+          </Text>
+        </Stack>
+        <Button
+          label="Open order"
+          icon="package-variant"
+          onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}
+        />
+      </Card>
+    </>
+  );
+}

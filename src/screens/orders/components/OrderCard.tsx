@@ -1,0 +1,88 @@
+import {memo} from 'react';
+import {StyleSheet} from 'react-native';
+import {
+  Card,
+  CHANNEL_ICONS,
+  CheckMark,
+  Icon,
+  PendingTag,
+  Row,
+  Stack,
+  StatusTag,
+  Text,
+} from '../../../components';
+import {formatOrderNumber, isClosedStatus, type Order} from '../../../domain';
+import {useFormatter} from '../../../features/business/useFormatter';
+import {countUnits} from '../../../features/orders/orderStatistics';
+import {CHANNEL_LABELS, formatCount, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectIsPending} from '../../../sync';
+import {DueTag} from './DueTag';
+import {PaymentStatusText} from './PaymentStatusText';
+
+interface OrderCardProps {
+  order: Order;
+  /** Adds the day to the time, for a list without day headings. */
+  showsDate?: boolean;
+  /** Turns the card into a checkbox. Leave it undefined outside selection mode. */
+  isSelected?: boolean;
+  onPress: (order: Order) => void;
+  onLongPress?: (order: Order) => void;
+}
+
+export const OrderCard = memo(
+  ({order, showsDate, isSelected, onPress, onLongPress}: OrderCardProps) => {
+    const {formatMoney, formatTime, formatDateTime} = useFormatter();
+    const isPending = useAppSelector(state => selectIsPending(state, order.id));
+    const isSelectable = isSelected !== undefined;
+    const details = joinDetails(
+      CHANNEL_LABELS[order.channel],
+      formatCount(countUnits(order.lines), 'item'),
+      (showsDate ? formatDateTime : formatTime)(order.created_at),
+    );
+
+    return (
+      <Card
+        role={isSelectable ? 'checkbox' : 'button'}
+        aria-checked={isSelected}
+        isSelected={isSelected}
+        onPress={() => onPress(order)}
+        onLongPress={onLongPress && (() => onLongPress(order))}
+        style={styles.card}>
+        {isSelectable && <CheckMark isChecked={isSelected} />}
+        <Stack gap="xs" fill>
+          <Row gap="xs" wrap>
+            <Text variant="overline" color="muted" style={styles.number}>
+              {formatOrderNumber(order)}
+            </Text>
+            {isPending && <PendingTag />}
+            <StatusTag status={order.status} />
+          </Row>
+          <Row gap="md">
+            <Text variant="subheading" numberOfLines={1} fill>
+              {order.customer_name}
+            </Text>
+            <Text variant="subheading">{formatMoney(order.grand_total_cents)}</Text>
+          </Row>
+          <Row gap="xs">
+            <Icon name={CHANNEL_ICONS[order.channel]} size={16} color="muted" />
+            <Text variant="caption" color="muted" numberOfLines={1} fill>
+              {details}
+            </Text>
+            <PaymentStatusText order={order} />
+          </Row>
+          {order.due_date !== null && !isClosedStatus(order.status) && (
+            <Row>
+              <DueTag order={order} />
+            </Row>
+          )}
+        </Stack>
+      </Card>
+    );
+  },
+);
+
+const styles = StyleSheet.create({
+  card: {flexDirection: 'row', alignItems: 'center'},
+  number: {flexGrow: 1},
+});

@@ -1,0 +1,37 @@
+import type {ReactElement} from 'react';
+import {Screen} from '../../../components';
+import {formatOrderNumber, type Order} from '../../../domain';
+import type {ScreenProps} from '../../../navigation/routes';
+import {useRefresh} from '../../../sync/hooks';
+import {OrderLoader} from '../components/OrderLoader';
+import {OrderActionBar, OrderActionSheets} from './actions/OrderActionBar';
+import {useOrderActions} from './actions/useOrderActions';
+import {OrderAlertBanner} from './OrderAlertBanner';
+import {OrderLinesCard} from './OrderLinesCard';
+import {OrderSummaryCard} from './OrderSummaryCard';
+import {OrderTimeline} from './OrderTimeline';
+
+export function OrderDetailScreen({route}: ScreenProps<'OrderDetail'>): ReactElement {
+  return (
+    <OrderLoader title="Order" orderId={route.params.orderId}>
+      {order => <OrderDetail key={order.id} order={order} />}
+    </OrderLoader>
+  );
+}
+
+function OrderDetail({order}: {order: Order}): ReactElement {
+  const refresh = useRefresh();
+  const actions = useOrderActions(order);
+  return (
+    <Screen
+      title={`Order ${formatOrderNumber(order)}`}
+      onRefresh={refresh}
+      footer={actions.length > 0 && <OrderActionBar order={order} actions={actions} />}>
+      <OrderAlertBanner order={order} />
+      <OrderSummaryCard order={order} />
+      <OrderLinesCard order={order} />
+      <OrderTimeline order={order} />
+      <OrderActionSheets actions={actions} />
+    </Screen>
+  );
+}

@@ -1,0 +1,34 @@
+import type {ReactElement} from 'react';
+import {ListRow, ProductTile, Text} from '../../../components';
+import type {OrderLine} from '../../../domain';
+import {useFormatter} from '../../../features/business/useFormatter';
+import {getStockWarning} from '../../../features/orders/stockWarning';
+import {formatNumber, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectProductById} from '../../../sync';
+import {LineDetails} from '../components/LineDetails';
+
+interface OrderLineRowProps {
+  line: OrderLine;
+  /** The units of the line's product that confirming the order would take from stock. */
+  requiredQty: number;
+  showsPackedQty: boolean;
+}
+
+export function OrderLineRow({line, requiredQty, showsPackedQty}: OrderLineRowProps): ReactElement {
+  const {formatMoney} = useFormatter();
+  const product = useAppSelector(state => selectProductById(state, line.product_id));
+  const details = joinDetails(
+    `${formatNumber(line.qty)} × ${formatMoney(line.unit_price_cents)}`,
+    showsPackedQty && `${formatNumber(line.packed_qty)} packed`,
+    line.returned_qty > 0 && `${formatNumber(line.returned_qty)} returned`,
+  );
+  return (
+    <ListRow
+      title={line.name}
+      subtitle={<LineDetails text={details} warning={getStockWarning(product, requiredQty)} />}
+      leading={<ProductTile name={line.name} />}
+      trailing={<Text variant="bodyStrong">{formatMoney(line.qty * line.unit_price_cents)}</Text>}
+    />
+  );
+}

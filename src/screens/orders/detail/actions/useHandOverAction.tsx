@@ -1,0 +1,20 @@
+import {useState} from 'react';
+import type {Order} from '../../../../domain';
+import {useCanTransition} from '../../../../features/orders/useCanTransition';
+import {HandOverSheet} from './HandOverSheet';
+import type {OrderAction} from './orderAction';
+
+export function useHandOverAction(order: Order): OrderAction | null {
+  const canDeliver = useCanTransition(order, 'delivered');
+  const [isSheetOpen, setIsSheetOpen] = useState(false);
+  if (!canDeliver || order.fulfilment_method === 'delivery') {
+    return null;
+  }
+  return {
+    label: 'Hand over',
+    icon: 'hand-extended-outline',
+    placement: 'primary',
+    onPress: () => setIsSheetOpen(true),
+    sheet: isSheetOpen && <HandOverSheet order={order} onClose={() => setIsSheetOpen(false)} />,
+  };
+}

@@ -1,0 +1,70 @@
+import {useState, type ReactElement} from 'react';
+import {Chip, Icon, IconButton, Row, Text, Touchable} from '../../../components';
+import type {Product} from '../../../domain';
+import {addProductUnit} from '../../../features/orders/form/draftLines';
+import {selectPopularProducts} from '../../../features/orders/form/productSuggestions';
+import {useAppSelector} from '../../../store';
+import {createStyles, radius, spacing} from '../../../theme';
+import {ProductPickerSheet} from './ProductPickerSheet';
+import {ProductScannerSheet} from './ProductScannerSheet';
+import type {OrderEditorState} from './useOrderEditor';
+
+export function AddProductControls({
+  lines,
+  setLines,
+}: Pick<OrderEditorState, 'lines' | 'setLines'>): ReactElement {
+  const styles = useStyles();
+  const popularProducts = useAppSelector(selectPopularProducts);
+  const [openSheet, setOpenSheet] = useState<'picker' | 'scanner' | null>(null);
+
+  const addProduct = (product: Product) => setLines(current => addProductUnit(current, product));
+  const sheetProps = {lines, onAdd: addProduct, onClose: () => setOpenSheet(null)};
+
+  return (
+    <>
+      <Row>
+        <Touchable onPress={() => setOpenSheet('picker')} style={styles.searchButton}>
+          <Icon name="magnify" color="muted" />
+          <Text color="muted">Add a product</Text>
+        </Touchable>
+        <IconButton
+          icon="barcode-scan"
+          label="Scan products"
+          variant="outlined"
+          onPress={() => setOpenSheet('scanner')}
+        />
+      </Row>
+      {lines.length === 0 && popularProducts.length > 0 && (
+        <Row wrap style={styles.suggestions}>
+          {popularProducts.map(product => (
+            <Chip
+              key={product.id}
+              label={product.name}
+              aria-label={`Add ${product.name}`}
+              icon="plus"
+              onPress={() => addProduct(product)}
+            />
+          ))}
+        </Row>
+      )}
+      {openSheet === 'picker' && <ProductPickerSheet {...sheetProps} />}
+      {openSheet === 'scanner' && <ProductScannerSheet {...sheetProps} />}
+    </>
+  );
+}
+
+const useStyles = createStyles(({colors}) => ({
+  searchButton: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 10,
+    minHeight: 48,
+    paddingHorizontal: 14,
+    borderRadius: radius.control,
+    borderWidth: 1,
+    borderColor: colors.border,
+    backgroundColor: colors.surface,
+  },
+  suggestions: {rowGap: spacing.xxs},
+}));

@@ -1,0 +1,21 @@
+import type {ReactElement} from 'react';
+import {Button, Row} from '../../../components';
+import {PrintButton} from '../components/PrintButton';
+import {BulkConfirmButton} from './BulkConfirmButton';
+import type {OrderSelection} from './useOrderSelection';
+
+/** Each action is a button that renders nothing for a role that cannot use it. */
+export function BulkActionBar({selection}: {selection: OrderSelection}): ReactElement {
+  const {orders, isAllSelected, toggleAll, stop} = selection;
+  return (
+    <Row wrap>
+      <Button
+        label={isAllSelected ? 'Select none' : 'Select all'}
+        variant="link"
+        onPress={toggleAll}
+      />
+      <PrintButton label="Print" orders={orders} initialType="label" />
+      <BulkConfirmButton orders={orders} onDone={stop} />
+    </Row>
+  );
+}
