@@ -3,9 +3,9 @@ import './browser/textInputState';
 
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';
+import {createSwitchableTransport} from '../src/testing/switchableTransport';
 import {applyLaunchOptions} from './browser/applyLaunchOptions';
 import {createBrowserPlatform} from './browser/createBrowserPlatform';
-import {createSwitchableTransport} from './fakes/switchableTransport';
 
 const platform = createBrowserPlatform();
 globalThis.previewPlatform = platform;

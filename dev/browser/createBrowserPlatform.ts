@@ -1,5 +1,6 @@
 import {createEmitter} from '../../src/platform';
 import {createFakePlatform} from '../fakes/createFakePlatform';
+import {withCameraImage} from '../fakes/withCameraImage';
 import type {DeviceOutput, PreviewPlatform} from '../previewPlatform';
 import {browserDatePicker} from './browserDatePicker';
 import {browserFilePicker} from './browserFilePicker';
@@ -18,6 +19,7 @@ export function createBrowserPlatform(): PreviewPlatform {
     ...fakes,
     outputs,
     appInfo: {...fakes.appInfo, defaultServerUrl: location.origin},
+    Camera: withCameraImage(fakes.Camera),
     datePicker: browserDatePicker,
     filePicker: browserFilePicker,
     imagePicker: createBrowserImagePicker(fakes.permissions),
