@@ -7,7 +7,7 @@ import {
   decideAuditStart,
 } from './auditRules.ts';
 import type {ChangeContext} from './context.ts';
-import {decideAssign, decideProof} from './deliveryRules.ts';
+import {decideAssign, decideProof, decideTransfer} from './deliveryRules.ts';
 import type {ChangeEffects, Decision} from './effects.ts';
 import {decideOrderCreate, decideOrderUpdate} from './orderEditRules.ts';
 import {decidePack, decideUnpack} from './packingRules.ts';
@@ -34,6 +34,7 @@ const DECIDERS: {
   'order.update': decideOrderUpdate,
   'order.transition': decideTransition,
   'order.assign': decideAssign,
+  'order.transfer': decideTransfer,
   'order.return': decideReturn,
   'order.pack': decidePack,
   'order.unpack': decideUnpack,

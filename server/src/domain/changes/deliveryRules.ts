@@ -2,7 +2,7 @@ import {DomainError} from '../errors.ts';
 import {MAX_ORDER_PROOF_COUNT} from '../limits.ts';
 import {assertPermission, wasAssignedTo, type Permission} from '../permissions.ts';
 import type {Member, Order} from '../records.ts';
-import {isAssignable} from '../statusFlow.ts';
+import {isAssignable, isDispatchedStatus} from '../statusFlow.ts';
 import {assertValid, requireOrder, requireRecord, type ChangeContext} from './context.ts';
 import type {Decision} from './effects.ts';
 import {assertOrderVersion, assertStatusAllows, buildStatusEffect} from './orderVersioning.ts';
@@ -39,6 +39,23 @@ export function requireDeliveryOrder(
   return readableOrder;
 }
 
+function buildAssignment(
+  context: ChangeContext,
+  order: Order,
+  driver_member_id: string,
+  reason?: string,
+): Decision {
+  assertHasAddress(order);
+  const driver = requireRecord(
+    context.records.getMember(driver_member_id),
+    'driver_member_id',
+    driver_member_id,
+  );
+  assertValid(isActiveDriver(driver), 'driver_member_id', 'must name an active driver');
+  const effect = buildStatusEffect(context, order, 'assigned', {driver_member_id, reason});
+  return {order: {...effect, fields: {driver_member_id}}};
+}
+
 export function decideAssign(
   {order_id, version, driver_member_id}: ChangePayload<'order.assign'>,
   context: ChangeContext,
@@ -47,14 +64,29 @@ export function decideAssign(
   assertPermission(context.actor.role, 'orders.assign');
   assertOrderVersion(order, version);
   assertStatusAllows(isAssignable(order), order, 'assigning');
-  assertHasAddress(order);
-  const driver = requireRecord(
-    context.records.getMember(driver_member_id),
-    'driver_member_id',
-    driver_member_id,
-  );
-  assertValid(isActiveDriver(driver), 'driver_member_id', 'must name an active driver');
-  const effect = buildStatusEffect(context, order, 'assigned', {driver_member_id});
+  return buildAssignment(context, order, driver_member_id);
+}
+
+/**
+ * Takes an open order from a driver who is leaving. Without a new driver, a parcel that was not
+ * picked up is packed again, and one that left the shop counts as a failed delivery.
+ */
+export function decideTransfer(
+  {order_id, driver_member_id, reason}: ChangePayload<'order.transfer'>,
+  context: ChangeContext,
+): Decision {
+  const order = requireOrder(context, order_id);
+  assertPermission(context.actor.role, 'orders.assign');
+  assertStatusAllows(isDispatchedStatus(order.status), order, 'transferring');
+  if (driver_member_id !== null) {
+    return buildAssignment(context, order, driver_member_id, reason);
+  }
+  const effect =
+    order.status === 'failed'
+      ? {order_id, at: context.at, is_versioned: true}
+      : buildStatusEffect(context, order, order.status === 'assigned' ? 'packed' : 'failed', {
+          reason,
+        });
   return {order: {...effect, fields: {driver_member_id}}};
 }
 

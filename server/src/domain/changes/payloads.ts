@@ -75,6 +75,7 @@ interface PayloadFieldsByType {
     tracking_number?: string | null;
   };
   'order.assign': OrderVersion & {driver_member_id: string};
+  'order.transfer': {order_id: string; driver_member_id: string | null; reason: string};
   'order.return': OrderVersion & {lines: ReturnLineInput[]; reason?: string | null};
   'order.pack': {order_id: string; line_id: string; delta: number};
   'order.unpack': {order_id: string};
@@ -110,8 +111,11 @@ export type ChangePayload<Type extends ChangeType = ChangeType> = {
   [Key in Type]: {type: Key} & PayloadFieldsByType[Key];
 }[Type];
 
-/** The types that a phone can queue. Assigning needs a connection; only the server raises alerts. */
-export type QueuedChangeType = Exclude<ChangeType, 'order.assign' | 'order.raise_alert'>;
+/** The types that a phone can queue. Assigning needs a connection; the server makes the others. */
+export type QueuedChangeType = Exclude<
+  ChangeType,
+  'order.assign' | 'order.transfer' | 'order.raise_alert'
+>;
 
 export const TABLES_BY_CHANGE_TYPE = {
   'product.create': 'products',
