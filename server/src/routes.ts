@@ -1,10 +1,28 @@
 import type {z} from 'zod';
+import {auditRoutes} from './audits/routes.ts';
 import {sessionRoutes} from './auth/sessionRoutes.ts';
 import {businessRoutes} from './business/routes.ts';
+import {batchRoute} from './changes/batchRoute.ts';
+import {directRoutes} from './changes/directRoutes.ts';
+import {changePayloadSchema} from './changes/payloadSchemas.ts';
 import {healthRoutes} from './health/routes.ts';
 import type {Route} from './http/defineRoute.ts';
+import {orderRoutes} from './orders/routes.ts';
+import {productRoutes} from './products/routes.ts';
+import {socketEventsSchema} from './realtime/events.ts';
+import {syncRoutes} from './sync/routes.ts';
 
-export const routes: Route[] = [...healthRoutes, ...sessionRoutes, ...businessRoutes];
+export const routes: Route[] = [
+  batchRoute,
+  ...directRoutes,
+  ...syncRoutes,
+  ...orderRoutes,
+  ...productRoutes,
+  ...auditRoutes,
+  ...healthRoutes,
+  ...sessionRoutes,
+  ...businessRoutes,
+];
 
 /** Named schemas that belong in the OpenAPI document although no route uses them. */
-export const componentSchemas: z.ZodType[] = [];
+export const componentSchemas: z.ZodType[] = [changePayloadSchema, socketEventsSchema];

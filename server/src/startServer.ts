@@ -5,6 +5,7 @@ import https from 'node:https';
 import type {AddressInfo} from 'node:net';
 import type {Logger} from 'pino';
 import {createServerKeys} from './auth/keys.ts';
+import {createWriteQueue} from './changes/writeQueue.ts';
 import type {ServerConfig} from './config.ts';
 import type {ServerContext} from './context.ts';
 import {createDatabase} from './database/database.ts';
@@ -14,6 +15,7 @@ import {createJobQueue} from './jobs/jobQueue.ts';
 import {jobDefinitions} from './jobs/registry.ts';
 import {createLogger} from './logger.ts';
 import {createMailer} from './mail/mailer.ts';
+import {createRealtime} from './realtime/realtime.ts';
 import {routes} from './routes.ts';
 
 /** Longer than the app's 30-second pull interval and the 60-second idle timeout of most proxies. */
@@ -48,16 +50,29 @@ export async function startServer(
   const database = createDatabase(pool);
   const jobs = createJobQueue(pool, logger);
   const mailer = createMailer({config, keys, jobs, logger});
-  const context: ServerContext = {config, keys, logger, database, pool, jobs, mailer};
+  const realtime = createRealtime({config, keys, logger, pool, database});
+  const writeQueue = createWriteQueue();
+  const context: ServerContext = {
+    config,
+    keys,
+    logger,
+    database,
+    pool,
+    jobs,
+    mailer,
+    realtime,
+    writeQueue,
+  };
 
   await jobs.start(context, jobDefinitions);
   httpServer.on('request', createApp(context, routes));
+  realtime.attachTo(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const {port} = httpServer.address() as AddressInfo;
   logger.info({host: config.HOST, port}, 'Server listening');
 
   async function stop(): Promise<void> {
-    await once(httpServer.close(), 'close');
+    await realtime.stop();
     await mailer.flush();
     await jobs.stop();
     await pool.end();

@@ -1,51 +1,252 @@
-import {baseApi as api} from './baseApi';
+import { baseApi as api } from "./baseApi";
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: build => ({
+  endpoints: (build) => ({
+    pushChanges: build.mutation<PushChangesApiResponse, PushChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/changes`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    transitionOrder: build.mutation<
+      TransitionOrderApiResponse,
+      TransitionOrderApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/transition`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    assignOrder: build.mutation<AssignOrderApiResponse, AssignOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/assign`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    applyAudit: build.mutation<ApplyAuditApiResponse, ApplyAuditApiArg>({
+      query: (queryArg) => ({
+        url: `/audits/${encodeURIComponent(String(queryArg.id))}/apply`,
+        method: "POST",
+        body: queryArg.body,
+      }),
+    }),
+    pullChanges: build.query<PullChangesApiResponse, PullChangesApiArg>({
+      query: (queryArg) => ({
+        url: `/sync`,
+        params: {
+          since: queryArg.since,
+        },
+      }),
+    }),
+    listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
+      query: (queryArg) => ({
+        url: `/orders`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          status: queryArg.status,
+          channel: queryArg.channel,
+          created_from: queryArg.createdFrom,
+          created_to: queryArg.createdTo,
+          unpaid: queryArg.unpaid,
+          driver_member_id: queryArg.driverMemberId,
+          product_id: queryArg.productId,
+          customer_key: queryArg.customerKey,
+        },
+      }),
+    }),
+    getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
+      query: (queryArg) => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listStockMovements: build.query<
+      ListStockMovementsApiResponse,
+      ListStockMovementsApiArg
+    >({
+      query: (queryArg) => ({
+        url: `/products/${encodeURIComponent(String(queryArg.id))}/movements`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    listAudits: build.query<ListAuditsApiResponse, ListAuditsApiArg>({
+      query: (queryArg) => ({
+        url: `/audits`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    getAudit: build.query<GetAuditApiResponse, GetAuditApiArg>({
+      query: (queryArg) => ({
+        url: `/audits/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({url: `/health`}),
+      query: () => ({ url: `/health` }),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/signup`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/login`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
-    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
-      query: queryArg => ({
+    refreshTokens: build.mutation<
+      RefreshTokensApiResponse,
+      RefreshTokensApiArg
+    >({
+      query: (queryArg) => ({
         url: `/auth/refresh`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: queryArg => ({
+      query: (queryArg) => ({
         url: `/auth/logout`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
-    createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
-      query: queryArg => ({
+    createBusiness: build.mutation<
+      CreateBusinessApiResponse,
+      CreateBusinessApiArg
+    >({
+      query: (queryArg) => ({
         url: `/business`,
-        method: 'POST',
+        method: "POST",
         body: queryArg.body,
       }),
     }),
   }),
   overrideExisting: false,
 });
-export {injectedRtkApi as generatedApi};
+export { injectedRtkApi as generatedApi };
+export type PushChangesApiResponse = /** status 200 OK */ {
+  results: ChangeResult[];
+};
+export type PushChangesApiArg = {
+  body: {
+    sent_at: string;
+    changes: Change[];
+  };
+};
+export type TransitionOrderApiResponse = /** status 200 OK */ OrderResult;
+export type TransitionOrderApiArg = {
+  id: string;
+  body: {
+    change_id?: string;
+    created_at?: string;
+    sent_at?: string;
+    depends_on_change_id?: string | null;
+    version: number;
+    to_status: OrderStatus;
+    reason?: string | null;
+    allow_insufficient_stock?: boolean;
+    packing_override?: "in_parcel" | "missing";
+    tracking_number?: string | null;
+  };
+};
+export type AssignOrderApiResponse = /** status 200 OK */ OrderResult;
+export type AssignOrderApiArg = {
+  id: string;
+  body: {
+    change_id?: string;
+    created_at?: string;
+    sent_at?: string;
+    depends_on_change_id?: string | null;
+    version: number;
+    driver_member_id: string;
+  };
+};
+export type ApplyAuditApiResponse = /** status 200 OK */ {
+  audit?: Audit;
+  sync_version: number;
+};
+export type ApplyAuditApiArg = {
+  id: string;
+  body: {
+    change_id?: string;
+    created_at?: string;
+    sent_at?: string;
+    depends_on_change_id?: string | null;
+  };
+};
+export type PullChangesApiResponse = /** status 200 OK */ SyncPage;
+export type PullChangesApiArg = {
+  /** A missing, foreign or future cursor starts a full sync */
+  since?: string;
+};
+export type ListOrdersApiResponse = /** status 200 OK */ {
+  orders: Order[];
+  next_cursor: string | null;
+};
+export type ListOrdersApiArg = {
+  /** next_cursor of the previous page */
+  cursor?: string;
+  limit?: number;
+  /** An order number or reference, or part of a customer name or phone */
+  search?: string;
+  status?: OrderStatus;
+  channel?: OrderChannel;
+  /** The first instant, or the first day in the business's time zone */
+  createdFrom?: string;
+  /** The first excluded instant, or the last day in the business's time zone */
+  createdTo?: string;
+  unpaid?: boolean;
+  driverMemberId?: string;
+  productId?: string;
+  customerKey?: string;
+};
+export type GetOrderApiResponse = /** status 200 OK */ {
+  order: Order;
+};
+export type GetOrderApiArg = {
+  id: string;
+};
+export type ListStockMovementsApiResponse = /** status 200 OK */ {
+  movements: StockMovement[];
+  next_cursor: string | null;
+};
+export type ListStockMovementsApiArg = {
+  id: string;
+  /** next_cursor of the previous page */
+  cursor?: string;
+  limit?: number;
+};
+export type ListAuditsApiResponse = /** status 200 OK */ {
+  audits: AuditSummary[];
+  next_cursor: string | null;
+};
+export type ListAuditsApiArg = {
+  /** next_cursor of the previous page */
+  cursor?: string;
+  limit?: number;
+};
+export type GetAuditApiResponse = /** status 200 OK */ {
+  audit: Audit;
+};
+export type GetAuditApiArg = {
+  id: string;
+};
 export type GetHealthApiResponse = /** status 200 OK */ {
-  status: 'ok';
-  service: 'packrun';
+  status: "ok";
+  service: "packrun";
 };
 export type GetHealthApiArg = void;
 export type SignUpApiResponse = /** status 200 OK */ Tokens;
@@ -84,38 +285,38 @@ export type CreateBusinessApiArg = {
   };
 };
 export type ErrorCode =
-  | 'validation_failed'
-  | 'wrong_password'
-  | 'invalid_code'
-  | 'unauthenticated'
-  | 'invalid_credentials'
-  | 'forbidden'
-  | 'membership_required'
-  | 'membership_ended'
-  | 'business_deleted'
-  | 'not_found'
-  | 'already_exists'
-  | 'version_conflict'
-  | 'invalid_transition'
-  | 'insufficient_stock'
-  | 'product_unavailable'
-  | 'packing_incomplete'
-  | 'quantity_exceeded'
-  | 'amount_exceeded'
-  | 'address_required'
-  | 'duplicate_sku'
-  | 'duplicate_barcode'
-  | 'audit_closed'
-  | 'dependency_failed'
-  | 'email_taken'
-  | 'already_member'
-  | 'last_admin'
-  | 'driver_has_open_orders'
-  | 'currency_locked'
-  | 'payload_too_large'
-  | 'rate_limited'
-  | 'internal_error'
-  | 'service_unavailable';
+  | "validation_failed"
+  | "wrong_password"
+  | "invalid_code"
+  | "unauthenticated"
+  | "invalid_credentials"
+  | "forbidden"
+  | "membership_required"
+  | "membership_ended"
+  | "business_deleted"
+  | "not_found"
+  | "already_exists"
+  | "version_conflict"
+  | "invalid_transition"
+  | "insufficient_stock"
+  | "product_unavailable"
+  | "packing_incomplete"
+  | "quantity_exceeded"
+  | "amount_exceeded"
+  | "address_required"
+  | "duplicate_sku"
+  | "duplicate_barcode"
+  | "audit_closed"
+  | "dependency_failed"
+  | "email_taken"
+  | "already_member"
+  | "last_admin"
+  | "driver_has_open_orders"
+  | "currency_locked"
+  | "payload_too_large"
+  | "rate_limited"
+  | "internal_error"
+  | "service_unavailable";
 export type ApiError = {
   code: ErrorCode;
   message: string;
@@ -123,14 +324,413 @@ export type ApiError = {
     [key: string]: unknown;
   };
 };
+export type ChangeResult = {
+  id: string;
+  status: "applied" | "rejected" | "deferred";
+  sync_version?: number;
+  error?: ApiError;
+};
 export type ErrorResponse = {
   error: ApiError;
+};
+export type LineInput = {
+  id: string;
+  product_id: string;
+  qty: number;
+  unit_price_cents: number;
+};
+export type OrderChannel =
+  "in_store" | "phone" | "web" | "marketplace" | "other";
+export type FulfilmentMethod = "delivery" | "collection" | "carrier";
+export type OrderStatus =
+  | "new"
+  | "confirmed"
+  | "packing"
+  | "packed"
+  | "assigned"
+  | "out_for_delivery"
+  | "delivered"
+  | "failed"
+  | "cancelled";
+export type PaymentMethod = "cash" | "card" | "transfer" | "online";
+export type ChangePayload =
+  | {
+      type: "product.create";
+      product_id: string;
+      stock?: number;
+      name: string;
+      sku: string;
+      price_cents: number;
+      barcode?: string | null;
+      alternate_barcodes?: string[];
+      low_stock_threshold?: number;
+      available?: boolean;
+      photo_url?: string | null;
+      category?: string | null;
+      shelf_location?: string | null;
+      is_stock_tracked?: boolean;
+      is_archived?: boolean;
+    }
+  | {
+      type: "product.update";
+      product_id: string;
+      name?: string;
+      sku?: string;
+      price_cents?: number;
+      barcode?: string | null;
+      alternate_barcodes?: string[];
+      low_stock_threshold?: number;
+      available?: boolean;
+      photo_url?: string | null;
+      category?: string | null;
+      shelf_location?: string | null;
+      is_stock_tracked?: boolean;
+      is_archived?: boolean;
+    }
+  | {
+      type: "product.link_barcode";
+      product_id: string;
+      barcode: string;
+    }
+  | {
+      type: "stock.adjust";
+      product_id: string;
+      delta: number;
+      reason: "received" | "damaged" | "correction";
+      note?: string | null;
+    }
+  | {
+      type: "order.create";
+      order_id: string;
+      external_number?: string | null;
+      lines: LineInput[];
+      channel: OrderChannel;
+      customer_name: string;
+      customer_phone?: string | null;
+      address?: string | null;
+      note?: string | null;
+      fulfilment_method?: FulfilmentMethod;
+      due_date?: string | null;
+      delivery_fee_cents?: number;
+      discount_cents?: number;
+      tax_cents?: number;
+    }
+  | {
+      type: "order.update";
+      order_id: string;
+      version: number;
+      changed_lines?: LineInput[];
+      removed_line_ids?: string[];
+      allow_insufficient_stock?: boolean;
+      channel?: OrderChannel;
+      customer_name?: string;
+      customer_phone?: string | null;
+      address?: string | null;
+      note?: string | null;
+      fulfilment_method?: FulfilmentMethod;
+      due_date?: string | null;
+      delivery_fee_cents?: number;
+      discount_cents?: number;
+      tax_cents?: number;
+    }
+  | {
+      type: "order.transition";
+      order_id: string;
+      version: number;
+      to_status: OrderStatus;
+      reason?: string | null;
+      allow_insufficient_stock?: boolean;
+      packing_override?: "in_parcel" | "missing";
+      tracking_number?: string | null;
+    }
+  | {
+      type: "order.return";
+      order_id: string;
+      version: number;
+      lines: {
+        line_id: string;
+        restock_qty: number;
+        write_off_qty: number;
+      }[];
+      reason?: string | null;
+    }
+  | {
+      type: "order.pack";
+      order_id: string;
+      line_id: string;
+      delta: number;
+    }
+  | {
+      type: "order.unpack";
+      order_id: string;
+    }
+  | {
+      type: "order.proof";
+      order_id: string;
+      recipient_name?: string | null;
+      photo_url?: string | null;
+      signature_path?: string | null;
+    }
+  | {
+      type: "order.dismiss_alert";
+      order_id: string;
+    }
+  | {
+      type: "payment.record";
+      order_id: string;
+      payment_id: string;
+      amount_cents: number;
+      method: PaymentMethod;
+      holder_member_id?: string;
+    }
+  | {
+      type: "cash.hand_in";
+      driver_member_id: string;
+      expected_cents: number;
+      received_cents: number;
+      note?: string | null;
+    }
+  | {
+      type: "audit.start";
+      audit_id: string;
+    }
+  | {
+      type: "audit.apply";
+      audit_id: string;
+    }
+  | {
+      type: "audit.discard";
+      audit_id: string;
+    }
+  | {
+      type: "audit.count";
+      audit_id: string;
+      product_id: string;
+      delta: number;
+    }
+  | {
+      type: "audit.reset_count";
+      audit_id: string;
+      product_id: string;
+    };
+export type Change = {
+  id: string;
+  table: string;
+  payload?: ChangePayload;
+  created_at: string;
+  depends_on_change_id?: string | null;
+};
+export type OrderLine = {
+  id: string;
+  product_id: string;
+  name: string;
+  sku: string;
+  qty: number;
+  unit_price_cents: number;
+  packed_qty: number;
+  returned_qty: number;
+};
+export type StatusEvent = {
+  id: string;
+  order_version: number;
+  from_status: OrderStatus;
+  to_status: OrderStatus;
+  member_id: string | null;
+  driver_member_id: string | null;
+  reason: string | null;
+  at: string;
+};
+export type Payment = {
+  id: string;
+  amount_cents: number;
+  method: PaymentMethod;
+  member_id: string | null;
+  holder_member_id: string | null;
+  at: string;
+};
+export type DeliveryProof = {
+  recipient_name: string | null;
+  photo_url: string | null;
+  signature_path: string | null;
+  member_id: string | null;
+  at: string;
+};
+export type Order = {
+  id: string;
+  business_id: string;
+  /** Null only on a phone, before the order syncs */
+  number: number | null;
+  external_number: string | null;
+  channel: OrderChannel;
+  customer_name: string;
+  customer_phone: string | null;
+  address: string | null;
+  note: string | null;
+  status: OrderStatus;
+  fulfilment_method: FulfilmentMethod;
+  due_date: string | null;
+  tracking_number: string | null;
+  total_cents: number;
+  delivery_fee_cents: number;
+  discount_cents: number;
+  tax_cents: number;
+  grand_total_cents: number;
+  returned_cents: number;
+  paid_cents: number;
+  amount_due_cents: number;
+  sales_cents: number;
+  driver_member_id: string | null;
+  needs_unpacking: boolean;
+  alert: string | null;
+  created_by: string | null;
+  created_at: string;
+  updated_at: string;
+  closed_at: string | null;
+  version: number;
+  sync_version: number;
+  lines: OrderLine[];
+  events: StatusEvent[];
+  payments: Payment[];
+  proofs: DeliveryProof[];
+};
+export type OrderResult = {
+  order?: Order;
+  sync_version: number;
+};
+export type OrderConflict = {
+  error: ApiError;
+  order?: Order;
+};
+export type AuditCount = {
+  product_id: string;
+  counted: number;
+  expected: number;
+  first_counted_at: string;
+  needs_recount: boolean;
+};
+export type Audit = {
+  id: string;
+  business_id: string;
+  status: "open" | "applied" | "discarded";
+  started_by: string | null;
+  started_at: string;
+  closed_at: string | null;
+  sync_version: number;
+  counts: AuditCount[];
+  resets: {
+    product_id: string;
+    member_id: string | null;
+    at: string;
+  }[];
+};
+export type Business = {
+  id: string;
+  name: string;
+  currency: string;
+  time_zone: string;
+  utc_offsets: {
+    starts_at: string;
+    offset_minutes: number;
+  }[];
+  address: string | null;
+  phone: string | null;
+  tax_number: string | null;
+  receipt_footer: string | null;
+  created_at: string;
+  deletion_requested_at: string | null;
+  sync_version: number;
+};
+export type Role = "admin" | "manager" | "sales" | "warehouse" | "driver";
+export type Member = {
+  id: string;
+  business_id: string;
+  user_id: string | null;
+  email: string;
+  name: string;
+  role: Role;
+  status: "invited" | "active" | "removed";
+  cash_in_hand_cents: number;
+  sync_version: number;
+};
+export type Product = {
+  id: string;
+  business_id: string;
+  name: string;
+  sku: string;
+  barcode: string | null;
+  alternate_barcodes: string[];
+  price_cents: number;
+  stock: number;
+  low_stock_threshold: number;
+  available: boolean;
+  photo_url: string | null;
+  category: string | null;
+  shelf_location: string | null;
+  is_stock_tracked: boolean;
+  is_archived: boolean;
+  last_counted_at: string | null;
+  updated_at: string;
+  sync_version: number;
+};
+export type SyncPage = {
+  cursor: string;
+  has_more: boolean;
+  /** True on the first page of a full sync, which replaces the cache */
+  is_full_sync: boolean;
+  business: Business;
+  members: Member[];
+  products: Product[];
+  orders: Order[];
+  audits: Audit[];
+  /** For a driver: every order that the phone may keep */
+  assigned_order_ids?: string[];
+};
+export type StockMovement = {
+  id: string;
+  product_id: string;
+  /** Rises in the order in which the server recorded movements */
+  position: number;
+  delta: number;
+  /** The product's stock after this movement */
+  balance: number;
+  reason:
+    "sale" | "cancel_return" | "received" | "damaged" | "correction" | "audit";
+  note: string | null;
+  order_id: string | null;
+  order_number: number | null;
+  member_id: string | null;
+  at: string;
+};
+export type AuditSummary = {
+  id: string;
+  status: "open" | "applied" | "discarded";
+  started_by: string | null;
+  started_at: string;
+  closed_at: string | null;
+  product_count: number;
+  difference_count: number;
 };
 export type Tokens = {
   access_token: string;
   refresh_token: string;
 };
 export const {
+  usePushChangesMutation,
+  useTransitionOrderMutation,
+  useAssignOrderMutation,
+  useApplyAuditMutation,
+  usePullChangesQuery,
+  useLazyPullChangesQuery,
+  useListOrdersQuery,
+  useLazyListOrdersQuery,
+  useGetOrderQuery,
+  useLazyGetOrderQuery,
+  useListStockMovementsQuery,
+  useLazyListStockMovementsQuery,
+  useListAuditsQuery,
+  useLazyListAuditsQuery,
+  useGetAuditQuery,
+  useLazyGetAuditQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useSignUpMutation,

@@ -1,0 +1,20 @@
+import pLimit, {type LimitFunction} from 'p-limit';
+
+/**
+ * Runs this process's writes to one business one at a time. They would wait for the business row
+ * anyway, and waiting here holds no database connection.
+ */
+export interface WriteQueue {
+  runWrite<Result>(businessId: string, write: () => Promise<Result>): Promise<Result>;
+}
+
+export function createWriteQueue(): WriteQueue {
+  const limitersByBusinessId = new Map<string, LimitFunction>();
+  return {
+    runWrite(businessId, write) {
+      const limiter = limitersByBusinessId.get(businessId) ?? pLimit(1);
+      limitersByBusinessId.set(businessId, limiter);
+      return limiter(write);
+    },
+  };
+}

@@ -1,0 +1,127 @@
+import {sql, type RawBuilder} from 'kysely';
+import {DateTime} from 'luxon';
+import {z} from 'zod';
+import type {MemberAuth} from '../auth/authenticate.ts';
+import type {Database} from '../database/database.ts';
+import {
+  hasPermission,
+  isClosedStatus,
+  MAX_NAME_LENGTH,
+  parseOrderSearch,
+  type Order,
+} from '../domain/index.ts';
+import {
+  createTextSchema,
+  dateSchema,
+  longTextSchema,
+  timestampSchema,
+  uuidSchema,
+} from '../http/schemas.ts';
+import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
+import {readBusiness} from '../records/readRecords.ts';
+import {orderChannelSchema, orderStatusSchema} from '../records/schemas.ts';
+import {selectOrders} from '../records/selectRecords.ts';
+
+const timeBoundSchema = z.union([dateSchema, timestampSchema]).optional();
+
+export const orderListQuerySchema = pageQuerySchema.extend({
+  search: createTextSchema(MAX_NAME_LENGTH)
+    .optional()
+    .meta({description: 'An order number or reference, or part of a customer name or phone'}),
+  status: orderStatusSchema.optional(),
+  channel: orderChannelSchema.optional(),
+  created_from: timeBoundSchema.meta({
+    description: "The first instant, or the first day in the business's time zone",
+  }),
+  created_to: timeBoundSchema.meta({
+    description: "The first excluded instant, or the last day in the business's time zone",
+  }),
+  unpaid: z.stringbool().optional().meta({type: 'boolean'}),
+  driver_member_id: uuidSchema.optional(),
+  product_id: uuidSchema.optional(),
+  customer_key: longTextSchema.optional(),
+});
+
+type OrderListQuery = z.output<typeof orderListQuerySchema>;
+type Condition = RawBuilder<boolean>;
+
+const orderKeySchema = z.object({created_at: timestampSchema, number: z.int32()});
+
+function buildSearchCondition(search: string): Condition {
+  const {text, labels} = parseOrderSearch(search);
+  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  const labelConditions = labels.map(label =>
+    'number' in label
+      ? sql`number = ${label.number}`
+      : sql`id between ${label.reference.padEnd(32, '0')} and ${label.reference.padEnd(32, 'F')}`,
+  );
+  return sql`(${sql.join([sql`search_text like ${pattern}`, ...labelConditions], sql` or `)})`;
+}
+
+async function buildTimeConditions(
+  database: Database,
+  businessId: string,
+  {created_from, created_to}: OrderListQuery,
+): Promise<Condition[]> {
+  if (!created_from && !created_to) {
+    return [];
+  }
+  const {time_zone: zone} = await readBusiness(database, businessId);
+  const conditions: Condition[] = [];
+  if (created_from) {
+    conditions.push(sql`created_at >= ${DateTime.fromISO(created_from, {zone}).toJSDate()}`);
+  }
+  if (created_to) {
+    const bound = DateTime.fromISO(created_to, {zone});
+    const isDay = dateSchema.safeParse(created_to).success;
+    conditions.push(
+      sql`created_at < ${(isDay ? bound.plus({days: 1}).startOf('day') : bound).toJSDate()}`,
+    );
+  }
+  return conditions;
+}
+
+function buildFilterConditions(auth: MemberAuth, query: OrderListQuery): Condition[] {
+  const {search, status, channel, unpaid, driver_member_id, product_id, customer_key} = query;
+  const lastKey = parsePageCursor(orderKeySchema, query.cursor);
+  const conditions: (Condition | false | '' | undefined)[] = [
+    sql`business_id = ${auth.business_id}`,
+    !hasPermission(auth.role, 'orders.read_all') && sql`driver_member_id = ${auth.member_id}`,
+    lastKey && sql`(created_at, number) < (${lastKey.created_at}, ${lastKey.number})`,
+    search && buildSearchCondition(search),
+    status && sql`status = ${status}`,
+    // Implied by the status, and lets the closed_at index find the few open orders.
+    status && !isClosedStatus(status) && sql`closed_at is null`,
+    channel && sql`channel = ${channel}`,
+    unpaid && sql`amount_due_cents > 0`,
+    driver_member_id && sql`driver_member_id = ${driver_member_id}`,
+    customer_key && sql`customer_key = ${customer_key}`,
+    product_id &&
+      sql`id in (select order_id from order_lines
+      where business_id = ${auth.business_id} and product_id = ${product_id})`,
+  ];
+  return conditions.filter(condition => typeof condition === 'object');
+}
+
+/** Lists orders of any age, newest first. */
+export async function listOrders(
+  database: Database,
+  auth: MemberAuth,
+  query: OrderListQuery,
+): Promise<{orders: Order[]; next_cursor: string | null}> {
+  const conditions = [
+    ...buildFilterConditions(auth, query),
+    ...(await buildTimeConditions(database, auth.business_id, query)),
+  ];
+  const rows = await selectOrders(database)
+    .where(builder => builder.and(conditions))
+    .orderBy('orders.created_at', 'desc')
+    .orderBy('orders.number', 'desc')
+    .limit(query.limit + 1)
+    .execute();
+  const {items, next_cursor} = buildPage(rows, query.limit, ({created_at, number}) => ({
+    created_at,
+    number,
+  }));
+  return {orders: items, next_cursor};
+}

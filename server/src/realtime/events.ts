@@ -1,0 +1,47 @@
+import type {DefaultEventsMap, Server} from 'socket.io';
+import {z} from 'zod';
+import type {MemberAuth} from '../auth/authenticate.ts';
+import {
+  auditSchema,
+  businessSchema,
+  memberSchema,
+  orderSchema,
+  productSchema,
+} from '../records/schemas.ts';
+
+export const socketEventsSchema = z
+  .object({
+    'order:updated': orderSchema,
+    'order:assigned': orderSchema,
+    'order:unassigned': z.object({id: z.guid()}),
+    'product:updated': productSchema,
+    'member:updated': memberSchema,
+    'audit:updated': auditSchema,
+    'business:updated': businessSchema,
+    'sync:available': z
+      .object({})
+      .meta({description: 'Too many records changed to send; call /sync'}),
+  })
+  .meta({id: 'SocketEvents', description: 'The payload of each Socket.IO event, by event name'});
+
+type SocketEvents = z.output<typeof socketEventsSchema>;
+type EmittedEvents = {[Name in keyof SocketEvents]: (payload: SocketEvents[Name]) => void};
+
+export type SocketServer = Server<DefaultEventsMap, EmittedEvents, DefaultEventsMap, MemberAuth>;
+
+export function getBusinessRoom(businessId: string): string {
+  return `business:${businessId}`;
+}
+
+/** Drivers stay out of the business room, which carries every customer's details. */
+export function getDriversRoom(businessId: string): string {
+  return `drivers:${businessId}`;
+}
+
+export function getMemberRoom(memberId: string): string {
+  return `member:${memberId}`;
+}
+
+export function getSessionRoom(sessionId: string): string {
+  return `session:${sessionId}`;
+}
