@@ -4,16 +4,35 @@ export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create type member_role as enum ('admin', 'manager', 'sales', 'warehouse', 'driver');
     create type member_status as enum ('invited', 'active', 'removed');
-    create type membership_end_reason as enum ('member_removed', 'business_deleted');
+    create type membership_end_reason as enum ('membership_ended', 'business_deleted');
     create type mail_token_purpose as enum ('magic', 'reset', 'confirm', 'invite');
+
+    create table businesses (
+      id uuid primary key default gen_random_uuid(),
+      name text not null,
+      currency char(3) not null,
+      time_zone text not null,
+      address text,
+      phone text,
+      tax_number text,
+      receipt_footer text,
+      created_at timestamptz not null default now(),
+      deletion_requested_at timestamptz,
+      sync_version bigint not null default 1,
+      profile_sync_version bigint not null default 1,
+      last_order_number integer not null default 0
+    );
 
     create table users (
       id uuid primary key default gen_random_uuid(),
       email text not null unique check (email = lower(email)),
       name text not null,
       password_hash text,
+      needs_new_password boolean not null default false,
       email_confirmed_at timestamptz,
+      signup_device_hash text,
       membership_end_reason membership_end_reason,
+      membership_end_business_id uuid references businesses on delete set null,
       created_at timestamptz not null default now()
     );
 
@@ -34,22 +53,6 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on refresh_tokens (session_id);
 
-    create table businesses (
-      id uuid primary key default gen_random_uuid(),
-      name text not null,
-      currency char(3) not null,
-      time_zone text not null,
-      address text,
-      phone text,
-      tax_number text,
-      receipt_footer text,
-      created_at timestamptz not null default now(),
-      deletion_requested_at timestamptz,
-      sync_version bigint not null default 1,
-      profile_sync_version bigint not null default 1,
-      last_order_number integer not null default 0
-    );
-
     create table members (
       id uuid primary key default gen_random_uuid(),
       business_id uuid not null references businesses on delete cascade,
@@ -64,10 +67,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       constraint members_active_has_user check (status <> 'active' or user_id is not null)
     );
     create index on members (user_id);
-    create index on members (email) where status = 'invited';
     create unique index members_active_user_key on members (user_id) where status = 'active';
-    create unique index members_current_email_key on members (business_id, email)
-      where status <> 'removed';
+    create unique index members_email_key on members (business_id, email) where email <> '';
 
     create table mail_tokens (
       token_hash text primary key,

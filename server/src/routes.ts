@@ -1,5 +1,7 @@
 import type {z} from 'zod';
+import {accountRoutes} from './account/routes.ts';
 import {auditRoutes} from './audits/routes.ts';
+import {mailSignInRoutes} from './auth/mailSignInRoutes.ts';
 import {sessionRoutes} from './auth/sessionRoutes.ts';
 import {businessRoutes} from './business/routes.ts';
 import {batchRoute} from './changes/batchRoute.ts';
@@ -7,10 +9,13 @@ import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
 import {healthRoutes} from './health/routes.ts';
 import type {Route} from './http/defineRoute.ts';
+import {linkRoutes} from './mail/linkRoutes.ts';
 import {orderRoutes} from './orders/routes.ts';
 import {productRoutes} from './products/routes.ts';
 import {socketEventsSchema} from './realtime/events.ts';
 import {syncRoutes} from './sync/routes.ts';
+import {inviteRoutes} from './team/inviteRoutes.ts';
+import {memberRoutes} from './team/memberRoutes.ts';
 
 export const routes: Route[] = [
   batchRoute,
@@ -21,7 +26,12 @@ export const routes: Route[] = [
   ...auditRoutes,
   ...healthRoutes,
   ...sessionRoutes,
+  ...mailSignInRoutes,
+  ...linkRoutes,
+  ...accountRoutes,
   ...businessRoutes,
+  ...inviteRoutes,
+  ...memberRoutes,
 ];
 
 /** Named schemas that belong in the OpenAPI document although no route uses them. */

@@ -7,7 +7,7 @@ export function hashPassword(password: string): Promise<string> {
 }
 
 export async function verifyPassword(
-  passwordHash: string | null | undefined,
+  passwordHash: string | null,
   password: string,
 ): Promise<boolean> {
   if (!passwordHash) {

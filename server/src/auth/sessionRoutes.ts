@@ -1,11 +1,16 @@
 import {z} from 'zod';
-import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
 import {emailSchema, nameSchema} from '../http/schemas.ts';
-import {hashPassword, verifyPassword} from './passwords.ts';
-import {consumeRateLimit, resetRateLimit} from './rateLimits.ts';
-import {currentPasswordSchema, newPasswordSchema, secretSchema, tokensSchema} from './schemas.ts';
-import {createSession, revokeSessionByRefreshToken, rotateRefreshToken} from './sessions.ts';
+import {logIn, signUp} from './passwordSignIn.ts';
+import {revokeSessionByRefreshToken} from './revokeSessions.ts';
+import {
+  currentPasswordSchema,
+  deviceIdSchema,
+  newPasswordSchema,
+  secretSchema,
+  tokensSchema,
+} from './schemas.ts';
+import {rotateRefreshToken} from './sessions.ts';
 
 export const sessionRoutes = [
   defineRoute({
@@ -14,19 +19,15 @@ export const sessionRoutes = [
     operationId: 'signUp',
     summary: 'Create a user and sign in',
     access: 'public',
-    body: z.object({email: emailSchema, password: newPasswordSchema, name: nameSchema}),
+    isRateLimited: true,
+    body: z.object({
+      email: emailSchema,
+      password: newPasswordSchema,
+      name: nameSchema,
+      device_id: deviceIdSchema,
+    }),
     responses: {200: tokensSchema},
-    async handler({context, body: {email, name, password}}) {
-      const user = await context.database
-        .insertInto('users')
-        .values({email, name, password_hash: await hashPassword(password)})
-        .onConflict(conflict => conflict.column('email').doNothing())
-        .returning('id')
-        .executeTakeFirstOrThrow(
-          () => new DomainError('email_taken', 'email already has an account'),
-        );
-      return createSession(context, user.id);
-    },
+    handler: ({context, body}) => signUp(context, body),
   }),
   defineRoute({
     method: 'post',
@@ -34,21 +35,10 @@ export const sessionRoutes = [
     operationId: 'logIn',
     summary: 'Sign in with a password',
     access: 'public',
+    isRateLimited: true,
     body: z.object({email: emailSchema, password: currentPasswordSchema}),
     responses: {200: tokensSchema},
-    async handler({context, body: {email, password}}) {
-      await consumeRateLimit(context, 'passwordAttempts', email);
-      const user = await context.database
-        .selectFrom('users')
-        .select(['id', 'password_hash'])
-        .where('email', '=', email)
-        .executeTakeFirst();
-      if (!(await verifyPassword(user?.password_hash, password)) || !user) {
-        throw new DomainError('invalid_credentials', 'email or password is incorrect');
-      }
-      await resetRateLimit(context, 'passwordAttempts', email);
-      return createSession(context, user.id);
-    },
+    handler: ({context, body}) => logIn(context, body.email, body.password),
   }),
   defineRoute({
     method: 'post',

@@ -4,6 +4,7 @@ import type {Database} from '../database/database.ts';
 import {DomainError} from '../domain/index.ts';
 import {signAccessToken} from './accessTokens.ts';
 import type {ServerKeys} from './keys.ts';
+import {revokeSessionByRefreshToken} from './revokeSessions.ts';
 import type {Tokens} from './schemas.ts';
 import {generateToken, hashToken} from './secretTokens.ts';
 
@@ -47,49 +48,36 @@ async function issueTokens(
   return {access_token: accessToken, refresh_token: refreshToken};
 }
 
-export function createSession(
-  {database, keys}: Pick<ServerContext, 'database' | 'keys'>,
+export async function openSession(
+  database: Database,
+  keys: ServerKeys,
   userId: string,
 ): Promise<Tokens> {
-  return database.transaction().execute(async transaction => {
-    const session = await transaction
-      .insertInto('sessions')
-      .values({user_id: userId})
-      .returningAll()
-      .executeTakeFirstOrThrow();
-    return issueTokens(transaction, keys, session);
-  });
+  const session = await database
+    .insertInto('sessions')
+    .values({user_id: userId})
+    .returningAll()
+    .executeTakeFirstOrThrow();
+  return issueTokens(database, keys, session);
+}
+
+/** Keeps the session from ending until `transaction` does. */
+export function lockSession(transaction: Database, sessionId: string): Promise<Session> {
+  return transaction
+    .selectFrom('sessions')
+    .selectAll()
+    .where('id', '=', sessionId)
+    .forShare()
+    .executeTakeFirstOrThrow(() => new DomainError('unauthenticated', 'The session has ended'));
 }
 
 /** Issues tokens for an existing session after its user's membership has changed. */
 export function reissueTokens({database, keys}: ServerContext, sessionId: string): Promise<Tokens> {
-  return database.transaction().execute(async transaction => {
-    const session = await transaction
-      .selectFrom('sessions')
-      .selectAll()
-      .where('id', '=', sessionId)
-      .forShare()
-      .executeTakeFirstOrThrow(() => new DomainError('unauthenticated', 'The session has ended'));
-    return issueTokens(transaction, keys, session);
-  });
-}
-
-export async function revokeSession(context: ServerContext, sessionId: string): Promise<void> {
-  await context.database.deleteFrom('sessions').where('id', '=', sessionId).execute();
-}
-
-export async function revokeSessionByRefreshToken(
-  context: ServerContext,
-  refreshToken: string,
-): Promise<void> {
-  const token = await context.database
-    .selectFrom('refresh_tokens')
-    .select('session_id')
-    .where('token_hash', '=', hashToken(refreshToken))
-    .executeTakeFirst();
-  if (token) {
-    await revokeSession(context, token.session_id);
-  }
+  return database
+    .transaction()
+    .execute(async transaction =>
+      issueTokens(transaction, keys, await lockSession(transaction, sessionId)),
+    );
 }
 
 /**

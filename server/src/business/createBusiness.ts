@@ -1,11 +1,6 @@
 import type {Database} from '../database/database.ts';
 import {lockUserForJoining} from '../team/membership.ts';
-
-interface NewBusiness {
-  name: string;
-  currency: string;
-  time_zone: string;
-}
+import type {NewBusiness} from './schemas.ts';
 
 /** Creates a business with the user as its Admin. */
 export function createBusiness(

@@ -6,6 +6,7 @@ export const ERROR_STATUSES = {
   unauthenticated: 401,
   invalid_credentials: 401,
   forbidden: 403,
+  wrong_recipient: 403,
   membership_required: 403,
   membership_ended: 403,
   business_deleted: 403,

@@ -6,6 +6,8 @@ export const MAX_TEXT_LENGTH = 2_000;
 /** For a SKU, barcode, phone number, shelf location or tracking number. */
 export const MAX_CODE_LENGTH = 100;
 export const MAX_SIGNATURE_LENGTH = 20_000;
+export const MAX_EMAIL_LENGTH = 254;
+export const MAIL_CODE_LENGTH = 6;
 export const MIN_PASSWORD_LENGTH = 8;
 export const MAX_PASSWORD_LENGTH = 200;
 

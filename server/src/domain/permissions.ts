@@ -1,6 +1,6 @@
 import type {Role} from './enums.ts';
 import {DomainError} from './errors.ts';
-import type {Order} from './records.ts';
+import type {Member, Order} from './records.ts';
 
 const ROLES_BY_PERMISSION = {
   'orders.read_all': ['admin', 'manager', 'sales', 'warehouse'],
@@ -57,4 +57,10 @@ export function canReadOrder(actor: Actor, order: Pick<Order, 'driver_member_id'
 
 export function wasAssignedTo(order: Pick<Order, 'events'>, memberId: string | null): boolean {
   return memberId !== null && order.events.some(event => event.driver_member_id === memberId);
+}
+
+/** A business always keeps one active Admin. */
+export function isLastAdmin(member: Member, members: readonly Member[]): boolean {
+  const admins = members.filter(({role, status}) => role === 'admin' && status === 'active');
+  return admins.length === 1 && admins[0]?.id === member.id;
 }

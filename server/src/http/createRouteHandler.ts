@@ -1,5 +1,6 @@
 import type {Request, RequestHandler} from 'express';
 import {authenticateMember, authenticateUser, type UserAuth} from '../auth/authenticate.ts';
+import {consumeRateLimit} from '../auth/rateLimits.ts';
 import type {ServerContext} from '../context.ts';
 import {assertPermission} from '../domain/index.ts';
 import type {Route, RouteAccess} from './defineRoute.ts';
@@ -33,6 +34,9 @@ export function createRouteHandler(context: ServerContext, route: Route): Reques
   return async (request, response) => {
     // Authorization comes first, so that only a permitted caller can make the server buffer a body.
     const auth = await authorizeRequest(context, route.access, request);
+    if (route.isRateLimited) {
+      await consumeRateLimit(context, 'clientRequests', request.ip ?? '');
+    }
     await readBody(request, response);
     response.status(successStatus);
     const result = await route.handler({

@@ -42,6 +42,8 @@ interface RouteOptions {
   path: string;
   operationId: string;
   summary: string;
+  /** Counts towards RATE_LIMIT_PER_IP. For routes that check a guessable secret or send mail. */
+  isRateLimited?: boolean;
   /** Size limit of the body or uploaded file. */
   maxBodyBytes?: number;
   /** Reads a body of these content types into `content`. */

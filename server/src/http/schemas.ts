@@ -2,12 +2,11 @@ import {z} from 'zod';
 import {
   ERROR_STATUSES,
   MAX_CODE_LENGTH,
+  MAX_EMAIL_LENGTH,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
   type ErrorCode,
 } from '../domain/index.ts';
-
-const MAX_EMAIL_LENGTH = 254;
 
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate. */
 export function isStorableText(text: string): boolean {

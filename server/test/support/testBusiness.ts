@@ -1,6 +1,6 @@
 import {randomUUID} from 'node:crypto';
 import type {Insertable} from 'kysely';
-import {createSession} from '../../src/auth/sessions.ts';
+import {openSession} from '../../src/auth/sessions.ts';
 import type {Businesses} from '../../src/database/generatedSchema.ts';
 import type {Role} from '../../src/domain/index.ts';
 import {createApiClient, type ApiClient} from './apiClient.ts';
@@ -37,8 +37,9 @@ export async function createTestSession(
   server: TestServer,
   {userId, email}: Pick<TestUser, 'userId' | 'email'>,
 ): Promise<TestUser> {
-  const {access_token: accessToken, refresh_token: refreshToken} = await createSession(
-    server.context,
+  const {access_token: accessToken, refresh_token: refreshToken} = await openSession(
+    server.context.database,
+    server.context.keys,
     userId,
   );
   return {userId, email, accessToken, refreshToken, api: createApiClient(server.url, accessToken)};

@@ -1,0 +1,132 @@
+import {createHmac, randomInt} from 'node:crypto';
+import {sql, type Selectable} from 'kysely';
+import type {ServerContext} from '../context.ts';
+import type {Database} from '../database/database.ts';
+import type {MailTokenPurpose, MailTokens} from '../database/generatedSchema.ts';
+import {DomainError, MAIL_CODE_LENGTH} from '../domain/index.ts';
+import type {ServerKeys} from './keys.ts';
+import {countAttempt, resetRateLimit} from './rateLimits.ts';
+import {generateToken, hashToken} from './secretTokens.ts';
+
+/** Each value is both a PostgreSQL interval and the wording in the mail. */
+export const MAIL_TOKEN_LIFETIMES: Record<MailTokenPurpose, string> = {
+  magic: '15 minutes',
+  reset: '30 minutes',
+  confirm: '24 hours',
+  invite: '7 days',
+};
+
+export type MailToken = Selectable<MailTokens>;
+
+/** Only the latest token of a scope is valid. `business_id` is null except for invites. */
+type MailTokenScope = Pick<MailToken, 'purpose' | 'email' | 'business_id'>;
+
+export type IssuedMailToken = MailTokenScope & {token: string; code: string};
+
+/** The token of a mailed link, or the code that the recipient typed. */
+export type MailCredential = {token: string} | {email: string; code: string};
+
+function hashCode(keys: ServerKeys, email: string, code: string): string {
+  return createHmac('sha256', keys.codeHash).update(`${email} ${code}`).digest('base64url');
+}
+
+export function createInvalidCodeError(details?: {remaining_attempt_count: number}): DomainError {
+  return new DomainError('invalid_code', 'The token or code is wrong, used or expired', details);
+}
+
+export async function deleteMailTokens(database: Database, scope: MailTokenScope): Promise<void> {
+  await database
+    .deleteFrom('mail_tokens')
+    .where(eb => eb.and(scope))
+    .execute();
+}
+
+export async function issueMailToken(
+  database: Database,
+  keys: ServerKeys,
+  scope: MailTokenScope,
+): Promise<IssuedMailToken> {
+  const token = generateToken();
+  const code = String(randomInt(10 ** MAIL_CODE_LENGTH)).padStart(MAIL_CODE_LENGTH, '0');
+  await deleteMailTokens(database, scope);
+  await database
+    .insertInto('mail_tokens')
+    .values({
+      ...scope,
+      token_hash: hashToken(token),
+      code_hash: hashCode(keys, scope.email, code),
+      expires_at: sql`now() + ${MAIL_TOKEN_LIFETIMES[scope.purpose]}::interval`,
+    })
+    .execute();
+  return {...scope, token, code};
+}
+
+function findMailToken(
+  database: Database,
+  filter: Partial<MailToken>,
+): Promise<MailToken | undefined> {
+  return database
+    .selectFrom('mail_tokens')
+    .selectAll()
+    .where(eb => eb.and(filter))
+    .where('expires_at', '>', sql<string>`now()`)
+    .executeTakeFirst();
+}
+
+async function verifyCode(
+  context: ServerContext,
+  purpose: MailTokenPurpose,
+  email: string,
+  code: string,
+): Promise<MailToken> {
+  // The attempt is counted before the comparison, so that parallel guesses cannot exceed the limit.
+  const {isAllowed, remainingCount} = await countAttempt(context, 'codeAttempts', email);
+  const mailToken =
+    isAllowed &&
+    (await findMailToken(context.database, {
+      purpose,
+      email,
+      code_hash: hashCode(context.keys, email, code),
+    }));
+  if (mailToken) {
+    return mailToken;
+  }
+  if (remainingCount === 0) {
+    // Links cannot be guessed and stay valid, so a stranger's guesses lock nobody out.
+    await context.database
+      .updateTable('mail_tokens')
+      .set({code_hash: null})
+      .where('email', '=', email)
+      .execute();
+  }
+  throw createInvalidCodeError({remaining_attempt_count: remainingCount});
+}
+
+/** Returns the unexpired token that `credential` matches, without consuming it. */
+export async function verifyMailCredential(
+  context: ServerContext,
+  purpose: MailTokenPurpose,
+  credential: MailCredential,
+): Promise<MailToken> {
+  const mailToken =
+    'token' in credential
+      ? await findMailToken(context.database, {purpose, token_hash: hashToken(credential.token)})
+      : await verifyCode(context, purpose, credential.email, credential.code);
+  if (!mailToken) {
+    throw createInvalidCodeError();
+  }
+  await resetRateLimit(context, 'codeAttempts', mailToken.email);
+  return mailToken;
+}
+
+/** Call this in the transaction that the token authorises, so that it is used exactly once. */
+export async function consumeMailToken(
+  transaction: Database,
+  {token_hash}: MailToken,
+): Promise<void> {
+  await transaction
+    .deleteFrom('mail_tokens')
+    .where('token_hash', '=', token_hash)
+    .returning('token_hash')
+    .executeTakeFirstOrThrow(() => createInvalidCodeError());
+}
