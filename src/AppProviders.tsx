@@ -4,6 +4,7 @@ import {selectThemeMode} from './features/preferences';
 import type {NavigationProviderProps} from './navigation/NavigationProvider';
 import {PlatformProvider, type DevicePlatform} from './platform';
 import {PrintQueueProvider} from './printing';
+import {AccountLinkListener} from './screens/auth/AccountLinkListener';
 import {ErrorBoundary, SyncGate, SyncNotices} from './screens/sync';
 import {useAppSelector, type AppStore} from './store';
 import {ThemeProvider} from './theme';
@@ -29,6 +30,7 @@ export function AppProviders({
               <ErrorBoundary>
                 <SyncGate>{children}</SyncGate>
                 <SyncNotices />
+                <AccountLinkListener />
               </ErrorBoundary>
             </UiProviders>
           </PreferredThemeProvider>

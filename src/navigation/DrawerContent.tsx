@@ -1,9 +1,10 @@
 import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
 import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {usePermissionCheck} from '../features/business/usePermission';
+import {SignOutSheet} from '../screens/settings/components/SignOutSheet';
 import {createStyles, spacing} from '../theme';
 import {DrawerHeader} from './DrawerHeader';
 import {DRAWER_ITEMS} from './drawerItems';
@@ -15,6 +16,7 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const isPermitted = usePermissionCheck();
+  const [isSigningOut, setIsSigningOut] = useState(false);
   const activeTabName = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Home';
   const items = DRAWER_ITEMS.filter(item =>
     MEMBER_SCREENS.some(({name, permission}) => name === item.screen && isPermitted(permission)),
@@ -41,6 +43,10 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
           ))}
         </View>
       </ScrollView>
+      <View style={styles.footer}>
+        <DrawerRow label="Sign out" icon="logout" onPress={() => setIsSigningOut(true)} />
+      </View>
+      <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </View>
   );
 }
@@ -48,4 +54,10 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
 const useStyles = createStyles(({colors}) => ({
   drawer: {flex: 1, backgroundColor: colors.background},
   items: {padding: spacing.md},
+  footer: {
+    paddingHorizontal: spacing.md,
+    paddingVertical: spacing.sm,
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+  },
 }));

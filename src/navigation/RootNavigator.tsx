@@ -2,6 +2,7 @@ import {createNativeStackNavigator} from '@react-navigation/native-stack';
 import type {ComponentType, ReactElement} from 'react';
 import {HeaderStatusContext} from '../components';
 import {selectSessionStatus} from '../features/session';
+import {AccountRedirects} from '../screens/auth/AccountRedirects';
 import {SyncBadge} from '../screens/sync';
 import {useAppSelector} from '../store';
 import {MainNavigator} from './MainNavigator';
@@ -47,6 +48,7 @@ export function RootNavigator(): ReactElement | null {
           />
         ))}
       </Stack.Navigator>
+      <AccountRedirects />
     </HeaderStatusContext>
   );
 }

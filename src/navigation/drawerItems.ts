@@ -9,5 +9,7 @@ export interface DrawerItem {
 
 /** In display order, after Home. A role sees the items whose screens it may open. */
 export const DRAWER_ITEMS: DrawerItem[] = [
+  {label: 'Team', icon: 'account-group-outline', screen: 'Team'},
   {label: 'Printers', icon: 'printer-outline', screen: 'Printers'},
+  {label: 'Settings', icon: 'cog-outline', screen: 'Settings'},
 ];

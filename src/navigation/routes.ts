@@ -1,6 +1,7 @@
 import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
+import type {AccountLink} from '../features/account/accountLink';
 import type {OrderFilter} from '../features/orders/orderFilter';
 import type {OrderPrefill} from '../features/orders/form/orderPrefill';
 
@@ -17,10 +18,24 @@ export type DrawerParamList = {
 };
 
 export type RootStackParamList = {
+  SignIn: {email: string} | undefined;
+  SignUp: {email: string};
+  MagicCode: {email: string};
+  ForgotPassword: {email: string};
+  ResetPassword: {email: string};
+  AccountLink: {link: AccountLink};
+  GetStarted: undefined;
+  AccessEnded: undefined;
   Main: NavigatorScreenParams<DrawerParamList> | undefined;
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
   SaleComplete: {orderId: string; changeCents: number};
+  Team: undefined;
+  InviteMember: undefined;
+  Member: {memberId: string};
+  Settings: undefined;
+  BusinessProfile: undefined;
+  ChangePassword: undefined;
   Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };

@@ -1,10 +1,24 @@
 import type {ComponentType} from 'react';
 import type {Permission} from '../domain';
+import {AccessEndedScreen} from '../screens/auth/AccessEndedScreen';
+import {AccountLinkScreen} from '../screens/auth/AccountLinkScreen';
+import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
+import {GetStartedScreen} from '../screens/auth/GetStartedScreen';
+import {MagicCodeScreen} from '../screens/auth/MagicCodeScreen';
+import {ResetPasswordScreen} from '../screens/auth/ResetPasswordScreen';
+import {SignInScreen} from '../screens/auth/SignInScreen';
+import {SignUpScreen} from '../screens/auth/SignUpScreen';
 import {OrderDetailScreen} from '../screens/orders/detail/OrderDetailScreen';
 import {OrderFormScreen} from '../screens/orders/form/OrderFormScreen';
 import {SaleCompleteScreen} from '../screens/orders/sale/SaleCompleteScreen';
 import {PrintersScreen} from '../screens/printers/PrintersScreen';
+import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
+import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
+import {SettingsScreen} from '../screens/settings/SettingsScreen';
 import {SyncScreen} from '../screens/sync/SyncScreen';
+import {InviteMemberScreen} from '../screens/team/InviteMemberScreen';
+import {MemberScreen} from '../screens/team/MemberScreen';
+import {TeamScreen} from '../screens/team/TeamScreen';
 import type {ScreenName, ScreenProps} from './routes';
 
 export type ScreenEntry = {
@@ -18,17 +32,41 @@ export type ScreenEntry = {
 
 // Each session status has its own screens. The first of a list is its initial screen.
 
-export const SIGNED_OUT_SCREENS: ScreenEntry[] = [];
+export const SIGNED_OUT_SCREENS: ScreenEntry[] = [
+  {name: 'SignIn', component: SignInScreen},
+  {name: 'SignUp', component: SignUpScreen},
+  {name: 'MagicCode', component: MagicCodeScreen},
+  {name: 'ForgotPassword', component: ForgotPasswordScreen},
+  {name: 'ResetPassword', component: ResetPasswordScreen},
+  {name: 'AccountLink', component: AccountLinkScreen},
+];
 
-export const NO_BUSINESS_SCREENS: ScreenEntry[] = [];
+const ACCOUNT_SCREENS: ScreenEntry[] = [
+  {name: 'Settings', component: SettingsScreen},
+  {name: 'ChangePassword', component: ChangePasswordScreen},
+  {name: 'AccountLink', component: AccountLinkScreen},
+];
 
-export const ACCESS_ENDED_SCREENS: ScreenEntry[] = [];
+export const NO_BUSINESS_SCREENS: ScreenEntry[] = [
+  {name: 'GetStarted', component: GetStartedScreen},
+  ...ACCOUNT_SCREENS,
+];
+
+export const ACCESS_ENDED_SCREENS: ScreenEntry[] = [
+  {name: 'AccessEnded', component: AccessEndedScreen},
+  ...ACCOUNT_SCREENS,
+];
 
 /** Pushed above the drawer and tabs. */
 export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'OrderDetail', component: OrderDetailScreen},
   {name: 'OrderForm', component: OrderFormScreen, permission: 'orders.edit'},
   {name: 'SaleComplete', component: SaleCompleteScreen},
+  {name: 'Team', component: TeamScreen, permission: 'team.manage'},
+  {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
+  {name: 'Member', component: MemberScreen, permission: 'team.manage'},
+  {name: 'BusinessProfile', component: BusinessProfileScreen, permission: 'business.manage'},
+  ...ACCOUNT_SCREENS,
   {name: 'Sync', component: SyncScreen},
   {name: 'Printers', component: PrintersScreen},
 ];

@@ -9,7 +9,7 @@ import {
   type ErrorCode,
   type OrderStatus,
 } from '../domain';
-import {formatNumber, STATUS_LABELS} from '../formatting';
+import {formatCount, formatNumber, STATUS_LABELS} from '../formatting';
 import {toApiError} from './apiError';
 
 type ClientErrorCode =
@@ -26,6 +26,8 @@ interface KnownDetails {
   status?: OrderStatus;
   product_name?: string;
   packed_qty?: number;
+  remaining_attempt_count?: number;
+  retry_after_seconds?: number;
   products?: BlockedProduct[];
 }
 
@@ -60,6 +62,15 @@ function nameProducts({products = []}: KnownDetails): string {
   return products.length > 1 ? `${name} and ${formatNumber(products.length - 1)} more` : name;
 }
 
+function describeInvalidCode({remaining_attempt_count}: KnownDetails): string {
+  if (remaining_attempt_count === undefined) {
+    return 'This link has expired or was already used. Ask for a new one.';
+  }
+  return remaining_attempt_count > 0
+    ? 'That code is wrong or has expired'
+    : 'Too many wrong codes. Open the link in the e-mail instead.';
+}
+
 const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorCode, ErrorText> = {
   network_error: "Can't reach server",
   timeout: 'The server took too long to answer',
@@ -74,8 +85,9 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
   wrong_password: 'That password is wrong',
   unauthenticated: 'Your session has ended. Sign in again.',
   invalid_credentials: 'Wrong e-mail or password',
-  invalid_code: 'That code or link is wrong or has expired',
+  invalid_code: describeInvalidCode,
   forbidden: 'Not allowed for your role',
+  wrong_recipient: 'This link was sent to another e-mail address',
   membership_required: 'Create or join a business first',
   membership_ended: 'You are no longer a member of this business',
   business_deleted: 'This business has been deleted',
@@ -104,12 +116,16 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
       ? 'A count in this audit needs attention. Open Sync to sort it out first.'
       : "An earlier change that this one needs wasn't saved",
   email_taken: 'There is already an account with this e-mail address',
-  already_member: 'Already a member of a business',
+  already_member: ({field}) =>
+    field === 'email'
+      ? 'This person is already on your team'
+      : 'You are already a member of a business',
   last_admin: 'Make someone else an Admin first',
   driver_has_open_orders: "Choose who takes this driver's open orders first",
   currency_locked: "The currency can't change once there are products",
   payload_too_large: 'That is too large to send',
-  rate_limited: 'Too many tries. Wait a little and try again.',
+  rate_limited: ({retry_after_seconds = 60}) =>
+    `Too many tries. Try again in ${formatCount(Math.ceil(retry_after_seconds / 60), 'minute')}.`,
   internal_error: 'The server had a problem. Try again.',
   service_unavailable: 'The server is unavailable. Try again shortly.',
 };

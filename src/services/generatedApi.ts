@@ -1,39 +1,36 @@
-import { baseApi as api } from "./baseApi";
+import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
-  endpoints: (build) => ({
+  endpoints: build => ({
     pushChanges: build.mutation<PushChangesApiResponse, PushChangesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/changes`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
-    transitionOrder: build.mutation<
-      TransitionOrderApiResponse,
-      TransitionOrderApiArg
-    >({
-      query: (queryArg) => ({
+    transitionOrder: build.mutation<TransitionOrderApiResponse, TransitionOrderApiArg>({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/transition`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     assignOrder: build.mutation<AssignOrderApiResponse, AssignOrderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/assign`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     applyAudit: build.mutation<ApplyAuditApiResponse, ApplyAuditApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/audits/${encodeURIComponent(String(queryArg.id))}/apply`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     pullChanges: build.query<PullChangesApiResponse, PullChangesApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/sync`,
         params: {
           since: queryArg.since,
@@ -41,7 +38,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     listOrders: build.query<ListOrdersApiResponse, ListOrdersApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders`,
         params: {
           cursor: queryArg.cursor,
@@ -59,15 +56,12 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
-    listStockMovements: build.query<
-      ListStockMovementsApiResponse,
-      ListStockMovementsApiArg
-    >({
-      query: (queryArg) => ({
+    listStockMovements: build.query<ListStockMovementsApiResponse, ListStockMovementsApiArg>({
+      query: queryArg => ({
         url: `/products/${encodeURIComponent(String(queryArg.id))}/movements`,
         params: {
           cursor: queryArg.cursor,
@@ -76,7 +70,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     listAudits: build.query<ListAuditsApiResponse, ListAuditsApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/audits`,
         params: {
           cursor: queryArg.cursor,
@@ -85,58 +79,189 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getAudit: build.query<GetAuditApiResponse, GetAuditApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/audits/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
-      query: () => ({ url: `/health` }),
+      query: () => ({url: `/health`}),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/signup`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/login`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
-    refreshTokens: build.mutation<
-      RefreshTokensApiResponse,
-      RefreshTokensApiArg
-    >({
-      query: (queryArg) => ({
+    refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
+      query: queryArg => ({
         url: `/auth/refresh`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: (queryArg) => ({
+      query: queryArg => ({
         url: `/auth/logout`,
-        method: "POST",
+        method: 'POST',
         body: queryArg.body,
       }),
     }),
-    createBusiness: build.mutation<
-      CreateBusinessApiResponse,
-      CreateBusinessApiArg
-    >({
-      query: (queryArg) => ({
-        url: `/business`,
-        method: "POST",
+    sendMagicLink: build.mutation<SendMagicLinkApiResponse, SendMagicLinkApiArg>({
+      query: queryArg => ({
+        url: `/auth/magic`,
+        method: 'POST',
         body: queryArg.body,
       }),
+    }),
+    verifyMagicLink: build.mutation<VerifyMagicLinkApiResponse, VerifyMagicLinkApiArg>({
+      query: queryArg => ({
+        url: `/auth/magic/verify`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    sendPasswordReset: build.mutation<SendPasswordResetApiResponse, SendPasswordResetApiArg>({
+      query: queryArg => ({
+        url: `/auth/reset`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
+      query: queryArg => ({
+        url: `/auth/reset/verify`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getLinkPage: build.query<GetLinkPageApiResponse, GetLinkPageApiArg>({
+      query: queryArg => ({
+        url: `/links/${encodeURIComponent(String(queryArg.purpose))}`,
+        params: {
+          token: queryArg.token,
+        },
+      }),
+    }),
+    getAccount: build.query<GetAccountApiResponse, GetAccountApiArg>({
+      query: () => ({url: `/me`}),
+    }),
+    updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
+      query: queryArg => ({
+        url: `/me`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
+      query: queryArg => ({
+        url: `/me/password`,
+        method: 'PUT',
+        body: queryArg.body,
+      }),
+    }),
+    sendEmailConfirmation: build.mutation<
+      SendEmailConfirmationApiResponse,
+      SendEmailConfirmationApiArg
+    >({
+      query: () => ({url: `/me/confirmation`, method: 'POST'}),
+    }),
+    confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
+      query: queryArg => ({
+        url: `/me/confirmation/verify`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    logOutEverywhere: build.mutation<LogOutEverywhereApiResponse, LogOutEverywhereApiArg>({
+      query: () => ({url: `/me/sessions`, method: 'DELETE'}),
+    }),
+    deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
+      query: queryArg => ({
+        url: `/me/deletion`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
+      query: queryArg => ({
+        url: `/business`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    updateBusiness: build.mutation<UpdateBusinessApiResponse, UpdateBusinessApiArg>({
+      query: queryArg => ({
+        url: `/business`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
+      query: () => ({url: `/business/deletion`, method: 'POST'}),
+    }),
+    withdrawDeletion: build.mutation<WithdrawDeletionApiResponse, WithdrawDeletionApiArg>({
+      query: () => ({url: `/business/deletion`, method: 'DELETE'}),
+    }),
+    listTimeZones: build.query<ListTimeZonesApiResponse, ListTimeZonesApiArg>({
+      query: () => ({url: `/time-zones`}),
+    }),
+    sendInvite: build.mutation<SendInviteApiResponse, SendInviteApiArg>({
+      query: queryArg => ({
+        url: `/invites`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
+      query: queryArg => ({
+        url: `/invites/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
+      query: queryArg => ({
+        url: `/invites/preview`,
+        params: {
+          token: queryArg.token,
+        },
+      }),
+    }),
+    acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
+      query: queryArg => ({
+        url: `/invites/accept`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    changeMemberRole: build.mutation<ChangeMemberRoleApiResponse, ChangeMemberRoleApiArg>({
+      query: queryArg => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PATCH',
+        body: queryArg.body,
+      }),
+    }),
+    removeMember: build.mutation<RemoveMemberApiResponse, RemoveMemberApiArg>({
+      query: queryArg => ({
+        url: `/members/${encodeURIComponent(String(queryArg.id))}/remove`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    leaveBusiness: build.mutation<LeaveBusinessApiResponse, LeaveBusinessApiArg>({
+      query: () => ({url: `/business/leave`, method: 'POST'}),
     }),
   }),
   overrideExisting: false,
 });
-export { injectedRtkApi as generatedApi };
+export {injectedRtkApi as generatedApi};
 export type PushChangesApiResponse = /** status 200 OK */ {
   results: ChangeResult[];
 };
@@ -158,7 +283,7 @@ export type TransitionOrderApiArg = {
     to_status: OrderStatus;
     reason?: string | null;
     allow_insufficient_stock?: boolean;
-    packing_override?: "in_parcel" | "missing";
+    packing_override?: 'in_parcel' | 'missing';
     tracking_number?: string | null;
   };
 };
@@ -245,8 +370,8 @@ export type GetAuditApiArg = {
   id: string;
 };
 export type GetHealthApiResponse = /** status 200 OK */ {
-  status: "ok";
-  service: "packrun";
+  status: 'ok';
+  service: 'packrun';
 };
 export type GetHealthApiArg = void;
 export type SignUpApiResponse = /** status 200 OK */ Tokens;
@@ -255,6 +380,8 @@ export type SignUpApiArg = {
     email: string;
     password: string;
     name: string;
+    /** Random id of the app installation. A magic link used on the device that signed up keeps the password. */
+    device_id?: string;
   };
 };
 export type LogInApiResponse = /** status 200 OK */ Tokens;
@@ -276,6 +403,73 @@ export type LogOutApiArg = {
     refresh_token: string;
   };
 };
+export type SendMagicLinkApiResponse = unknown;
+export type SendMagicLinkApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type VerifyMagicLinkApiResponse = /** status 200 OK */ Tokens;
+export type VerifyMagicLinkApiArg = {
+  body: MailCredential & {
+    /** Random id of the app installation. A magic link used on the device that signed up keeps the password. */
+    device_id?: string;
+  };
+};
+export type SendPasswordResetApiResponse = unknown;
+export type SendPasswordResetApiArg = {
+  body: {
+    email: string;
+  };
+};
+export type ResetPasswordApiResponse = /** status 200 OK */ Tokens;
+export type ResetPasswordApiArg = {
+  body: MailCredential & {
+    password: string;
+  };
+};
+export type GetLinkPageApiResponse = /** status 200 OK */ string;
+export type GetLinkPageApiArg = {
+  purpose: 'magic' | 'reset' | 'confirm' | 'invite';
+  token: string;
+};
+export type GetAccountApiResponse = /** status 200 OK */ Account;
+export type GetAccountApiArg = void;
+export type UpdateAccountApiResponse = unknown;
+export type UpdateAccountApiArg = {
+  body: {
+    name: string;
+  };
+};
+export type ChangePasswordApiResponse = unknown;
+export type ChangePasswordApiArg = {
+  body: {
+    /** Required if the user has a password. */
+    current_password?: string;
+    password: string;
+  };
+};
+export type SendEmailConfirmationApiResponse = unknown;
+export type SendEmailConfirmationApiArg = void;
+export type ConfirmEmailApiResponse = unknown;
+export type ConfirmEmailApiArg = {
+  body:
+    | {
+        token: string;
+      }
+    | {
+        code: string;
+      };
+};
+export type LogOutEverywhereApiResponse = unknown;
+export type LogOutEverywhereApiArg = void;
+export type DeleteAccountApiResponse = unknown;
+export type DeleteAccountApiArg = {
+  body: {
+    /** Required if the user has a password. */
+    current_password?: string;
+  };
+};
 export type CreateBusinessApiResponse = /** status 200 OK */ Tokens;
 export type CreateBusinessApiArg = {
   body: {
@@ -284,39 +478,118 @@ export type CreateBusinessApiArg = {
     time_zone: string;
   };
 };
+export type UpdateBusinessApiResponse = /** status 200 OK */ {
+  business: Business;
+};
+export type UpdateBusinessApiArg = {
+  body: {
+    name?: string;
+    currency?: string;
+    time_zone?: string;
+    address?: string | null;
+    phone?: string | null;
+    tax_number?: string | null;
+    receipt_footer?: string | null;
+  };
+};
+export type RequestDeletionApiResponse = /** status 200 OK */ {
+  business: Business;
+};
+export type RequestDeletionApiArg = void;
+export type WithdrawDeletionApiResponse = /** status 200 OK */ {
+  business: Business;
+};
+export type WithdrawDeletionApiArg = void;
+export type ListTimeZonesApiResponse = /** status 200 OK */ {
+  time_zones: string[];
+};
+export type ListTimeZonesApiArg = void;
+export type SendInviteApiResponse = /** status 200 OK */ {
+  member: Member;
+};
+export type SendInviteApiArg = {
+  body: {
+    email: string;
+    role: Role;
+  };
+};
+export type RevokeInviteApiResponse = /** status 200 OK */ {
+  member: Member;
+};
+export type RevokeInviteApiArg = {
+  id: string;
+};
+export type PreviewInviteApiResponse = /** status 200 OK */ InviteSummary;
+export type PreviewInviteApiArg = {
+  token: string;
+};
+export type AcceptInviteApiResponse = /** status 200 OK */ Tokens;
+export type AcceptInviteApiArg = {
+  body:
+    | {
+        token: string;
+      }
+    | {
+        code: string;
+      };
+};
+export type ChangeMemberRoleApiResponse = /** status 200 OK */ {
+  member: Member;
+};
+export type ChangeMemberRoleApiArg = {
+  id: string;
+  body: {
+    /** Required for a driver with open orders. Null returns them to the dispatch board. */
+    replacement_driver_id?: string | null;
+    role: Role;
+  };
+};
+export type RemoveMemberApiResponse = /** status 200 OK */ {
+  member: Member;
+};
+export type RemoveMemberApiArg = {
+  id: string;
+  body: {
+    /** Required for a driver with open orders. Null returns them to the dispatch board. */
+    replacement_driver_id?: string | null;
+  };
+};
+export type LeaveBusinessApiResponse = /** status 200 OK */ Tokens;
+export type LeaveBusinessApiArg = void;
 export type ErrorCode =
-  | "validation_failed"
-  | "wrong_password"
-  | "invalid_code"
-  | "unauthenticated"
-  | "invalid_credentials"
-  | "forbidden"
-  | "membership_required"
-  | "membership_ended"
-  | "business_deleted"
-  | "not_found"
-  | "already_exists"
-  | "version_conflict"
-  | "invalid_transition"
-  | "insufficient_stock"
-  | "product_unavailable"
-  | "packing_incomplete"
-  | "quantity_exceeded"
-  | "amount_exceeded"
-  | "address_required"
-  | "duplicate_sku"
-  | "duplicate_barcode"
-  | "audit_closed"
-  | "dependency_failed"
-  | "email_taken"
-  | "already_member"
-  | "last_admin"
-  | "driver_has_open_orders"
-  | "currency_locked"
-  | "payload_too_large"
-  | "rate_limited"
-  | "internal_error"
-  | "service_unavailable";
+  | 'validation_failed'
+  | 'wrong_password'
+  | 'invalid_code'
+  | 'unauthenticated'
+  | 'invalid_credentials'
+  | 'forbidden'
+  | 'wrong_recipient'
+  | 'membership_required'
+  | 'membership_ended'
+  | 'business_deleted'
+  | 'not_found'
+  | 'already_exists'
+  | 'version_conflict'
+  | 'invalid_transition'
+  | 'insufficient_stock'
+  | 'product_unavailable'
+  | 'packing_incomplete'
+  | 'quantity_exceeded'
+  | 'amount_exceeded'
+  | 'address_required'
+  | 'duplicate_sku'
+  | 'duplicate_barcode'
+  | 'audit_closed'
+  | 'dependency_failed'
+  | 'email_taken'
+  | 'already_member'
+  | 'last_admin'
+  | 'driver_has_open_orders'
+  | 'currency_locked'
+  | 'payload_too_large'
+  | 'rate_limited'
+  | 'internal_error'
+  | 'service_unavailable';
 export type ApiError = {
   code: ErrorCode;
   message: string;
@@ -326,7 +599,7 @@ export type ApiError = {
 };
 export type ChangeResult = {
   id: string;
-  status: "applied" | "rejected" | "deferred";
+  status: 'applied' | 'rejected' | 'deferred';
   sync_version?: number;
   error?: ApiError;
 };
@@ -339,23 +612,22 @@ export type LineInput = {
   qty: number;
   unit_price_cents: number;
 };
-export type OrderChannel =
-  "in_store" | "phone" | "web" | "marketplace" | "other";
-export type FulfilmentMethod = "delivery" | "collection" | "carrier";
+export type OrderChannel = 'in_store' | 'phone' | 'web' | 'marketplace' | 'other';
+export type FulfilmentMethod = 'delivery' | 'collection' | 'carrier';
 export type OrderStatus =
-  | "new"
-  | "confirmed"
-  | "packing"
-  | "packed"
-  | "assigned"
-  | "out_for_delivery"
-  | "delivered"
-  | "failed"
-  | "cancelled";
-export type PaymentMethod = "cash" | "card" | "transfer" | "online";
+  | 'new'
+  | 'confirmed'
+  | 'packing'
+  | 'packed'
+  | 'assigned'
+  | 'out_for_delivery'
+  | 'delivered'
+  | 'failed'
+  | 'cancelled';
+export type PaymentMethod = 'cash' | 'card' | 'transfer' | 'online';
 export type ChangePayload =
   | {
-      type: "product.create";
+      type: 'product.create';
       product_id: string;
       stock?: number;
       name: string;
@@ -372,7 +644,7 @@ export type ChangePayload =
       is_archived?: boolean;
     }
   | {
-      type: "product.update";
+      type: 'product.update';
       product_id: string;
       name?: string;
       sku?: string;
@@ -388,19 +660,19 @@ export type ChangePayload =
       is_archived?: boolean;
     }
   | {
-      type: "product.link_barcode";
+      type: 'product.link_barcode';
       product_id: string;
       barcode: string;
     }
   | {
-      type: "stock.adjust";
+      type: 'stock.adjust';
       product_id: string;
       delta: number;
-      reason: "received" | "damaged" | "correction";
+      reason: 'received' | 'damaged' | 'correction';
       note?: string | null;
     }
   | {
-      type: "order.create";
+      type: 'order.create';
       order_id: string;
       external_number?: string | null;
       lines: LineInput[];
@@ -416,7 +688,7 @@ export type ChangePayload =
       tax_cents?: number;
     }
   | {
-      type: "order.update";
+      type: 'order.update';
       order_id: string;
       version: number;
       changed_lines?: LineInput[];
@@ -434,17 +706,17 @@ export type ChangePayload =
       tax_cents?: number;
     }
   | {
-      type: "order.transition";
+      type: 'order.transition';
       order_id: string;
       version: number;
       to_status: OrderStatus;
       reason?: string | null;
       allow_insufficient_stock?: boolean;
-      packing_override?: "in_parcel" | "missing";
+      packing_override?: 'in_parcel' | 'missing';
       tracking_number?: string | null;
     }
   | {
-      type: "order.return";
+      type: 'order.return';
       order_id: string;
       version: number;
       lines: {
@@ -455,28 +727,28 @@ export type ChangePayload =
       reason?: string | null;
     }
   | {
-      type: "order.pack";
+      type: 'order.pack';
       order_id: string;
       line_id: string;
       delta: number;
     }
   | {
-      type: "order.unpack";
+      type: 'order.unpack';
       order_id: string;
     }
   | {
-      type: "order.proof";
+      type: 'order.proof';
       order_id: string;
       recipient_name?: string | null;
       photo_url?: string | null;
       signature_path?: string | null;
     }
   | {
-      type: "order.dismiss_alert";
+      type: 'order.dismiss_alert';
       order_id: string;
     }
   | {
-      type: "payment.record";
+      type: 'payment.record';
       order_id: string;
       payment_id: string;
       amount_cents: number;
@@ -484,32 +756,32 @@ export type ChangePayload =
       holder_member_id?: string;
     }
   | {
-      type: "cash.hand_in";
+      type: 'cash.hand_in';
       driver_member_id: string;
       expected_cents: number;
       received_cents: number;
       note?: string | null;
     }
   | {
-      type: "audit.start";
+      type: 'audit.start';
       audit_id: string;
     }
   | {
-      type: "audit.apply";
+      type: 'audit.apply';
       audit_id: string;
     }
   | {
-      type: "audit.discard";
+      type: 'audit.discard';
       audit_id: string;
     }
   | {
-      type: "audit.count";
+      type: 'audit.count';
       audit_id: string;
       product_id: string;
       delta: number;
     }
   | {
-      type: "audit.reset_count";
+      type: 'audit.reset_count';
       audit_id: string;
       product_id: string;
     };
@@ -611,7 +883,7 @@ export type AuditCount = {
 export type Audit = {
   id: string;
   business_id: string;
-  status: "open" | "applied" | "discarded";
+  status: 'open' | 'applied' | 'discarded';
   started_by: string | null;
   started_at: string;
   closed_at: string | null;
@@ -640,7 +912,7 @@ export type Business = {
   deletion_requested_at: string | null;
   sync_version: number;
 };
-export type Role = "admin" | "manager" | "sales" | "warehouse" | "driver";
+export type Role = 'admin' | 'manager' | 'sales' | 'warehouse' | 'driver';
 export type Member = {
   id: string;
   business_id: string;
@@ -648,7 +920,7 @@ export type Member = {
   email: string;
   name: string;
   role: Role;
-  status: "invited" | "active" | "removed";
+  status: 'invited' | 'active' | 'removed';
   cash_in_hand_cents: number;
   sync_version: number;
 };
@@ -693,8 +965,7 @@ export type StockMovement = {
   delta: number;
   /** The product's stock after this movement */
   balance: number;
-  reason:
-    "sale" | "cancel_return" | "received" | "damaged" | "correction" | "audit";
+  reason: 'sale' | 'cancel_return' | 'received' | 'damaged' | 'correction' | 'audit';
   note: string | null;
   order_id: string | null;
   order_number: number | null;
@@ -703,7 +974,7 @@ export type StockMovement = {
 };
 export type AuditSummary = {
   id: string;
-  status: "open" | "applied" | "discarded";
+  status: 'open' | 'applied' | 'discarded';
   started_by: string | null;
   started_at: string;
   closed_at: string | null;
@@ -713,6 +984,38 @@ export type AuditSummary = {
 export type Tokens = {
   access_token: string;
   refresh_token: string;
+};
+export type MailCredential =
+  | {
+      token: string;
+    }
+  | {
+      email: string;
+      code: string;
+    };
+export type InviteSummary = {
+  member_id: string;
+  business_id: string;
+  business_name: string;
+  email: string;
+  role: Role;
+};
+export type Account = {
+  user: {
+    id: string;
+    email: string;
+    name: string;
+    has_password: boolean;
+    needs_new_password: boolean;
+    is_email_confirmed: boolean;
+  };
+  /** Why the last membership ended, unless the user left or has joined another business. */
+  membership_end: {
+    reason: 'membership_ended' | 'business_deleted';
+    business_name: string | null;
+  } | null;
+  /** Empty until the address is confirmed. */
+  invites: InviteSummary[];
 };
 export const {
   usePushChangesMutation,
@@ -737,5 +1040,32 @@ export const {
   useLogInMutation,
   useRefreshTokensMutation,
   useLogOutMutation,
+  useSendMagicLinkMutation,
+  useVerifyMagicLinkMutation,
+  useSendPasswordResetMutation,
+  useResetPasswordMutation,
+  useGetLinkPageQuery,
+  useLazyGetLinkPageQuery,
+  useGetAccountQuery,
+  useLazyGetAccountQuery,
+  useUpdateAccountMutation,
+  useChangePasswordMutation,
+  useSendEmailConfirmationMutation,
+  useConfirmEmailMutation,
+  useLogOutEverywhereMutation,
+  useDeleteAccountMutation,
   useCreateBusinessMutation,
+  useUpdateBusinessMutation,
+  useRequestDeletionMutation,
+  useWithdrawDeletionMutation,
+  useListTimeZonesQuery,
+  useLazyListTimeZonesQuery,
+  useSendInviteMutation,
+  useRevokeInviteMutation,
+  usePreviewInviteQuery,
+  useLazyPreviewInviteQuery,
+  useAcceptInviteMutation,
+  useChangeMemberRoleMutation,
+  useRemoveMemberMutation,
+  useLeaveBusinessMutation,
 } = injectedRtkApi;

@@ -1,5 +1,6 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
+import {installationSlice, pendingLinkSlice} from '../features/account/accountSlices';
 import {orderDraftsSlice} from '../features/orders/form/orderDraftsSlice';
 import {preferencesSlice} from '../features/preferences/preferencesSlice';
 import {draftsErased, lastSessionSlice, sessionSlice} from '../features/session/sessionSlice';
@@ -11,6 +12,7 @@ import {syncReducer} from '../sync/state/syncReducer';
 const settingsReducers = {
   preferences: preferencesSlice.reducer,
   printerSettings: printerSettingsSlice.reducer,
+  installation: installationSlice.reducer,
   lastSession: lastSessionSlice.reducer,
 };
 
@@ -22,6 +24,7 @@ const draftReducers = {
 /** Never stored. */
 const memoryReducers = {
   session: sessionSlice.reducer,
+  pendingLink: pendingLinkSlice.reducer,
   sync: syncReducer,
   [baseApi.reducerPath]: baseApi.reducer,
 };

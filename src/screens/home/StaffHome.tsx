@@ -4,6 +4,7 @@ import {usePermissionCheck} from '../../features/business/usePermission';
 import {useAppSelector} from '../../store';
 import {selectCurrentRole} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
+import {DeletionNotice} from '../settings/components/DeletionNotice';
 import {FirstStepsSection} from './components/FirstStepsSection';
 import {HomeHeading} from './components/HomeHeading';
 import {LowStockSection} from './components/LowStockSection';
@@ -22,6 +23,7 @@ export function StaffHome(): ReactElement {
       onRefresh={refresh}
       floatingButton={isPermitted('orders.edit') && <NewOrderButtons />}>
       <HomeHeading />
+      <DeletionNotice />
       {role === 'admin' && <FirstStepsSection />}
       {isPermitted('reports.read') && <SalesSection />}
       {role === 'warehouse' && <NextOrderSection />}

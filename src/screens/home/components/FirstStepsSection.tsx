@@ -44,7 +44,7 @@ export function FirstStepsSection(): ReactElement | null {
       subtitle: 'Sales staff, packers and drivers',
       icon: 'account-plus-outline',
       isDone: hasTeam,
-      onPress: () => navigation.dispatch({type: 'OPEN_DRAWER'}),
+      onPress: () => navigation.navigate('InviteMember'),
     },
   ];
   const doneCount = steps.filter(step => step.isDone).length;

@@ -1,0 +1,26 @@
+import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
+import {v4 as createUuid} from 'uuid';
+import type {AccountLink} from './accountLink';
+
+/** A link stays pending while the user signs in, signs up or signs out in order to use it. */
+export const pendingLinkSlice = createSlice({
+  name: 'pendingLink',
+  initialState: null as AccountLink | null,
+  reducers: {
+    linkOpened: (_state, {payload}: PayloadAction<AccountLink>) => payload,
+    linkClosed: () => null,
+  },
+  selectors: {selectPendingLink: link => link},
+});
+
+/** The server recognises the phone that signed up by this id. */
+export const installationSlice = createSlice({
+  name: 'installation',
+  initialState: () => ({deviceId: createUuid()}),
+  reducers: {},
+  selectors: {selectDeviceId: state => state.deviceId},
+});
+
+export const {linkOpened, linkClosed} = pendingLinkSlice.actions;
+export const {selectPendingLink} = pendingLinkSlice.selectors;
+export const {selectDeviceId} = installationSlice.selectors;

@@ -1,0 +1,29 @@
+import type {ReactElement} from 'react';
+import {Banner, Button, Card, Text} from '../../../components';
+import {formatServerAddress} from '../../../features/account/serverAddress';
+import {setServerUrl} from '../../../features/session';
+import {useAppDispatch} from '../../../store';
+import {AuthLayout} from '../components/AuthLayout';
+import type {LinkViewProps} from './linkViewProps';
+
+export function ChangeServerPrompt({link, onClose}: LinkViewProps): ReactElement {
+  const dispatch = useAppDispatch();
+  return (
+    <AuthLayout
+      icon="server-network"
+      title="Use this server?"
+      subtitle="The link you opened belongs to this address.">
+      <Card>
+        <Text variant="heading" align="center">
+          {formatServerAddress(link.serverUrl)}
+        </Text>
+        <Banner
+          tone="warning"
+          message="Your password and orders will be sent there. Continue only if it is your business's server."
+        />
+        <Button label="Use this server" onPress={() => dispatch(setServerUrl(link.serverUrl))} />
+        <Button label="Not now" variant="secondary" onPress={onClose} />
+      </Card>
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,25 @@
+import {useState, type ReactElement} from 'react';
+import {Button, Card} from '../../../components';
+import {SignOutSheet} from '../../settings/components/SignOutSheet';
+import {AuthLayout} from '../components/AuthLayout';
+
+interface SignOutPromptProps {
+  message?: string;
+  onClose: () => void;
+}
+
+export function SignOutPrompt({
+  message = 'To use this link, sign out first.',
+  onClose,
+}: SignOutPromptProps): ReactElement {
+  const [isConfirming, setIsConfirming] = useState(false);
+  return (
+    <AuthLayout icon="account-switch-outline" title="You're already signed in" subtitle={message}>
+      <Card>
+        <Button label="Stay signed in" onPress={onClose} />
+        <Button label="Switch account" variant="secondary" onPress={() => setIsConfirming(true)} />
+      </Card>
+      <SignOutSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
+    </AuthLayout>
+  );
+}

@@ -1,0 +1,6 @@
+import type {AccountLink} from '../../../features/account/accountLink';
+
+export interface LinkViewProps {
+  link: AccountLink;
+  onClose: () => void;
+}

@@ -1,0 +1,58 @@
+import {useNavigation} from '@react-navigation/native';
+import {FormikProvider, type FormikContextType, type FormikValues} from 'formik';
+import type {ReactElement, ReactNode} from 'react';
+import {Button, Screen, useDiscardGuard, useToast} from '../../../components';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useRequestForm, type RequestFormOptions} from '../../../features/account/useRequestForm';
+import {FormErrorBanner} from '../../auth/components/FormErrorBanner';
+
+interface RequestFormScreenProps<Values> extends RequestFormOptions<Values> {
+  title: string;
+  submitLabel: string;
+  successMessage: string;
+  children: (form: FormikContextType<Values>) => ReactNode;
+}
+
+/** An online-only form that asks before discarding edits, and goes back once it is saved. */
+export function RequestFormScreen<Values extends FormikValues>({
+  title,
+  submitLabel,
+  successMessage,
+  children,
+  ...formOptions
+}: RequestFormScreenProps<Values>): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const offlineReason = useOfflineReason();
+  const form = useRequestForm<Values>({
+    ...formOptions,
+    async sendRequest(values) {
+      await formOptions.sendRequest(values);
+      showToast(successMessage, {tone: 'success'});
+      allowLeaving();
+      navigation.goBack();
+    },
+  });
+  const {discardSheet, allowLeaving} = useDiscardGuard(form.dirty);
+
+  return (
+    <FormikProvider value={form}>
+      <Screen
+        title={title}
+        footer={
+          <>
+            <FormErrorBanner />
+            <Button
+              label={submitLabel}
+              isLoading={form.isSubmitting}
+              disabledReason={offlineReason}
+              onPress={form.submitForm}
+            />
+          </>
+        }>
+        {children(form)}
+        {discardSheet}
+      </Screen>
+    </FormikProvider>
+  );
+}

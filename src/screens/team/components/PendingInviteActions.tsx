@@ -1,0 +1,49 @@
+import {useNavigation} from '@react-navigation/native';
+import {useState, type ReactElement} from 'react';
+import {Button, Row, useToast} from '../../../components';
+import type {Member} from '../../../domain';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useRequestToast} from '../../../features/account/useRequestToast';
+import {useRevokeInviteMutation, useSendInviteMutation} from '../../../services/generatedApi';
+import {useRefresh} from '../../../sync/hooks';
+import {RequestSheet} from '../../settings/components/RequestSheet';
+
+export function PendingInviteActions({member: {id, email, role}}: {member: Member}): ReactElement {
+  const navigation = useNavigation();
+  const showToast = useToast();
+  const reportRequest = useRequestToast();
+  const refresh = useRefresh();
+  const offlineReason = useOfflineReason();
+  const [isRevoking, setIsRevoking] = useState(false);
+  const [sendInvite] = useSendInviteMutation();
+  const [revokeInvite] = useRevokeInviteMutation();
+  return (
+    <Row>
+      <Button label="Revoke" variant="danger" onPress={() => setIsRevoking(true)} />
+      <Button
+        label="Resend invite"
+        icon="send-outline"
+        fill
+        disabledReason={offlineReason}
+        onPress={() =>
+          reportRequest(sendInvite({body: {email, role}}).unwrap(), 'Invite sent again')
+        }
+      />
+      {isRevoking && (
+        <RequestSheet
+          title="Revoke this invite?"
+          message={`The link and code sent to ${email} will stop working.`}
+          confirmLabel="Revoke invite"
+          isDestructive
+          onClose={() => setIsRevoking(false)}
+          sendRequest={async () => {
+            await revokeInvite({id}).unwrap();
+            navigation.goBack();
+            showToast('Invite revoked', {tone: 'success'});
+            await refresh();
+          }}
+        />
+      )}
+    </Row>
+  );
+}
