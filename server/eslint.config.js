@@ -26,14 +26,9 @@ export default defineConfig(
     rules: {'no-restricted-imports': ['error', {patterns: [{regex: '^[^.]'}]}]},
   },
   {
-    // supertest types response bodies, and Vitest its asymmetric matchers, as `any`.
-    files: ['test/**'],
-    rules: {
-      '@typescript-eslint/no-unsafe-argument': 'off',
-      '@typescript-eslint/no-unsafe-assignment': 'off',
-      '@typescript-eslint/no-unsafe-call': 'off',
-      '@typescript-eslint/no-unsafe-member-access': 'off',
-      '@typescript-eslint/no-unsafe-return': 'off',
-    },
+    // Tests are linted, but need no type annotations.
+    files: ['test/**', '**/*.test.ts'],
+    extends: [tseslint.configs.disableTypeChecked],
+    rules: {'@typescript-eslint/explicit-module-boundary-types': 'off'},
   },
 );
