@@ -1,0 +1,33 @@
+import {normalizeMultilineText} from '../../channels/intake/text.ts';
+
+/** A workbook's numbers and dates keep their type, which makes them unambiguous. */
+export type Cell = string | number | Date;
+
+export interface SheetRow {
+  /** The number that a spreadsheet shows beside the row. */
+  rowNumber: number;
+  /** Without trailing blank cells. */
+  cells: Cell[];
+}
+
+const SPREADSHEET_PRECISION = 15;
+
+export function formatCell(cell: Cell): string {
+  if (typeof cell === 'number') {
+    // Removes binary rounding noise, as the spreadsheet does: 0.30000000000000004 reads 0.3.
+    return String(Number(cell.toPrecision(SPREADSHEET_PRECISION)));
+  }
+  if (cell instanceof Date) {
+    // A workbook's date has no time zone; the reader returns its wall-clock time as UTC.
+    return Number.isNaN(cell.getTime()) ? String(cell) : cell.toISOString().slice(0, -1);
+  }
+  // An export puts an apostrophe before text that a spreadsheet would evaluate as a formula.
+  return normalizeMultilineText(cell).replace(/^'(?='*[=+\-@])/, '');
+}
+
+export function buildSheetRows(grid: Cell[][]): SheetRow[] {
+  return grid.flatMap((cells, index) => {
+    const lastIndex = cells.findLastIndex(cell => typeof cell !== 'string' || cell.trim() !== '');
+    return lastIndex < 0 ? [] : [{rowNumber: index + 1, cells: cells.slice(0, lastIndex + 1)}];
+  });
+}

@@ -1,0 +1,139 @@
+import {
+  MAX_NAME_LENGTH,
+  MAX_STOCK_QTY,
+  normalizeSku,
+  type ProductFields,
+} from '../../domain/index.ts';
+import {deriveSku} from '../deriveSku.ts';
+import {normalizeText} from '../../channels/intake/text.ts';
+import type {ProductField} from './columnAliases.ts';
+import {ImportRowError, quoteValue} from './errors.ts';
+import {readItem, type ImportItem} from './importItems.ts';
+import {readBarcodes} from './productBarcodes.ts';
+import type {RowReader} from './rowReader.ts';
+
+type ProductRow = RowReader<ProductField>;
+
+/** A field is undefined where its cell is blank, and then leaves an existing product's value. */
+export interface ImportedProduct {
+  sku: string;
+  is_sku_derived: boolean;
+  stock?: number;
+  fields: Partial<Omit<ProductFields, 'sku' | 'photo_url'>>;
+}
+
+const OPTION_FIELDS = ['option_1', 'option_2', 'option_3'] as const;
+const WOOCOMMERCE_CONTAINER_PATTERN = /\b(variable|grouped|external)\b/i;
+
+function listOptions(row: ProductRow): string[] {
+  // Shopify, which has handles, writes "Default Title" for no option; Square writes "Regular".
+  const defaultOption = row.getRawText('handle') ? 'default title' : 'regular';
+  return OPTION_FIELDS.map(field => row.getRawText(field)).filter(
+    option => option && option.toLowerCase() !== defaultOption,
+  );
+}
+
+/** Names a variant as Shopify's order lines do, so that a line without a SKU finds it. */
+function buildName(row: ProductRow, parentRow: ProductRow): string {
+  const title = row.getRawText('name') || parentRow.getRawText('name');
+  const options = listOptions(row).join(' / ');
+  return normalizeText(title && options ? `${title} - ${options}` : title);
+}
+
+function isImageRow(row: ProductRow): boolean {
+  const valueFields = ['name', 'sku', 'price', ...OPTION_FIELDS] as const;
+  return row.getRawText('handle') !== '' && valueFields.every(field => !row.getRawText(field));
+}
+
+function assertProductRow(row: ProductRow, name: string): void {
+  row.assertAligned();
+  const containerType = WOOCOMMERCE_CONTAINER_PATTERN.exec(row.getRawText('row_type'))?.[0];
+  if (containerType) {
+    throw new ImportRowError(`Rows of the type “${containerType}” are not products that you pack.`);
+  }
+  if (name.length > MAX_NAME_LENGTH) {
+    throw new ImportRowError(`The name is longer than ${MAX_NAME_LENGTH} characters.`);
+  }
+  if (!name && !row.getRawText('sku')) {
+    throw new ImportRowError('It has no name or SKU.');
+  }
+}
+
+function readPrice(row: ProductRow, warnings: string[]): number | undefined {
+  const field = row.readAmount('sale_price') ? 'sale_price' : 'price';
+  if (row.getRawText(field).toLowerCase() === 'variable') {
+    warnings.push('Its price is variable, so it is set to 0.');
+    return 0;
+  }
+  const cents = row.readAmount(field);
+  if (row.hasForeignSign(field)) {
+    warnings.push(`${row.describeCell(field)} is taken as ${row.format.currency}, not converted.`);
+  }
+  return cents;
+}
+
+function readProduct(
+  row: ProductRow,
+  parentRow: ProductRow,
+  name: string,
+  warnings: string[],
+): ImportedProduct {
+  assertProductRow(row, name);
+  const sku = row.readCode('sku');
+  const handle = row.getRawText('handle');
+  const stock = row.readInteger('stock', -MAX_STOCK_QTY, MAX_STOCK_QTY);
+  const category = row.readText('category') ?? parentRow.readText('category');
+  return {
+    sku: sku ?? deriveSku(handle ? [handle, ...listOptions(row)].join(' ') : name),
+    is_sku_derived: sku === undefined,
+    stock,
+    fields: {
+      name: name || undefined,
+      price_cents: readPrice(row, warnings),
+      // WooCommerce lists category paths: "Clothing > Hoodies, Sale".
+      category: row.getRawText('row_type')
+        ? category?.split(', ')[0]?.split(' > ').at(-1)
+        : category,
+      low_stock_threshold: row.readInteger('low_stock_threshold', 0, MAX_STOCK_QTY),
+      shelf_location: row.readCode('shelf_location'),
+      is_stock_tracked: row.readBoolean('is_stock_tracked'),
+      available: row.readBoolean('available'),
+      is_archived: row.readBoolean('is_archived'),
+    },
+  };
+}
+
+/** Maps each value of `field` to the first row that has it. */
+function indexFirstRows(rows: ProductRow[], field: ProductField): Map<string, ProductRow> {
+  const rowsByValue = new Map(rows.toReversed().map(row => [row.getRawText(field), row]));
+  rowsByValue.delete('');
+  return rowsByValue;
+}
+
+export function readProductItems(rows: ProductRow[]): ImportItem<ImportedProduct>[] {
+  const rowsByHandle = indexFirstRows(rows, 'handle');
+  const rowsBySku = indexFirstRows(rows, 'sku');
+  const rowNumbersBySku = new Map<string, number>();
+  const rowNumbersByBarcode = new Map<string, number>();
+
+  return rows
+    .filter(row => !isImageRow(row))
+    .map(row => {
+      const parentRow =
+        rowsByHandle.get(row.getRawText('handle')) ??
+        rowsBySku.get(row.getRawText('parent_sku')) ??
+        row;
+      const name = buildName(row, parentRow);
+      return readItem(row.rowNumber, name || row.getRawText('sku'), warnings => {
+        const product = readProduct(row, parentRow, name, warnings);
+        const firstRowNumber = rowNumbersBySku.get(normalizeSku(product.sku));
+        if (firstRowNumber !== undefined) {
+          const identifier = product.is_sku_derived ? quoteValue(name) : `SKU ${product.sku}`;
+          throw new ImportRowError(`${identifier} is repeated from row ${firstRowNumber}.`);
+        }
+        const barcodes = readBarcodes(row, rowNumbersByBarcode, warnings);
+        rowNumbersBySku.set(normalizeSku(product.sku), row.rowNumber);
+        return {...product, fields: {...product.fields, ...barcodes}};
+      });
+    });
+}

@@ -1,0 +1,43 @@
+import {isUtf8} from 'node:buffer';
+import Papa from 'papaparse';
+import {buildSheetRows, type SheetRow} from './cells.ts';
+import type {ImportKind} from './columnAliases.ts';
+import {ImportFileError} from './errors.ts';
+import {findBestHeader, HEADER_SEARCH_ROW_COUNT} from './findHeader.ts';
+
+// A delimiter with its padding comes first, since a quote only opens a cell directly after one.
+const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+
+function decodeText(bytes: Uint8Array): string {
+  if (!isUtf8(bytes)) {
+    throw new ImportFileError(
+      'unreadable_file',
+      'This file is not UTF-8 text, so names could be misread. Open it in your spreadsheet and save it as “CSV UTF-8” or as an Excel workbook (.xlsx).',
+    );
+  }
+  return new TextDecoder().decode(bytes).replace(/\r\n?/g, '\n');
+}
+
+/** Papa Parse's own guess counts cells, which title rows and decimal commas mislead. */
+function detectDelimiter(text: string, kind: ImportKind): string {
+  const samples = DELIMITERS.map(delimiter =>
+    buildSheetRows(
+      Papa.parse<string[]>(text, {delimiter, newline: '\n', preview: HEADER_SEARCH_ROW_COUNT}).data,
+    ),
+  );
+  return DELIMITERS[findBestHeader(samples, kind)?.sheetIndex ?? -1] ?? ',';
+}
+
+export function readCsv(bytes: Uint8Array, kind: ImportKind): SheetRow[] {
+  const text = decodeText(bytes);
+  const delimiter = detectDelimiter(text, kind);
+  const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
+  const [quoteError] = errors;
+  if (quoteError) {
+    throw new ImportFileError(
+      'unreadable_file',
+      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark that is not closed properly. Correct it, or save the file again from your spreadsheet.`,
+    );
+  }
+  return buildSheetRows(data);
+}
