@@ -28,7 +28,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       import_id uuid not null references imports on delete cascade,
       chunk_index integer not null,
       items text,
-      report jsonb,
+      report_rows jsonb,
       processed_count integer not null default 0,
       primary key (import_id, chunk_index)
     );

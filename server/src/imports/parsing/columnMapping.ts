@@ -61,7 +61,7 @@ export function mapColumns(
 ): {mapping: ColumnMapping; notices: string[]} {
   const mapping: ColumnMapping = {...overrides};
   const notices: string[] = [];
-  const reassignedHeaders = new Set(Object.values(overrides));
+  const reassignedHeaders = new Set<unknown>(Object.values(overrides));
   for (const [field, [header, otherHeader]] of matchColumns(kind, headers)) {
     if (field in overrides || reassignedHeaders.has(header)) {
       continue;
