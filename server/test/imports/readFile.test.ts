@@ -9,6 +9,7 @@ describe('reading a file', () => {
     ['Windows line ends', CLEAN_FILE.replaceAll('\n', '\r\n')],
     ['mixed line ends', CLEAN_FILE.replace('\n', '\r\n')],
     ['title rows', `Price list, spring\n\n${CLEAN_FILE}`],
+    ['a row of totals', `${CLEAN_FILE}Total,,1237.70,1204`],
     ['empty rows', CLEAN_FILE.replace('Tea,', '\n,,,\nTea,')],
     ['padded upper-case headers', CLEAN_FILE.replace('Name,SKU,Price', ' NAME ,sku,PRICE ')],
     ['decomposed accents', CLEAN_FILE.normalize('NFD')],

@@ -25,6 +25,11 @@ export function formatCell(cell: Cell): string {
   return normalizeMultilineText(cell).replace(/^'(?='*[=+\-@])/, '');
 }
 
+/** Whether `text` labels a row of totals. */
+export function isTotalLabel(text: string): boolean {
+  return /^(grand |sub ?)?totals?:?$/i.test(text);
+}
+
 export function buildSheetRows(grid: Cell[][]): SheetRow[] {
   return grid.flatMap((cells, index) => {
     const lastIndex = cells.findLastIndex(cell => typeof cell !== 'string' || cell.trim() !== '');

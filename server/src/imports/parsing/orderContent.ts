@@ -36,6 +36,12 @@ function assertCurrency(row: OrderRow): void {
   }
 }
 
+/** Removes the "#", and the thousands separator that a spreadsheet puts in "1,001". */
+function readOrderNumber(row: OrderRow): string | null {
+  const text = row.readCode('order_number')?.replace(/^#/, '') ?? '';
+  return (/^[1-9]\d{0,2}([,. ]\d{3})+$/.test(text) ? text.replace(/\D/g, '') : text) || null;
+}
+
 function readLine(row: OrderRow): IncomingLine {
   row.assertAligned();
   const sku = row.readCode('sku') ?? null;
@@ -109,7 +115,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
     country: row.readText('country'),
   });
   return {
-    external_number: row.readCode('order_number')?.replace(/^#/, '') || null,
+    external_number: readOrderNumber(row),
     created_at: row.readDateTime('created_at')?.toUTC().toISO() ?? null,
     fields: {
       channel,

@@ -5,6 +5,7 @@ import type {
   IncomingOrder,
 } from '../../channels/intake/incomingOrder.ts';
 import type {OrderChannel} from '../../domain/index.ts';
+import {isTotalLabel} from './cells.ts';
 import {readItem, type ImportItem} from './importItems.ts';
 import {readOrderContent, type OrderRows} from './orderContent.ts';
 import {listOrderWarnings, readStoreState, type OrderRow} from './orderStates.ts';
@@ -74,8 +75,8 @@ function readOrder(rows: OrderRows, channel: OrderChannel, warnings: string[]): 
 
 /** Whether a row, such as a total or a footnote, is no line of any order. */
 function isFooterRow(row: OrderRow): boolean {
-  const hasProduct = row.getRawText('sku') !== '' || row.getRawText('product_name') !== '';
-  return !hasProduct && (!row.getRawText('qty') || !getGroupKey(row));
+  const product = row.getRawText('sku') + row.getRawText('product_name');
+  return isTotalLabel(product) || (!product && (!row.getRawText('qty') || !getGroupKey(row)));
 }
 
 /** Gives a line without a name the name that its SKU has elsewhere in the file. */

@@ -6,6 +6,7 @@ import {
 } from '../../domain/index.ts';
 import {deriveSku} from '../deriveSku.ts';
 import {normalizeText} from '../../channels/intake/text.ts';
+import {isTotalLabel} from './cells.ts';
 import type {ProductField} from './columnAliases.ts';
 import {ImportRowError, quoteValue} from './errors.ts';
 import {readItem, type ImportItem} from './importItems.ts';
@@ -53,6 +54,9 @@ function assertProductRow(row: ProductRow, name: string): void {
   }
   if (name.length > MAX_NAME_LENGTH) {
     throw new ImportRowError(`The name is longer than ${MAX_NAME_LENGTH} characters.`);
+  }
+  if (isTotalLabel(name + row.getRawText('sku') + row.getRawText('handle'))) {
+    throw new ImportRowError('It is a row of totals.');
   }
   if (!name && !row.getRawText('sku')) {
     throw new ImportRowError('It has no name or SKU.');

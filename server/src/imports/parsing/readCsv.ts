@@ -5,8 +5,7 @@ import type {ImportKind} from './columnAliases.ts';
 import {ImportFileError} from './errors.ts';
 import {findBestHeader, HEADER_SEARCH_ROW_COUNT} from './findHeader.ts';
 
-// A delimiter with its padding comes first, since a quote only opens a cell directly after one.
-const DELIMITERS = [', ', '; ', ',', ';', '\t', '|'];
+const DELIMITERS = [',', ';', '\t', '|'];
 
 function decodeText(bytes: Uint8Array): string {
   if (!isUtf8(bytes)) {
@@ -28,10 +27,18 @@ function detectDelimiter(text: string, kind: ImportKind): string {
   return DELIMITERS[findBestHeader(samples, kind)?.sheetIndex ?? -1] ?? ',';
 }
 
+/** Papa Parse opens a quoted cell only directly after a delimiter, and people type `a, "b"`. */
+function removePaddingBeforeQuotes(text: string, delimiter: string): string {
+  return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
+}
+
 export function readCsv(bytes: Uint8Array, kind: ImportKind): SheetRow[] {
   const text = decodeText(bytes);
   const delimiter = detectDelimiter(text, kind);
-  const {data, errors} = Papa.parse<string[]>(text, {delimiter, newline: '\n'});
+  const {data, errors} = Papa.parse<string[]>(removePaddingBeforeQuotes(text, delimiter), {
+    delimiter,
+    newline: '\n',
+  });
   const [quoteError] = errors;
   if (quoteError) {
     throw new ImportFileError(
