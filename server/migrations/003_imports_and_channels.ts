@@ -2,7 +2,6 @@ import {sql, type Kysely} from 'kysely';
 
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
-    create type import_kind as enum ('products', 'orders');
     create type import_status as enum ('running', 'completed', 'failed');
     create type connection_kind as enum ('api', 'woocommerce');
     create type delivery_outcome as enum (
@@ -12,11 +11,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create table imports (
       id uuid primary key default gen_random_uuid(),
       business_id uuid not null references businesses on delete cascade,
-      member_id uuid not null,
-      kind import_kind not null,
       status import_status not null default 'running',
-      update_stock boolean not null,
-      create_products boolean not null,
       total_count integer not null,
       created_at timestamptz not null default now()
     );
@@ -51,8 +46,10 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       id uuid primary key default gen_random_uuid(),
       business_id uuid not null references businesses on delete cascade,
       connection_id uuid not null references channel_connections on delete cascade,
-      -- The webhook request, kept until it has been interpreted.
-      webhook jsonb,
+      -- A webhook's request. The body is kept until it has been interpreted without an error.
+      source text,
+      topic text,
+      body bytea,
       outcome delivery_outcome not null default 'received',
       detail text,
       external_number text,
@@ -80,6 +77,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     );
     create index on incoming_orders (business_id, sequence_number)
       where unmatched_lines is not null;
+
+    create index on products (business_id, lower(name));
 
     create table product_matches (
       business_id uuid not null references businesses on delete cascade,

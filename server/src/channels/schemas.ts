@@ -24,12 +24,9 @@ export const connectionSchema = z
     kind: connectionKindSchema,
     name: z.string(),
     url: z.string().meta({description: 'Where the store sends its orders'}),
-    signature_failed_at: z
-      .string()
-      .nullable()
-      .meta({
-        description: 'Set by a wrongly signed webhook, and cleared by a correctly signed one',
-      }),
+    signature_failed_at: z.string().nullable().meta({
+      description: 'Set by a wrongly signed webhook, and cleared by a correctly signed one',
+    }),
     revoked_at: z.string().nullable(),
     created_at: z.string(),
     deliveries: z.array(deliverySchema).meta({description: 'The latest ones, newest first'}),

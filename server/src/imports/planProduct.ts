@@ -2,12 +2,7 @@ import {randomUUID} from 'node:crypto';
 import {isDeepStrictEqual} from 'node:util';
 import {createPlan, joinLabels, type Plan, type PlannedChange} from '../channels/intake/plan.ts';
 import {normalizeText} from '../channels/intake/text.ts';
-import {
-  formatGroupedAmount,
-  MAX_ALTERNATE_BARCODE_COUNT,
-  normalizeBarcode,
-  type Product,
-} from '../domain/index.ts';
+import {formatGroupedAmount, MAX_ALTERNATE_BARCODE_COUNT, type Product} from '../domain/index.ts';
 import type {ImportedProduct} from './parsing/productRows.ts';
 
 type Fields = ImportedProduct['fields'];
@@ -16,7 +11,7 @@ export interface ProductPlanContext {
   currency: string;
   shouldUpdateStock: boolean;
   existingProduct: Product | undefined;
-  findProductByBarcode: (barcodeKey: string) => Product | undefined;
+  findProductByBarcode: (barcode: string) => Product | undefined;
 }
 
 const FIELD_LABELS: Record<keyof Fields, string> = {
@@ -40,7 +35,7 @@ function selectNewBarcodes(
   warnings: string[],
 ): Fields {
   function checkUnused(code: string): boolean {
-    const owner = findProductByBarcode(normalizeBarcode(code));
+    const owner = findProductByBarcode(code);
     if (owner && owner.id !== existingProduct?.id) {
       warnings.push(`Barcode ${code} belongs to “${owner.name}”, so it is left out.`);
     }

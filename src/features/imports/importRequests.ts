@@ -25,8 +25,12 @@ export interface ImportRequest {
 /** A file of 20 MB needs longer than other requests on a mobile connection. */
 export const FILE_TRANSFER_TIMEOUT_MS = 120_000;
 
-function buildForm({file, options: {fields, ...options}}: ImportRequest, isDryRun: boolean): FormData {
-  const columnMapping = fields && Object.fromEntries(fields.map(({field, header}) => [field, header]));
+function buildForm(
+  {file, options: {fields, ...options}}: ImportRequest,
+  isDryRun: boolean,
+): FormData {
+  const columnMapping =
+    fields && Object.fromEntries(fields.map(({field, header}) => [field, header]));
   const values = {...options, dry_run: isDryRun, column_mapping: JSON.stringify(columnMapping)};
   const form = new FormData();
   for (const [name, value] of Object.entries(values)) {
@@ -38,7 +42,10 @@ function buildForm({file, options: {fields, ...options}}: ImportRequest, isDryRu
   return form;
 }
 
-function uploadFile<Response>(request: ImportRequest, isDryRun: boolean): AppThunk<Promise<Response>> {
+function uploadFile<Response>(
+  request: ImportRequest,
+  isDryRun: boolean,
+): AppThunk<Promise<Response>> {
   return (_dispatch, _getState, {sendRequest}) =>
     sendRequest<Response>({
       url: `/imports/${request.kind}`,
@@ -57,7 +64,10 @@ export function startImport(request: ImportRequest): AppThunk<Promise<ImportJob>
 }
 
 /** Gives `header` to one field, and takes it from any other. */
-export function assignColumn(fields: FieldMapping[], {field, header}: FieldMapping): FieldMapping[] {
+export function assignColumn(
+  fields: FieldMapping[],
+  {field, header}: FieldMapping,
+): FieldMapping[] {
   return fields.map(mapping => {
     if (mapping.field === field) {
       return {field, header};

@@ -19,7 +19,8 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>): ReactE
   const [areColumnsConfirmed, setAreColumnsConfirmed] = useState(false);
   const [job, setJob] = useState<ImportJob>();
 
-  const submitImport = (request: ImportRequest) => dispatch(startImport(request)).then(setJob, showError);
+  const submitImport = (request: ImportRequest) =>
+    dispatch(startImport(request)).then(setJob, showError);
 
   if (!draft) {
     return (
@@ -32,12 +33,27 @@ export function ImportScreen({route, navigation}: ScreenProps<'Import'>): ReactE
     );
   }
   if (job) {
-    return <JobStep key={job.id} kind={kind} startedJob={job} onRetry={() => submitImport(draft.request)} />;
+    return (
+      <JobStep
+        key={job.id}
+        kind={kind}
+        startedJob={job}
+        onRetry={() => submitImport(draft.request)}
+      />
+    );
   }
   const stepProps = {draft, isLoading, onChangeOptions: changeOptions};
   return areColumnsConfirmed ? (
-    <PreviewStep {...stepProps} onBack={() => setAreColumnsConfirmed(false)} onContinue={() => submitImport(draft.request)} />
+    <PreviewStep
+      {...stepProps}
+      onBack={() => setAreColumnsConfirmed(false)}
+      onContinue={() => submitImport(draft.request)}
+    />
   ) : (
-    <ColumnsStep {...stepProps} onBack={discardDraft} onContinue={() => setAreColumnsConfirmed(true)} />
+    <ColumnsStep
+      {...stepProps}
+      onBack={discardDraft}
+      onContinue={() => setAreColumnsConfirmed(true)}
+    />
   );
 }

@@ -15,7 +15,10 @@ export const SOURCE_LABELS: Record<ImportPreview['source'], string> = {
   sheet: 'Spreadsheet',
 };
 
-export const OUTCOME_APPEARANCE: Record<ImportOutcome, {label: string; icon: IconName; tone: Tone}> = {
+export const OUTCOME_APPEARANCE: Record<
+  ImportOutcome,
+  {label: string; icon: IconName; tone: Tone}
+> = {
   created: {label: 'New', icon: 'plus', tone: 'success'},
   updated: {label: 'Changed', icon: 'pencil-outline', tone: 'info'},
   waiting: {label: 'To match', icon: 'link-variant', tone: 'warning'},

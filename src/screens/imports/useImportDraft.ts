@@ -1,7 +1,12 @@
 import {useState} from 'react';
 
 import {MAX_IMPORT_BYTES} from '../../domain';
-import {fetchImportPreview, type ImportKind, type ImportOptions, type ImportRequest} from '../../features/imports/importRequests';
+import {
+  fetchImportPreview,
+  type ImportKind,
+  type ImportOptions,
+  type ImportRequest,
+} from '../../features/imports/importRequests';
 import {usePlatform} from '../../platform';
 import {getErrorText} from '../../services/errorText';
 import type {ImportPreview} from '../../services/generatedApi';
@@ -35,7 +40,10 @@ export function useImportDraft(): ImportDraftState {
   const [isLoading, setIsLoading] = useState(false);
   const [fileError, setFileError] = useState<string>();
 
-  async function loadPreview(request: ImportRequest, onError: (error: unknown) => void): Promise<ImportPreview | undefined> {
+  async function loadPreview(
+    request: ImportRequest,
+    onError: (error: unknown) => void,
+  ): Promise<ImportPreview | undefined> {
     setIsLoading(true);
     try {
       const preview = await dispatch(fetchImportPreview(request));
@@ -68,8 +76,18 @@ export function useImportDraft(): ImportDraftState {
     if (!draft || isLoading) {
       return undefined;
     }
-    return loadPreview({...draft.request, options: {...draft.request.options, ...options}}, showError);
+    return loadPreview(
+      {...draft.request, options: {...draft.request.options, ...options}},
+      showError,
+    );
   }
 
-  return {draft, isLoading, fileError, chooseFile, changeOptions, discardDraft: () => setDraft(undefined)};
+  return {
+    draft,
+    isLoading,
+    fileError,
+    chooseFile,
+    changeOptions,
+    discardDraft: () => setDraft(undefined),
+  };
 }

@@ -7,6 +7,7 @@ import {
   type PaymentMethod,
 } from '../../domain/index.ts';
 import {parseInput} from '../../http/parseInput.ts';
+import {assertCurrency} from '../channelOrderSchema.ts';
 import {truncateText} from '../intake/text.ts';
 import {
   formatAddress,
@@ -121,17 +122,18 @@ export function convertWebhook(
   currency: string,
   receivedAt: string,
 ): IncomingOrder {
+  if (!topic.startsWith('order.')) {
+    throw new DomainError(
+      'validation_failed',
+      `Webhook topic must be an order topic, received "${topic}"`,
+    );
+  }
   if (topic === 'order.deleted') {
     const {id} = parseInput(wooCommerceIdSchema, body);
     return {external_id: String(id), state: 'cancelled', modified_at: receivedAt, content: null};
   }
   const order = parseInput(wooCommerceOrderSchema, body);
-  if (order.currency !== currency) {
-    throw new DomainError(
-      'validation_failed',
-      `currency must be ${currency}, received ${order.currency}`,
-    );
-  }
+  assertCurrency(order.currency, currency);
   const state = STATES_BY_STATUS.get(order.status) ?? 'open';
   const content = convertContent(order, state);
   if (state === 'open' && content.lines.length === 0) {

@@ -97,10 +97,19 @@ export function readOrderItems(
     value: null,
     skip_reason: 'It has no product name or SKU.',
   }));
+  const rowNumbersById = new Map<string, number>();
   const orderItems = groupRows(rows.filter(row => !isFooterRow(row))).map(group => {
     const [row] = group;
     const label = row.getRawText('order_number') || row.getRawText('customer_name');
-    return readItem(row.rowNumber, label, warnings => readOrder(group, channel, warnings));
+    return readItem(row.rowNumber, label, warnings => {
+      const order = readOrder(group, channel, warnings);
+      const firstRowNumber = rowNumbersById.get(order.external_id);
+      if (firstRowNumber !== undefined) {
+        throw new ImportRowError(`It repeats the order in row ${firstRowNumber}.`);
+      }
+      rowNumbersById.set(order.external_id, row.rowNumber);
+      return order;
+    });
   });
   fillMissingNames(orderItems.flatMap(item => item.value?.content.lines ?? []));
   return [...orderItems, ...footerItems];

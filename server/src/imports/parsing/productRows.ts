@@ -4,7 +4,7 @@ import {
   normalizeSku,
   type ProductFields,
 } from '../../domain/index.ts';
-import {deriveSku} from '../deriveSku.ts';
+import {deriveSku} from '../../channels/intake/deriveSku.ts';
 import {normalizeText} from '../../channels/intake/text.ts';
 import {isTotalLabel} from './cells.ts';
 import type {ProductField} from './columnAliases.ts';
@@ -18,7 +18,8 @@ type ProductRow = RowReader<ProductField>;
 /** A field is undefined where its cell is blank, and then leaves an existing product's value. */
 export interface ImportedProduct {
   sku: string;
-  is_sku_derived: boolean;
+  /** True when the row has no SKU and no other row has its name. */
+  can_match_by_name: boolean;
   stock?: number;
   fields: Partial<Omit<ProductFields, 'sku' | 'photo_url'>>;
 }
@@ -81,7 +82,7 @@ function readProduct(
   parentRow: ProductRow,
   name: string,
   warnings: string[],
-): ImportedProduct {
+): Omit<ImportedProduct, 'can_match_by_name'> {
   assertProductRow(row, name);
   const sku = row.readCode('sku');
   const handle = row.getRawText('handle');
@@ -89,7 +90,6 @@ function readProduct(
   const category = row.readText('category') ?? parentRow.readText('category');
   return {
     sku: sku ?? deriveSku(handle ? [handle, ...listOptions(row)].join(' ') : name),
-    is_sku_derived: sku === undefined,
     stock,
     fields: {
       name: name || undefined,
@@ -117,10 +117,8 @@ function indexFirstRows(rows: ProductRow[], field: ProductField): Map<string, Pr
 export function readProductItems(rows: ProductRow[]): ImportItem<ImportedProduct>[] {
   const rowsByHandle = indexFirstRows(rows, 'handle');
   const rowsBySku = indexFirstRows(rows, 'sku');
-  const rowNumbersBySku = new Map<string, number>();
-  const rowNumbersByBarcode = new Map<string, number>();
-
-  return rows
+  const rowCountsByName = new Map<string, number>();
+  const namedRows = rows
     .filter(row => !isImageRow(row))
     .map(row => {
       const parentRow =
@@ -128,16 +126,28 @@ export function readProductItems(rows: ProductRow[]): ImportItem<ImportedProduct
         rowsBySku.get(row.getRawText('parent_sku')) ??
         row;
       const name = buildName(row, parentRow);
-      return readItem(row.rowNumber, name || row.getRawText('sku'), warnings => {
-        const product = readProduct(row, parentRow, name, warnings);
-        const firstRowNumber = rowNumbersBySku.get(normalizeSku(product.sku));
-        if (firstRowNumber !== undefined) {
-          const identifier = product.is_sku_derived ? quoteValue(name) : `SKU ${product.sku}`;
-          throw new ImportRowError(`${identifier} is repeated from row ${firstRowNumber}.`);
-        }
-        const barcodes = readBarcodes(row, rowNumbersByBarcode, warnings);
-        rowNumbersBySku.set(normalizeSku(product.sku), row.rowNumber);
-        return {...product, fields: {...product.fields, ...barcodes}};
-      });
+      rowCountsByName.set(name.toLowerCase(), (rowCountsByName.get(name.toLowerCase()) ?? 0) + 1);
+      return {row, parentRow, name};
     });
+
+  const rowNumbersBySku = new Map<string, number>();
+  const rowNumbersByBarcode = new Map<string, number>();
+  return namedRows.map(({row, parentRow, name}) => {
+    const skuText = row.getRawText('sku');
+    return readItem(row.rowNumber, name || skuText, warnings => {
+      const product = readProduct(row, parentRow, name, warnings);
+      const firstRowNumber = rowNumbersBySku.get(normalizeSku(product.sku));
+      if (firstRowNumber !== undefined) {
+        const identifier = skuText ? `SKU ${product.sku}` : quoteValue(name);
+        throw new ImportRowError(`${identifier} is repeated from row ${firstRowNumber}.`);
+      }
+      const fields = {...product.fields, ...readBarcodes(row, rowNumbersByBarcode, warnings)};
+      rowNumbersBySku.set(normalizeSku(product.sku), row.rowNumber);
+      return {
+        ...product,
+        fields,
+        can_match_by_name: !skuText && rowCountsByName.get(name.toLowerCase()) === 1,
+      };
+    });
+  });
 }

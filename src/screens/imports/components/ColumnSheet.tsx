@@ -15,7 +15,11 @@ interface ColumnSheetProps {
 export function ColumnSheet({mapping, columns, onSelect, onClose}: ColumnSheetProps): ReactElement {
   const choices = [{header: null, sample: ''}, ...columns];
   return (
-    <Sheet isOpen title={`Column for ${FIELD_LABELS[mapping.field]}`} layout="fixed" onClose={onClose}>
+    <Sheet
+      isOpen
+      title={`Column for ${FIELD_LABELS[mapping.field]}`}
+      layout="fixed"
+      onClose={onClose}>
       <List
         data={choices}
         renderItem={({item: {header, sample}, index}) => (

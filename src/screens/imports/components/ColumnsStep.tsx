@@ -1,6 +1,14 @@
 import {useState, type ReactElement} from 'react';
 
-import {Banner, Button, RowGroup, Screen, SectionHeader, SettingsRow, useBackHandler} from '../../../components';
+import {
+  Banner,
+  Button,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SettingsRow,
+  useBackHandler,
+} from '../../../components';
 import {useOfflineReason} from '../../../features/imports/useOfflineReason';
 import {formatCount, joinDetails} from '../../../formatting';
 import {SOURCE_LABELS} from '../labels';
@@ -9,7 +17,13 @@ import {FormatQuestions} from './FormatQuestions';
 import {StepIndicator} from './StepIndicator';
 import type {StepProps} from './stepProps';
 
-export function ColumnsStep({draft, isLoading, onChangeOptions, onBack, onContinue}: StepProps): ReactElement {
+export function ColumnsStep({
+  draft,
+  isLoading,
+  onChangeOptions,
+  onBack,
+  onContinue,
+}: StepProps): ReactElement {
   const {request, preview} = draft;
   const offlineReason = useOfflineReason();
   // Edits stay on the phone until the user continues, since each preview uploads the file.
@@ -29,14 +43,24 @@ export function ColumnsStep({draft, isLoading, onChangeOptions, onBack, onContin
     <Screen
       title="Import"
       onLeadingPress={onBack}
-      footer={<Button label="Continue" isLoading={isLoading} disabledReason={hasEdits ? offlineReason : problemReason} onPress={confirmColumns} />}>
+      footer={
+        <Button
+          label="Continue"
+          isLoading={isLoading}
+          disabledReason={hasEdits ? offlineReason : problemReason}
+          onPress={confirmColumns}
+        />
+      }>
       <StepIndicator step="Columns" />
       <RowGroup>
         <SettingsRow
           icon="file-check-outline"
           tone="success"
           title={request.file.name}
-          subtitle={joinDetails(SOURCE_LABELS[preview.source], formatCount(preview.columns.length, 'column'))}
+          subtitle={joinDetails(
+            SOURCE_LABELS[preview.source],
+            formatCount(preview.columns.length, 'column'),
+          )}
         />
       </RowGroup>
       {preview.problem && <Banner tone="warning" message={preview.problem.message} />}

@@ -9,7 +9,19 @@ import {FIELD_LABELS} from '../labels';
 import {ColumnSheet} from './ColumnSheet';
 
 /** Shown even when the file has no column for them. */
-const MAIN_FIELDS: FieldMapping['field'][] = ['name', 'sku', 'price', 'stock', 'barcode', 'order_number', 'product_name', 'qty', 'unit_price', 'created_at', 'customer_name'];
+const MAIN_FIELDS: FieldMapping['field'][] = [
+  'name',
+  'sku',
+  'price',
+  'stock',
+  'barcode',
+  'order_number',
+  'product_name',
+  'qty',
+  'unit_price',
+  'created_at',
+  'customer_name',
+];
 
 interface FieldListProps {
   fields: FieldMapping[];
@@ -20,7 +32,9 @@ interface FieldListProps {
 export function FieldList({fields, columns, onChange}: FieldListProps): ReactElement {
   const [isExpanded, setIsExpanded] = useState(false);
   const [editedMapping, setEditedMapping] = useState<FieldMapping>();
-  const visibleFields = fields.filter(({field, header}) => isExpanded || header || MAIN_FIELDS.includes(field));
+  const visibleFields = fields.filter(
+    ({field, header}) => isExpanded || header || MAIN_FIELDS.includes(field),
+  );
   const hiddenCount = fields.length - visibleFields.length;
 
   function selectColumn(mapping: FieldMapping): void {
@@ -48,10 +62,20 @@ export function FieldList({fields, columns, onChange}: FieldListProps): ReactEle
         ))}
       </RowGroup>
       {hiddenCount > 0 && (
-        <Button label={`Show ${formatCount(hiddenCount, 'more field')}`} variant="link" size="small" onPress={() => setIsExpanded(true)} />
+        <Button
+          label={`Show ${formatCount(hiddenCount, 'more field')}`}
+          variant="link"
+          size="small"
+          onPress={() => setIsExpanded(true)}
+        />
       )}
       {editedMapping && (
-        <ColumnSheet mapping={editedMapping} columns={columns} onSelect={selectColumn} onClose={() => setEditedMapping(undefined)} />
+        <ColumnSheet
+          mapping={editedMapping}
+          columns={columns}
+          onSelect={selectColumn}
+          onClose={() => setEditedMapping(undefined)}
+        />
       )}
     </>
   );

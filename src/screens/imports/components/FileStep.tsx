@@ -1,6 +1,19 @@
 import type {ReactElement} from 'react';
 
-import {Banner, Button, Card, IconTile, Row, RowGroup, Screen, SegmentedControl, SettingsRow, Stack, Tag, Text} from '../../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  IconTile,
+  Row,
+  RowGroup,
+  Screen,
+  SegmentedControl,
+  SettingsRow,
+  Stack,
+  Tag,
+  Text,
+} from '../../../components';
 import {MAX_IMPORT_ROW_COUNT} from '../../../domain';
 import type {ImportKind} from '../../../features/imports/importRequests';
 import {shareTemplate} from '../../../features/imports/shareCsv';
@@ -44,19 +57,37 @@ export function FileStep({kind, error, onChangeKind, onChooseFile}: FileStepProp
   return (
     <Screen
       title="Import"
-      footer={<Button label="Choose a file" icon="folder-open-outline" disabledReason={offlineReason} onPress={onChooseFile} />}>
+      footer={
+        <Button
+          label="Choose a file"
+          icon="folder-open-outline"
+          disabledReason={offlineReason}
+          onPress={onChooseFile}
+        />
+      }>
       <StepIndicator step="File" />
-      <SegmentedControl label="What to import" options={KIND_OPTIONS} value={kind} onChange={onChangeKind} />
-      {error !== undefined && <Banner tone="danger" title="That file wasn't read" message={error} />}
+      <SegmentedControl
+        label="What to import"
+        options={KIND_OPTIONS}
+        value={kind}
+        onChange={onChangeKind}
+      />
+      {error !== undefined && (
+        <Banner tone="danger" title="That file wasn't read" message={error} />
+      )}
       <Card>
         <Stack align="center">
           <IconTile icon={icon} size={72} isRound />
-          <Text role="heading" variant="heading" align="center">{title}</Text>
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
           <Text color="muted" align="center">
             Choose a CSV or Excel file. You see what will change before anything is saved.
           </Text>
           <Row wrap justify="center">
-            {sources.map(source => <Tag key={source} label={source} />)}
+            {sources.map(source => (
+              <Tag key={source} label={source} />
+            ))}
           </Row>
         </Stack>
       </Card>
@@ -69,7 +100,8 @@ export function FileStep({kind, error, onChangeKind, onChooseFile}: FileStepProp
         />
       </RowGroup>
       <Text variant="caption" color="muted" align="center">
-        Up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows or {MAX_IMPORT_MB} MB. Importing the same file again adds nothing twice.
+        Up to {formatNumber(MAX_IMPORT_ROW_COUNT)} rows or {MAX_IMPORT_MB} MB. Importing the same
+        file again adds nothing twice.
       </Text>
     </Screen>
   );

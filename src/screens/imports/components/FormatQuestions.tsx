@@ -15,7 +15,12 @@ const DATE_OPTIONS = [
 ] as const;
 
 const QUESTIONS = [
-  {code: 'ambiguous_number', option: 'decimal_separator', label: 'Numbers', answers: DECIMAL_OPTIONS},
+  {
+    code: 'ambiguous_number',
+    option: 'decimal_separator',
+    label: 'Numbers',
+    answers: DECIMAL_OPTIONS,
+  },
   {code: 'ambiguous_date', option: 'date_order', label: 'Dates', answers: DATE_OPTIONS},
 ] as const;
 
@@ -25,8 +30,13 @@ interface FormatQuestionsProps {
 }
 
 /** Asks how the file writes numbers or dates. A question stays, so that its answer can be changed. */
-export function FormatQuestions({draft: {request, preview}, onAnswer}: FormatQuestionsProps): ReactElement[] {
-  const questions = QUESTIONS.filter(({code, option}) => preview.problem?.code === code || request.options[option]);
+export function FormatQuestions({
+  draft: {request, preview},
+  onAnswer,
+}: FormatQuestionsProps): ReactElement[] {
+  const questions = QUESTIONS.filter(
+    ({code, option}) => preview.problem?.code === code || request.options[option],
+  );
   return questions.map(({option, label, answers}) => (
     <Stack key={option} role="radiogroup" aria-label={label}>
       <RowGroup>

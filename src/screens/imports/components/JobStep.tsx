@@ -21,14 +21,35 @@ export function JobStep({kind, startedJob, onRetry}: JobStepProps): ReactElement
   const {error} = useGetImportQuery(query, {pollingInterval: job.report ? 0 : POLLING_INTERVAL_MS});
 
   if (job.report) {
-    return <ResultStep kind={kind} report={job.report} hasFailed={job.status === 'failed'} onRetry={onRetry} />;
+    return (
+      <ResultStep
+        kind={kind}
+        report={job.report}
+        hasFailed={job.status === 'failed'}
+        onRetry={onRetry}
+      />
+    );
   }
   return (
     <Screen title="Import" leading="close">
-      {error !== undefined && <Banner tone="warning" icon="cloud-off-outline" message="Can't check progress right now. The import carries on." />}
-      <EmptyState icon="tray-arrow-down" title={`Importing ${kind}`} message="You can leave this screen, and your team can keep working.">
+      {error !== undefined && (
+        <Banner
+          tone="warning"
+          icon="cloud-off-outline"
+          message="Can't check progress right now. The import carries on."
+        />
+      )}
+      <EmptyState
+        icon="tray-arrow-down"
+        title={`Importing ${kind}`}
+        message="You can leave this screen, and your team can keep working.">
         <Stack gap="sm" style={styles.progress}>
-          <ProgressBar label="Import progress" value={job.processed_count} max={job.total_count} color="link" />
+          <ProgressBar
+            label="Import progress"
+            value={job.processed_count}
+            max={job.total_count}
+            color="link"
+          />
           <Text variant="captionStrong" color="muted" align="center">
             {formatNumber(job.processed_count)} of {formatNumber(job.total_count)}
           </Text>

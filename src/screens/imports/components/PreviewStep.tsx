@@ -10,7 +10,13 @@ import {ReportList} from './ReportList';
 import {StepIndicator} from './StepIndicator';
 import type {StepProps} from './stepProps';
 
-export function PreviewStep({draft, isLoading, onChangeOptions, onBack, onContinue}: StepProps): ReactElement {
+export function PreviewStep({
+  draft,
+  isLoading,
+  onChangeOptions,
+  onBack,
+  onContinue,
+}: StepProps): ReactElement {
   const {kind} = draft.request;
   const {report, notices} = draft.preview;
   const offlineReason = useOfflineReason();
@@ -33,7 +39,9 @@ export function PreviewStep({draft, isLoading, onChangeOptions, onBack, onContin
       <ReportList report={report}>
         <StepIndicator step="Preview" />
         <ReportCounts kind={kind} counts={report.counts} />
-        {notices.map(notice => <Banner key={notice} message={notice} />)}
+        {notices.map(notice => (
+          <Banner key={notice} message={notice} />
+        ))}
         <PreviewOptions draft={draft} onChangeOptions={onChangeOptions} />
       </ReportList>
     </Screen>

@@ -11,7 +11,13 @@ const OUTCOMES_BY_KIND: Record<ImportKind, ImportOutcome[]> = {
   orders: ['created', 'waiting', 'updated', 'skipped'],
 };
 
-export function ReportCounts({kind, counts}: {kind: ImportKind; counts: ImportReport['counts']}): ReactElement {
+export function ReportCounts({
+  kind,
+  counts,
+}: {
+  kind: ImportKind;
+  counts: ImportReport['counts'];
+}): ReactElement {
   const hasLongCount = Object.values(counts).some(count => count >= 1000);
   return (
     <Card>
@@ -20,10 +26,16 @@ export function ReportCounts({kind, counts}: {kind: ImportKind; counts: ImportRe
           const {label, tone} = OUTCOME_APPEARANCE[outcome];
           return (
             <Stack key={outcome} accessible gap="xxs" align="center" fill>
-              <Text variant={hasLongCount ? 'subheading' : 'title'} color={counts[outcome] > 0 ? tone : 'muted'} numberOfLines={1} adjustsFontSizeToFit>
+              <Text
+                variant={hasLongCount ? 'subheading' : 'title'}
+                color={counts[outcome] > 0 ? tone : 'muted'}
+                numberOfLines={1}
+                adjustsFontSizeToFit>
                 {formatNumber(counts[outcome])}
               </Text>
-              <Text variant="caption" color="muted" align="center">{label}</Text>
+              <Text variant="caption" color="muted" align="center">
+                {label}
+              </Text>
             </Stack>
           );
         })}

@@ -11,7 +11,14 @@ import {ReportRow} from './ReportRow';
 type RowFilter = ImportOutcome | 'warnings';
 
 /** What needs the user's attention comes first. */
-const ROW_FILTERS: RowFilter[] = ['skipped', 'warnings', 'waiting', 'created', 'updated', 'unchanged'];
+const ROW_FILTERS: RowFilter[] = [
+  'skipped',
+  'warnings',
+  'waiting',
+  'created',
+  'updated',
+  'unchanged',
+];
 
 interface ReportListProps {
   report: ImportReport;
@@ -27,7 +34,9 @@ export function ReportList({report, children}: ReportListProps): ReactElement {
       : {value, label: OUTCOME_APPEARANCE[value].label, count: report.counts[value]},
   ).filter(({count}) => count > 0);
   const filter = options.find(({value}) => value === selectedFilter) ?? options[0];
-  const rows = report.rows.filter(row => (filter?.value === 'warnings' ? row.warnings.length > 0 : row.outcome === filter?.value));
+  const rows = report.rows.filter(row =>
+    filter?.value === 'warnings' ? row.warnings.length > 0 : row.outcome === filter?.value,
+  );
   const unlistedCount = (filter?.count ?? 0) - rows.length;
 
   return (
@@ -37,7 +46,12 @@ export function ReportList({report, children}: ReportListProps): ReactElement {
       ListHeaderComponent={
         <Stack style={styles.header}>
           {children}
-          <ChipRow label="Rows to show" options={options} value={filter?.value} onChange={setSelectedFilter} />
+          <ChipRow
+            label="Rows to show"
+            options={options}
+            value={filter?.value}
+            onChange={setSelectedFilter}
+          />
         </Stack>
       }
       ListFooterComponent={

@@ -14,11 +14,21 @@ export function ReportRow({row}: {row: ImportRow}): ReactElement {
       title={row.label}
       subtitle={
         <>
-          <Text variant="caption" color="muted">{row.detail}</Text>
-          {row.warnings.length > 0 && <Text variant="caption" color="warning">{row.warnings.join('\n')}</Text>}
+          <Text variant="caption" color="muted">
+            {row.detail}
+          </Text>
+          {row.warnings.length > 0 && (
+            <Text variant="caption" color="warning">
+              {row.warnings.join('\n')}
+            </Text>
+          )}
         </>
       }
-      trailing={<Text variant="small" color="muted">Row {formatNumber(row.row_number)}</Text>}
+      trailing={
+        <Text variant="small" color="muted">
+          Row {formatNumber(row.row_number)}
+        </Text>
+      }
     />
   );
 }

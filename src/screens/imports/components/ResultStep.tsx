@@ -23,7 +23,12 @@ function NextStepButton({kind, report, hasFailed, onRetry}: ResultStepProps): Re
     return <Button label="Import the rest" icon="refresh" onPress={onRetry} />;
   }
   if (report.counts.waiting > 0) {
-    return <Button label="Match products" onPress={() => navigation.dispatch(StackActions.replace('OrdersToMatch'))} />;
+    return (
+      <Button
+        label="Match products"
+        onPress={() => navigation.dispatch(StackActions.replace('OrdersToMatch'))}
+      />
+    );
   }
   const tab = kind === 'products' ? 'Catalogue' : 'Orders';
   return <Button label={`Open ${tab}`} onPress={() => navigateToTab(navigation, tab)} />;
@@ -34,7 +39,9 @@ function describeResult({kind, report: {counts}, hasFailed}: ResultStepProps): s
     return 'The server had a problem. What is listed here was saved, and trying again adds nothing twice.';
   }
   const summary = `${formatCount(counts.created, ITEM_NOUNS[kind])} added.`;
-  return counts.waiting > 0 ? `${summary} ${formatCount(counts.waiting, 'needs', 'need')} a product matched first.` : summary;
+  return counts.waiting > 0
+    ? `${summary} ${formatCount(counts.waiting, 'needs', 'need')} a product matched first.`
+    : summary;
 }
 
 export function ResultStep(props: ResultStepProps): ReactElement {
@@ -45,9 +52,18 @@ export function ResultStep(props: ResultStepProps): ReactElement {
     <Screen title="Import" leading="close" layout="fixed" footer={<NextStepButton {...props} />}>
       <ReportList report={report}>
         <Stack gap="sm" align="center">
-          <IconTile icon={hasFailed ? 'alert-outline' : 'check'} tone={hasFailed ? 'danger' : 'success'} size={64} isRound />
-          <Text role="heading" variant="heading" align="center">{title}</Text>
-          <Text color="muted" align="center">{describeResult(props)}</Text>
+          <IconTile
+            icon={hasFailed ? 'alert-outline' : 'check'}
+            tone={hasFailed ? 'danger' : 'success'}
+            size={64}
+            isRound
+          />
+          <Text role="heading" variant="heading" align="center">
+            {title}
+          </Text>
+          <Text color="muted" align="center">
+            {describeResult(props)}
+          </Text>
         </Stack>
         <ReportCounts kind={kind} counts={report.counts} />
       </ReportList>

@@ -14,7 +14,10 @@ export function StepIndicator({step}: {step: (typeof STEPS)[number]}): ReactElem
       {STEPS.map((label, index) => (
         <Stack key={label} gap="xs" fill>
           <View style={[styles.bar, index <= stepIndex && styles.reachedBar]} />
-          <Text variant="smallStrong" color={index === stepIndex ? 'link' : 'muted'} numberOfLines={1}>
+          <Text
+            variant="smallStrong"
+            color={index === stepIndex ? 'link' : 'muted'}
+            numberOfLines={1}>
             {label}
           </Text>
         </Stack>

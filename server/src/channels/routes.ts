@@ -1,0 +1,11 @@
+import {channelOrderRoute} from './channelOrderRoute.ts';
+import {connectionRoutes} from './connectionRoutes.ts';
+import {matchingRoutes} from './matching/routes.ts';
+import {webhookRoute} from './woocommerce/webhookRoute.ts';
+
+export const channelRoutes = [
+  ...connectionRoutes,
+  channelOrderRoute,
+  webhookRoute,
+  ...matchingRoutes,
+];
