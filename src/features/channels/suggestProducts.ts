@@ -1,0 +1,24 @@
+import {normalizeSearchText, type Product} from '../../domain';
+import {searchProducts} from '../orders/form/productSuggestions';
+
+const MAX_WORD_COUNT = 8;
+const SUGGESTION_COUNT = 5;
+
+/** Returns the unarchived products, led by those that share the most text with `description`. */
+export function suggestProducts(products: Product[], description: string): Product[] {
+  const words = normalizeSearchText(description)
+    .split(/[\s,:()/]+/)
+    .filter(word => word.length > 1)
+    .slice(0, MAX_WORD_COUNT);
+  const scores = new Map<Product, number>();
+  for (const word of words) {
+    for (const product of searchProducts(products, word)) {
+      scores.set(product, (scores.get(product) ?? 0) + word.length);
+    }
+  }
+  const suggestions = [...scores]
+    .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)
+    .slice(0, SUGGESTION_COUNT)
+    .map(([product]) => product);
+  return [...new Set([...suggestions, ...searchProducts(products, '')])];
+}
