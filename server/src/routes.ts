@@ -7,9 +7,13 @@ import {businessRoutes} from './business/routes.ts';
 import {batchRoute} from './changes/batchRoute.ts';
 import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
+import {channelOrderSchema} from './channels/channelOrderSchema.ts';
+import {channelRoutes} from './channels/routes.ts';
+import {exportRoutes} from './exports/routes.ts';
 import {healthRoutes} from './health/routes.ts';
 import type {Route} from './http/defineRoute.ts';
 import {linkRoutes} from './mail/linkRoutes.ts';
+import {importRoutes} from './imports/routes.ts';
 import {orderRoutes} from './orders/routes.ts';
 import {productRoutes} from './products/routes.ts';
 import {socketEventsSchema} from './realtime/events.ts';
@@ -24,6 +28,9 @@ export const routes: Route[] = [
   ...orderRoutes,
   ...productRoutes,
   ...auditRoutes,
+  ...importRoutes,
+  ...channelRoutes,
+  ...exportRoutes,
   ...healthRoutes,
   ...sessionRoutes,
   ...mailSignInRoutes,
@@ -35,4 +42,8 @@ export const routes: Route[] = [
 ];
 
 /** Named schemas that belong in the OpenAPI document although no route uses them. */
-export const componentSchemas: z.ZodType[] = [changePayloadSchema, socketEventsSchema];
+export const componentSchemas: z.ZodType[] = [
+  changePayloadSchema,
+  channelOrderSchema,
+  socketEventsSchema,
+];

@@ -9,6 +9,9 @@ export interface DrawerItem {
 
 /** In display order, after Home. A role sees the items whose screens it may open. */
 export const DRAWER_ITEMS: DrawerItem[] = [
+  {label: 'Sales channels', icon: 'storefront-outline', screen: 'SalesChannels'},
+  {label: 'Import', icon: 'tray-arrow-down', screen: 'Import'},
+  {label: 'Export', icon: 'tray-arrow-up', screen: 'Export'},
   {label: 'Team', icon: 'account-group-outline', screen: 'Team'},
   {label: 'Printers', icon: 'printer-outline', screen: 'Printers'},
   {label: 'Settings', icon: 'cog-outline', screen: 'Settings'},

@@ -2,6 +2,7 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AccountLink} from '../features/account/accountLink';
+import type {ImportKind} from '../features/imports/importRequests';
 import type {OrderFilter} from '../features/orders/orderFilter';
 import type {OrderPrefill} from '../features/orders/form/orderPrefill';
 
@@ -30,6 +31,11 @@ export type RootStackParamList = {
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
   SaleComplete: {orderId: string; changeCents: number};
+  Import: {kind: ImportKind} | undefined;
+  Export: undefined;
+  SalesChannels: undefined;
+  SalesChannel: {connectionId: string};
+  OrdersToMatch: undefined;
   Team: undefined;
   InviteMember: undefined;
   Member: {memberId: string};

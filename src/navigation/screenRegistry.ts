@@ -8,6 +8,11 @@ import {MagicCodeScreen} from '../screens/auth/MagicCodeScreen';
 import {ResetPasswordScreen} from '../screens/auth/ResetPasswordScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
+import {OrdersToMatchScreen} from '../screens/channels/OrdersToMatchScreen';
+import {SalesChannelScreen} from '../screens/channels/SalesChannelScreen';
+import {SalesChannelsScreen} from '../screens/channels/SalesChannelsScreen';
+import {ExportScreen} from '../screens/imports/ExportScreen';
+import {ImportScreen} from '../screens/imports/ImportScreen';
 import {OrderDetailScreen} from '../screens/orders/detail/OrderDetailScreen';
 import {OrderFormScreen} from '../screens/orders/form/OrderFormScreen';
 import {SaleCompleteScreen} from '../screens/orders/sale/SaleCompleteScreen';
@@ -62,6 +67,11 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'OrderDetail', component: OrderDetailScreen},
   {name: 'OrderForm', component: OrderFormScreen, permission: 'orders.edit'},
   {name: 'SaleComplete', component: SaleCompleteScreen},
+  {name: 'Import', component: ImportScreen, permission: 'data.import'},
+  {name: 'Export', component: ExportScreen, permission: 'data.export'},
+  {name: 'SalesChannels', component: SalesChannelsScreen, permission: 'channels.manage'},
+  {name: 'SalesChannel', component: SalesChannelScreen, permission: 'channels.manage'},
+  {name: 'OrdersToMatch', component: OrdersToMatchScreen, permission: 'data.import'},
   {name: 'Team', component: TeamScreen, permission: 'team.manage'},
   {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
   {name: 'Member', component: MemberScreen, permission: 'team.manage'},

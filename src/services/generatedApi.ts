@@ -83,6 +83,122 @@ const injectedRtkApi = api.injectEndpoints({
         url: `/audits/${encodeURIComponent(String(queryArg.id))}`,
       }),
     }),
+    importProducts: build.mutation<ImportProductsApiResponse, ImportProductsApiArg>({
+      query: queryArg => ({
+        url: `/imports/products`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    importOrders: build.mutation<ImportOrdersApiResponse, ImportOrdersApiArg>({
+      query: queryArg => ({
+        url: `/imports/orders`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getImport: build.query<GetImportApiResponse, GetImportApiArg>({
+      query: queryArg => ({
+        url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
+      }),
+    }),
+    listChannelConnections: build.query<
+      ListChannelConnectionsApiResponse,
+      ListChannelConnectionsApiArg
+    >({
+      query: () => ({url: `/channel-connections`}),
+    }),
+    createChannelConnection: build.mutation<
+      CreateChannelConnectionApiResponse,
+      CreateChannelConnectionApiArg
+    >({
+      query: queryArg => ({
+        url: `/channel-connections`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    replaceChannelSecret: build.mutation<
+      ReplaceChannelSecretApiResponse,
+      ReplaceChannelSecretApiArg
+    >({
+      query: queryArg => ({
+        url: `/channel-connections/${encodeURIComponent(String(queryArg.id))}/secret`,
+        method: 'POST',
+      }),
+    }),
+    revokeChannelConnection: build.mutation<
+      RevokeChannelConnectionApiResponse,
+      RevokeChannelConnectionApiArg
+    >({
+      query: queryArg => ({
+        url: `/channel-connections/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    sendChannelOrder: build.mutation<SendChannelOrderApiResponse, SendChannelOrderApiArg>({
+      query: queryArg => ({
+        url: `/channel-orders`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    receiveWooCommerceWebhook: build.mutation<
+      ReceiveWooCommerceWebhookApiResponse,
+      ReceiveWooCommerceWebhookApiArg
+    >({
+      query: queryArg => ({
+        url: `/webhooks/woocommerce/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    getOrdersToMatch: build.query<GetOrdersToMatchApiResponse, GetOrdersToMatchApiArg>({
+      query: () => ({url: `/orders-to-match`}),
+    }),
+    countOrdersToMatch: build.query<CountOrdersToMatchApiResponse, CountOrdersToMatchApiArg>({
+      query: () => ({url: `/orders-to-match/count`}),
+    }),
+    matchProduct: build.mutation<MatchProductApiResponse, MatchProductApiArg>({
+      query: queryArg => ({
+        url: `/orders-to-match/matches`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    createUnmatchedProducts: build.mutation<
+      CreateUnmatchedProductsApiResponse,
+      CreateUnmatchedProductsApiArg
+    >({
+      query: queryArg => ({
+        url: `/orders-to-match/products`,
+        method: 'POST',
+        body: queryArg.body,
+      }),
+    }),
+    discardWaitingOrder: build.mutation<DiscardWaitingOrderApiResponse, DiscardWaitingOrderApiArg>({
+      query: queryArg => ({
+        url: `/orders-to-match/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
+    listExports: build.query<ListExportsApiResponse, ListExportsApiArg>({
+      query: queryArg => ({
+        url: `/exports`,
+        params: {
+          from: queryArg['from'],
+        },
+      }),
+    }),
+    downloadExport: build.query<DownloadExportApiResponse, DownloadExportApiArg>({
+      query: queryArg => ({
+        url: `/exports/${encodeURIComponent(String(queryArg.kind))}`,
+        params: {
+          from: queryArg['from'],
+          part: queryArg.part,
+        },
+      }),
+    }),
     getHealth: build.query<GetHealthApiResponse, GetHealthApiArg>({
       query: () => ({url: `/health`}),
     }),
@@ -368,6 +484,106 @@ export type GetAuditApiResponse = /** status 200 OK */ {
 };
 export type GetAuditApiArg = {
   id: string;
+};
+export type ImportProductsApiResponse =
+  /** status 200 OK */ ImportPreview | /** status 202 Accepted */ ImportJob;
+export type ImportProductsApiArg = {
+  body: {
+    dry_run?: 'true' | 'false';
+    decimal_separator?: 'point' | 'comma';
+    /** JSON object of field to column header, or to null to leave the field out. Fields: name, sku, price, sale_price, stock, barcode, category, low_stock_threshold, shelf_location, is_stock_tracked, available, is_archived, alternate_barcodes, handle, option_1, option_2, option_3, row_type, parent_sku */
+    column_mapping?: string;
+    update_stock?: 'true' | 'false';
+    file: Blob;
+  };
+};
+export type ImportOrdersApiResponse =
+  /** status 200 OK */ ImportPreview | /** status 202 Accepted */ ImportJob;
+export type ImportOrdersApiArg = {
+  body: {
+    dry_run?: 'true' | 'false';
+    decimal_separator?: 'point' | 'comma';
+    /** JSON object of field to column header, or to null to leave the field out. Fields: order_number, product_name, sku, qty, unit_price, created_at, customer_name, billing_name, phone, billing_phone, address, address_2, city, region, postcode, country, note, variation, due_date, channel, shipping_method, delivery_fee, discount, tax, grand_total, currency, payment_status, payment_method, paid_at, status, shipped_at, cancelled_at, packrun_order_id */
+    column_mapping?: string;
+    date_order?: 'day_first' | 'month_first';
+    channel?: 'in_store' | 'phone' | 'web' | 'marketplace' | 'other';
+    create_products?: 'true' | 'false';
+    file: Blob;
+  };
+};
+export type GetImportApiResponse = /** status 200 OK */ ImportJob;
+export type GetImportApiArg = {
+  id: string;
+};
+export type ListChannelConnectionsApiResponse = /** status 200 OK */ {
+  connections: ChannelConnection[];
+};
+export type ListChannelConnectionsApiArg = void;
+export type CreateChannelConnectionApiResponse = /** status 201 Created */ ChannelCredentials;
+export type CreateChannelConnectionApiArg = {
+  body: {
+    kind: ChannelConnectionKind;
+    name: string;
+  };
+};
+export type ReplaceChannelSecretApiResponse = /** status 200 OK */ ChannelCredentials;
+export type ReplaceChannelSecretApiArg = {
+  id: string;
+};
+export type RevokeChannelConnectionApiResponse = unknown;
+export type RevokeChannelConnectionApiArg = {
+  id: string;
+};
+export type SendChannelOrderApiResponse = /** status 200 OK */ {
+  outcome: 'created' | 'updated' | 'unchanged' | 'waiting' | 'skipped';
+  detail: string;
+  warnings: string[];
+  order_id: string | null;
+};
+export type SendChannelOrderApiArg = {
+  body: Blob;
+};
+export type ReceiveWooCommerceWebhookApiResponse = unknown;
+export type ReceiveWooCommerceWebhookApiArg = {
+  id: string;
+  body: Blob;
+};
+export type GetOrdersToMatchApiResponse = /** status 200 OK */ OrdersToMatch;
+export type GetOrdersToMatchApiArg = void;
+export type CountOrdersToMatchApiResponse = /** status 200 OK */ {
+  order_count: number;
+};
+export type CountOrdersToMatchApiArg = void;
+export type MatchProductApiResponse = /** status 200 OK */ OrdersToMatch;
+export type MatchProductApiArg = {
+  body: {
+    match_key: string;
+    product_id: string;
+  };
+};
+export type CreateUnmatchedProductsApiResponse = /** status 200 OK */ OrdersToMatch;
+export type CreateUnmatchedProductsApiArg = {
+  body: {
+    match_key?: string;
+  };
+};
+export type DiscardWaitingOrderApiResponse = /** status 200 OK */ OrdersToMatch;
+export type DiscardWaitingOrderApiArg = {
+  id: string;
+};
+export type ListExportsApiResponse = /** status 200 OK */ {
+  exports: ExportSummary[];
+};
+export type ListExportsApiArg = {
+  /** The first business day of the orders and movements */
+  from?: string;
+};
+export type DownloadExportApiResponse = /** status 200 OK */ string;
+export type DownloadExportApiArg = {
+  kind: ExportKind;
+  /** The first business day of the orders and movements */
+  from?: string;
+  part?: number;
 };
 export type GetHealthApiResponse = /** status 200 OK */ {
   status: 'ok';
@@ -981,6 +1197,157 @@ export type AuditSummary = {
   product_count: number;
   difference_count: number;
 };
+export type ImportField =
+  | 'name'
+  | 'sku'
+  | 'price'
+  | 'sale_price'
+  | 'stock'
+  | 'barcode'
+  | 'category'
+  | 'low_stock_threshold'
+  | 'shelf_location'
+  | 'is_stock_tracked'
+  | 'available'
+  | 'is_archived'
+  | 'alternate_barcodes'
+  | 'handle'
+  | 'option_1'
+  | 'option_2'
+  | 'option_3'
+  | 'row_type'
+  | 'parent_sku'
+  | 'order_number'
+  | 'product_name'
+  | 'qty'
+  | 'unit_price'
+  | 'created_at'
+  | 'customer_name'
+  | 'billing_name'
+  | 'phone'
+  | 'billing_phone'
+  | 'address'
+  | 'address_2'
+  | 'city'
+  | 'region'
+  | 'postcode'
+  | 'country'
+  | 'note'
+  | 'variation'
+  | 'due_date'
+  | 'channel'
+  | 'shipping_method'
+  | 'delivery_fee'
+  | 'discount'
+  | 'tax'
+  | 'grand_total'
+  | 'currency'
+  | 'payment_status'
+  | 'payment_method'
+  | 'paid_at'
+  | 'status'
+  | 'shipped_at'
+  | 'cancelled_at'
+  | 'packrun_order_id';
+export type ImportOutcome = 'created' | 'updated' | 'unchanged' | 'waiting' | 'skipped';
+export type ImportRow = {
+  row_number: number;
+  label: string;
+  outcome: ImportOutcome;
+  detail: string;
+  warnings: string[];
+};
+export type ImportReport = {
+  counts: {
+    created: number;
+    updated: number;
+    unchanged: number;
+    waiting: number;
+    skipped: number;
+  };
+  warning_count: number;
+  rows: ImportRow[];
+};
+export type ImportPreview = {
+  source: 'shopify' | 'woocommerce' | 'square' | 'loyverse' | 'etsy' | 'packrun' | 'sheet';
+  channel: 'in_store' | 'phone' | 'web' | 'marketplace' | 'other';
+  columns: {
+    header: string;
+    sample: string;
+  }[];
+  fields: {
+    field: ImportField;
+    header: string | null;
+  }[];
+  notices: string[];
+  problem: {
+    code: 'unreadable_file' | 'missing_column' | 'ambiguous_number' | 'ambiguous_date';
+    message: string;
+  } | null;
+  report: ImportReport;
+};
+export type ImportJob = {
+  id: string;
+  status: 'running' | 'completed' | 'failed';
+  total_count: number;
+  processed_count: number;
+  /** Null while running */
+  report: ImportReport | null;
+};
+export type ChannelConnectionKind = 'api' | 'woocommerce';
+export type ChannelDelivery = {
+  id: string;
+  outcome: 'created' | 'updated' | 'unchanged' | 'waiting' | 'skipped' | 'received' | 'failed';
+  detail: string | null;
+  external_number: string | null;
+  order_id: string | null;
+  received_at: string;
+};
+export type ChannelConnection = {
+  id: string;
+  kind: ChannelConnectionKind;
+  name: string;
+  /** Where the store sends its orders */
+  url: string;
+  /** Set by a wrongly signed webhook, and cleared by a correctly signed one */
+  signature_failed_at: string | null;
+  revoked_at: string | null;
+  created_at: string;
+  /** The latest ones, newest first */
+  deliveries: ChannelDelivery[];
+};
+export type ChannelCredentials = {
+  connection: ChannelConnection;
+  /** The API key or webhook secret. It is not shown again */
+  secret: string;
+};
+export type WaitingOrder = {
+  id: string;
+  external_number: string | null;
+  customer_name: string;
+  unmatched_count: number;
+};
+export type UnmatchedProduct = {
+  match_key: string;
+  sku: string | null;
+  name: string;
+  price_cents: number;
+  order_count: number;
+};
+export type OrdersToMatch = {
+  order_count: number;
+  product_count: number;
+  /** The oldest 500 */
+  orders: WaitingOrder[];
+  /** The 500 that most orders wait for */
+  products: UnmatchedProduct[];
+};
+export type ExportKind = 'products' | 'orders' | 'stock-movements';
+export type ExportSummary = {
+  kind: ExportKind;
+  record_count: number;
+  part_count: number;
+};
 export type Tokens = {
   access_token: string;
   refresh_token: string;
@@ -1034,6 +1401,28 @@ export const {
   useLazyListAuditsQuery,
   useGetAuditQuery,
   useLazyGetAuditQuery,
+  useImportProductsMutation,
+  useImportOrdersMutation,
+  useGetImportQuery,
+  useLazyGetImportQuery,
+  useListChannelConnectionsQuery,
+  useLazyListChannelConnectionsQuery,
+  useCreateChannelConnectionMutation,
+  useReplaceChannelSecretMutation,
+  useRevokeChannelConnectionMutation,
+  useSendChannelOrderMutation,
+  useReceiveWooCommerceWebhookMutation,
+  useGetOrdersToMatchQuery,
+  useLazyGetOrdersToMatchQuery,
+  useCountOrdersToMatchQuery,
+  useLazyCountOrdersToMatchQuery,
+  useMatchProductMutation,
+  useCreateUnmatchedProductsMutation,
+  useDiscardWaitingOrderMutation,
+  useListExportsQuery,
+  useLazyListExportsQuery,
+  useDownloadExportQuery,
+  useLazyDownloadExportQuery,
   useGetHealthQuery,
   useLazyGetHealthQuery,
   useSignUpMutation,

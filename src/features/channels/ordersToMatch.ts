@@ -7,7 +7,11 @@ export function storeOrdersToMatch(list: OrdersToMatch): AppThunk {
     dispatch(
       generatedApi.util.upsertQueryEntries([
         {endpointName: 'getOrdersToMatch', arg: undefined, value: list},
-        {endpointName: 'countOrdersToMatch', arg: undefined, value: {order_count: list.order_count}},
+        {
+          endpointName: 'countOrdersToMatch',
+          arg: undefined,
+          value: {order_count: list.order_count},
+        },
       ]),
     );
   };

@@ -10,6 +10,8 @@ interface ConnectionsQuery {
 }
 
 export function useConnections(): ConnectionsQuery {
-  const {data, error, refetch} = useListChannelConnectionsQuery(undefined, {pollingInterval: POLLING_INTERVAL_MS});
+  const {data, error, refetch} = useListChannelConnectionsQuery(undefined, {
+    pollingInterval: POLLING_INTERVAL_MS,
+  });
   return {connections: data?.connections, error, refetch};
 }

@@ -1,7 +1,15 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Banner, ChipRow, EmptyState, ErrorState, Screen, SkeletonList, Stack} from '../../components';
+import {
+  Banner,
+  ChipRow,
+  EmptyState,
+  ErrorState,
+  Screen,
+  SkeletonList,
+  Stack,
+} from '../../components';
 import {navigateToTab} from '../../navigation/navigateToTab';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorText} from '../../services/errorText';
@@ -20,7 +28,15 @@ export function OrdersToMatchScreen({navigation}: ScreenProps<'OrdersToMatch'>):
   const [view, setView] = useState('products');
 
   if (!data) {
-    return <Screen title={TITLE}>{error ? <ErrorState message={getErrorText(error)} onRetry={refetch} /> : <SkeletonList rowCount={4} />}</Screen>;
+    return (
+      <Screen title={TITLE}>
+        {error ? (
+          <ErrorState message={getErrorText(error)} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={4} />
+        )}
+      </Screen>
+    );
   }
   if (data.order_count === 0) {
     return (
@@ -48,8 +64,19 @@ export function OrdersToMatchScreen({navigation}: ScreenProps<'OrdersToMatch'>):
   );
   const listProps = {header, actions, onRefresh: refetch};
   return (
-    <Screen title={TITLE} layout="fixed" footer={data.product_count > 1 && <CreateAllButton productCount={data.product_count} actions={actions} />}>
-      {view === 'products' ? <UnmatchedProductList {...listProps} products={data.products} /> : <WaitingOrderList {...listProps} orders={data.orders} />}
+    <Screen
+      title={TITLE}
+      layout="fixed"
+      footer={
+        data.product_count > 1 && (
+          <CreateAllButton productCount={data.product_count} actions={actions} />
+        )
+      }>
+      {view === 'products' ? (
+        <UnmatchedProductList {...listProps} products={data.products} />
+      ) : (
+        <WaitingOrderList {...listProps} orders={data.orders} />
+      )}
     </Screen>
   );
 }

@@ -1,6 +1,14 @@
 import type {ReactElement} from 'react';
 
-import {Banner, EmptyState, ErrorState, RowGroup, Screen, SectionHeader, SkeletonList} from '../../components';
+import {
+  Banner,
+  EmptyState,
+  ErrorState,
+  RowGroup,
+  Screen,
+  SectionHeader,
+  SkeletonList,
+} from '../../components';
 import {useConnections} from '../../features/channels/useConnections';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorText} from '../../services/errorText';
@@ -16,13 +24,20 @@ export function SalesChannelScreen({route}: ScreenProps<'SalesChannel'>): ReactE
   if (!connection) {
     return (
       <Screen title="Channel">
-        {error ? <ErrorState message={getErrorText(error)} onRetry={refetch} /> : <SkeletonList rowCount={3} />}
+        {error ? (
+          <ErrorState message={getErrorText(error)} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={3} />
+        )}
       </Screen>
     );
   }
 
   return (
-    <Screen title="Channel" onRefresh={refetch} footer={<ConnectionActions connection={connection} onChanged={refetch} />}>
+    <Screen
+      title="Channel"
+      onRefresh={refetch}
+      footer={<ConnectionActions connection={connection} onChanged={refetch} />}>
       {connection.signature_failed_at !== null && (
         <Banner
           tone="danger"
@@ -35,10 +50,17 @@ export function SalesChannelScreen({route}: ScreenProps<'SalesChannel'>): ReactE
       </ConnectionCard>
       <SectionHeader title="Last deliveries" />
       {connection.deliveries.length === 0 ? (
-        <EmptyState icon="tray-arrow-down" tone="neutral" title="Nothing received" message="Place a test order in your store, and it shows up here." />
+        <EmptyState
+          icon="tray-arrow-down"
+          tone="neutral"
+          title="Nothing received"
+          message="Place a test order in your store, and it shows up here."
+        />
       ) : (
         <RowGroup>
-          {connection.deliveries.map(delivery => <DeliveryRow key={delivery.id} delivery={delivery} />)}
+          {connection.deliveries.map(delivery => (
+            <DeliveryRow key={delivery.id} delivery={delivery} />
+          ))}
         </RowGroup>
       )}
     </Screen>

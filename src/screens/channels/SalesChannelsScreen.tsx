@@ -24,21 +24,41 @@ export function SalesChannelsScreen({navigation}: ScreenProps<'SalesChannels'>):
     <Screen
       title="Sales channels"
       onRefresh={refetch}
-      footer={connections && <Button label="Connect a store" icon="plus" onPress={() => setIsAdding(true)} />}>
-      {!connections && (error ? <ErrorState message={getErrorText(error)} onRetry={refetch} /> : <SkeletonList rowCount={2} />)}
+      footer={
+        connections && (
+          <Button label="Connect a store" icon="plus" onPress={() => setIsAdding(true)} />
+        )
+      }>
+      {!connections &&
+        (error ? (
+          <ErrorState message={getErrorText(error)} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={2} />
+        ))}
       {connections?.length === 0 && (
         <EmptyState
           icon="storefront-outline"
           title="Stop retyping web orders"
           message="Connect your web shop, and its orders appear on every phone as they are placed."
-          secondaryAction={{label: 'Import a file instead', onPress: () => navigation.navigate('Import', {kind: 'orders'})}}
+          secondaryAction={{
+            label: 'Import a file instead',
+            onPress: () => navigation.navigate('Import', {kind: 'orders'}),
+          }}
         />
       )}
       {connections?.map(connection => (
-        <ConnectionCard key={connection.id} connection={connection} onPress={() => navigation.navigate('SalesChannel', {connectionId: connection.id})} />
+        <ConnectionCard
+          key={connection.id}
+          connection={connection}
+          onPress={() => navigation.navigate('SalesChannel', {connectionId: connection.id})}
+        />
       ))}
-      {isAdding && <NewConnectionSheet onCreated={showCredentials} onClose={() => setIsAdding(false)} />}
-      {credentials && <CredentialsSheet credentials={credentials} onClose={() => setCredentials(undefined)} />}
+      {isAdding && (
+        <NewConnectionSheet onCreated={showCredentials} onClose={() => setIsAdding(false)} />
+      )}
+      {credentials && (
+        <CredentialsSheet credentials={credentials} onClose={() => setCredentials(undefined)} />
+      )}
     </Screen>
   );
 }

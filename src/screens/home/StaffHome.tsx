@@ -4,6 +4,7 @@ import {usePermissionCheck} from '../../features/business/usePermission';
 import {useAppSelector} from '../../store';
 import {selectCurrentRole} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
+import {IncomingOrdersSection} from '../channels/components/IncomingOrdersSection';
 import {DeletionNotice} from '../settings/components/DeletionNotice';
 import {FirstStepsSection} from './components/FirstStepsSection';
 import {HomeHeading} from './components/HomeHeading';
@@ -24,6 +25,7 @@ export function StaffHome(): ReactElement {
       floatingButton={isPermitted('orders.edit') && <NewOrderButtons />}>
       <HomeHeading />
       <DeletionNotice />
+      {isPermitted('data.import') && <IncomingOrdersSection />}
       {role === 'admin' && <FirstStepsSection />}
       {isPermitted('reports.read') && <SalesSection />}
       {role === 'warehouse' && <NextOrderSection />}

@@ -29,17 +29,25 @@ export function ExportScreen(): ReactElement {
     <Screen title="Export" onRefresh={refetch}>
       <SectionHeader title="Period" />
       <ChipRow label="Period" options={PERIOD_OPTIONS} value={dayCount} onChange={setDayCount} />
-      {!currentData && (error ? <ErrorState message={getErrorText(error)} onRetry={refetch} /> : <SkeletonList rowCount={3} />)}
+      {!currentData &&
+        (error ? (
+          <ErrorState message={getErrorText(error)} onRetry={refetch} />
+        ) : (
+          <SkeletonList rowCount={3} />
+        ))}
       {currentData?.exports.map(summary => (
         <ExportCard
           key={summary.kind}
           summary={summary}
-          onShare={part => dispatch(shareExport(summary.kind, today, {from, part})).catch(showError)}
+          onShare={part =>
+            dispatch(shareExport(summary.kind, today, {from, part})).catch(showError)
+          }
         />
       ))}
       {currentData && (
         <Text variant="caption" color="muted" align="center">
-          CSV files open in Excel, Numbers and Google Sheets. You can edit the product file and import it again.
+          CSV files open in Excel, Numbers and Google Sheets. You can edit the product file and
+          import it again.
         </Text>
       )}
     </Screen>

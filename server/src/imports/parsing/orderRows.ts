@@ -6,6 +6,7 @@ import type {
 } from '../../channels/intake/incomingOrder.ts';
 import type {OrderChannel} from '../../domain/index.ts';
 import {isTotalLabel} from './cells.ts';
+import {ImportRowError} from './errors.ts';
 import {readItem, type ImportItem} from './importItems.ts';
 import {readOrderContent, type OrderRows} from './orderContent.ts';
 import {listOrderWarnings, readStoreState, type OrderRow} from './orderStates.ts';

@@ -1,8 +1,12 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, ConfirmSheet, Row} from '../../../components';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
-import {useReplaceChannelSecretMutation, useRevokeChannelConnectionMutation, type ChannelConnection} from '../../../services/generatedApi';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {
+  useReplaceChannelSecretMutation,
+  useRevokeChannelConnectionMutation,
+  type ChannelConnection,
+} from '../../../services/generatedApi';
 import {useErrorToast} from '../../../sync/hooks';
 import {KIND_APPEARANCE} from '../labels';
 import {CredentialsSheet} from './CredentialsSheet';
@@ -12,11 +16,15 @@ interface ConnectionActionsProps {
   onChanged: () => unknown;
 }
 
-export function ConnectionActions({connection: {id, kind, name, revoked_at}, onChanged}: ConnectionActionsProps): ReactElement {
+export function ConnectionActions({
+  connection: {id, kind, name, revoked_at},
+  onChanged,
+}: ConnectionActionsProps): ReactElement {
   const showError = useErrorToast();
   const offlineReason = useOfflineReason();
   const [revoke] = useRevokeChannelConnectionMutation();
-  const [replaceSecret, {data: credentials, reset: forgetCredentials}] = useReplaceChannelSecretMutation();
+  const [replaceSecret, {data: credentials, reset: forgetCredentials}] =
+    useReplaceChannelSecretMutation();
   const [pendingAction, setPendingAction] = useState<'revoke' | 'replace'>();
   const secretName = KIND_APPEARANCE[kind].secretLabel.toLowerCase();
   const sheetProps = {disabledReason: offlineReason, onClose: () => setPendingAction(undefined)};
@@ -31,11 +39,21 @@ export function ConnectionActions({connection: {id, kind, name, revoked_at}, onC
   return (
     <>
       {revoked_at ? (
-        <Button label="Reconnect" icon="link-variant" disabledReason={offlineReason} onPress={confirmReplace} />
+        <Button
+          label="Reconnect"
+          icon="link-variant"
+          disabledReason={offlineReason}
+          onPress={confirmReplace}
+        />
       ) : (
         <Row>
           <Button label="Revoke" variant="danger" fill onPress={() => setPendingAction('revoke')} />
-          <Button label={`New ${secretName}`} variant="secondary" fill onPress={() => setPendingAction('replace')} />
+          <Button
+            label={`New ${secretName}`}
+            variant="secondary"
+            fill
+            onPress={() => setPendingAction('replace')}
+          />
         </Row>
       )}
       <ConfirmSheet

@@ -7,14 +7,20 @@ import type {ChannelConnection} from '../../../services/generatedApi';
 import type {Tone} from '../../../theme';
 import {KIND_APPEARANCE} from '../labels';
 
-function getStatusTag({revoked_at, signature_failed_at, deliveries: [lastDelivery]}: ChannelConnection): {label: string; tone: Tone; icon: IconName} {
+function getStatusTag({
+  revoked_at,
+  signature_failed_at,
+  deliveries: [lastDelivery],
+}: ChannelConnection): {label: string; tone: Tone; icon: IconName} {
   if (revoked_at) {
     return {label: 'Revoked', tone: 'neutral', icon: 'link-variant-off'};
   }
   if (signature_failed_at || lastDelivery?.outcome === 'failed') {
     return {label: 'Needs attention', tone: 'danger', icon: 'alert-circle-outline'};
   }
-  return lastDelivery ? {label: 'Connected', tone: 'success', icon: 'check'} : {label: 'Waiting for an order', tone: 'info', icon: 'clock-outline'};
+  return lastDelivery
+    ? {label: 'Connected', tone: 'success', icon: 'check'}
+    : {label: 'Waiting for an order', tone: 'info', icon: 'clock-outline'};
 }
 
 interface ConnectionCardProps {
@@ -32,11 +38,18 @@ export function ConnectionCard({connection, onPress, children}: ConnectionCardPr
       <Row gap="md">
         <IconTile icon={icon} tone={connection.revoked_at ? 'neutral' : tone} size={52} />
         <Stack gap="xs" fill>
-          <Text variant="subheading" numberOfLines={2}>{connection.name}</Text>
-          <Text variant="caption" color="muted">
-            {joinDetails(label, lastDelivery && `last delivery ${formatRelativeTime(lastDelivery.received_at)}`)}
+          <Text variant="subheading" numberOfLines={2}>
+            {connection.name}
           </Text>
-          <Row><Tag {...getStatusTag(connection)} /></Row>
+          <Text variant="caption" color="muted">
+            {joinDetails(
+              label,
+              lastDelivery && `last delivery ${formatRelativeTime(lastDelivery.received_at)}`,
+            )}
+          </Text>
+          <Row>
+            <Tag {...getStatusTag(connection)} />
+          </Row>
         </Stack>
         {onPress && <Icon name="chevron-right" color="muted" />}
       </Row>

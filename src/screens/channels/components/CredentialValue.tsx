@@ -7,8 +7,12 @@ export function CredentialValue({label, value}: {label: string; value: string}):
   const styles = useStyles();
   return (
     <Stack gap="xxs" style={styles.box}>
-      <Text variant="overline" color="muted">{label}</Text>
-      <Text variant="captionStrong" selectable>{value}</Text>
+      <Text variant="overline" color="muted">
+        {label}
+      </Text>
+      <Text variant="captionStrong" selectable>
+        {value}
+      </Text>
     </Stack>
   );
 }

@@ -12,12 +12,21 @@ interface CredentialsSheetProps {
   onClose: () => void;
 }
 
-export function CredentialsSheet({credentials: {connection, secret}, onClose}: CredentialsSheetProps): ReactElement {
+export function CredentialsSheet({
+  credentials: {connection, secret},
+  onClose,
+}: CredentialsSheetProps): ReactElement {
   const {sharing} = usePlatform();
   const showError = useErrorToast();
   const {urlLabel, secretLabel, setupSteps} = KIND_APPEARANCE[connection.kind];
   const shareDetails = () =>
-    sharing.shareText([`${urlLabel}: ${connection.url}`, `${secretLabel}: ${secret}`, '', ...setupSteps].join('\n')).catch(showError);
+    sharing
+      .shareText(
+        [`${urlLabel}: ${connection.url}`, `${secretLabel}: ${secret}`, '', ...setupSteps].join(
+          '\n',
+        ),
+      )
+      .catch(showError);
 
   return (
     <Sheet
@@ -26,13 +35,23 @@ export function CredentialsSheet({credentials: {connection, secret}, onClose}: C
       onClose={onClose}
       footer={
         <Row>
-          <Button label="Share" icon="share-variant-outline" variant="secondary" fill onPress={shareDetails} />
+          <Button
+            label="Share"
+            icon="share-variant-outline"
+            variant="secondary"
+            fill
+            onPress={shareDetails}
+          />
           <Button label="Done" fill onPress={onClose} />
         </Row>
       }>
       <CredentialValue label={urlLabel} value={connection.url} />
       <CredentialValue label={secretLabel} value={secret} />
-      <Banner tone="warning" icon="eye-off-outline" message={`The ${secretLabel.toLowerCase()} is shown only once. Anyone who has it can send you orders.`} />
+      <Banner
+        tone="warning"
+        icon="eye-off-outline"
+        message={`The ${secretLabel.toLowerCase()} is shown only once. Anyone who has it can send you orders.`}
+      />
       {setupSteps.map((step, index) => (
         <Row key={step} gap="md" align="flex-start">
           <Tag label={String(index + 1)} tone="primary" />

@@ -25,8 +25,14 @@ export function DeliveryRow({delivery}: {delivery: ChannelDelivery}): ReactEleme
       title={joinDetails(external_number && `Store order ${external_number}`, label)}
       subtitle={
         <>
-          {detail !== null && <Text variant="caption" numberOfLines={6}>{detail}</Text>}
-          <Text variant="small" color="muted">{formatDateTime(received_at)}</Text>
+          {detail !== null && (
+            <Text variant="caption" numberOfLines={6}>
+              {detail}
+            </Text>
+          )}
+          <Text variant="small" color="muted">
+            {formatDateTime(received_at)}
+          </Text>
         </>
       }
       hasChevron={order_id !== null}

@@ -19,17 +19,26 @@ export function IncomingOrdersSection(): ReactElement | null {
   const isOnline = useAppSelector(selectIsOnline);
   const flaggedOrders = useAppSelector(selectFlaggedOrders);
   const [isExpanded, setIsExpanded] = useState(false);
-  const {data} = useCountOrdersToMatchQuery(undefined, {skip: !isFocused || !isOnline, pollingInterval: POLLING_INTERVAL_MS});
+  const {data} = useCountOrdersToMatchQuery(undefined, {
+    skip: !isFocused || !isOnline,
+    pollingInterval: POLLING_INTERVAL_MS,
+  });
   const waitingCount = data?.order_count ?? 0;
   if (waitingCount + flaggedOrders.length === 0) {
     return null;
   }
 
   const visibleOrders = isExpanded ? flaggedOrders : flaggedOrders.slice(0, VISIBLE_ORDER_COUNT);
-  const expandAction = {label: `See all ${formatNumber(flaggedOrders.length)}`, onPress: () => setIsExpanded(true)};
+  const expandAction = {
+    label: `See all ${formatNumber(flaggedOrders.length)}`,
+    onPress: () => setIsExpanded(true),
+  };
   return (
     <>
-      <SectionHeader title="From your stores" action={visibleOrders.length < flaggedOrders.length ? expandAction : undefined} />
+      <SectionHeader
+        title="From your stores"
+        action={visibleOrders.length < flaggedOrders.length ? expandAction : undefined}
+      />
       <RowGroup>
         {waitingCount > 0 && (
           <SettingsRow

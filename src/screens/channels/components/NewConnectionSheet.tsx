@@ -2,10 +2,22 @@ import {FormikProvider, useFormik} from 'formik';
 import Joi from 'joi';
 import type {ReactElement} from 'react';
 
-import {Button, createValidator, FormTextField, IconTile, RadioRow, RowGroup, Sheet} from '../../../components';
+import {
+  Button,
+  createValidator,
+  FormTextField,
+  IconTile,
+  RadioRow,
+  RowGroup,
+  Sheet,
+} from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../domain';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
-import {useCreateChannelConnectionMutation, type ChannelConnectionKind, type ChannelCredentials} from '../../../services/generatedApi';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {
+  useCreateChannelConnectionMutation,
+  type ChannelConnectionKind,
+  type ChannelCredentials,
+} from '../../../services/generatedApi';
 import {useErrorToast} from '../../../sync/hooks';
 import {KIND_APPEARANCE} from '../labels';
 
@@ -33,16 +45,38 @@ export function NewConnectionSheet({onCreated, onClose}: NewConnectionSheetProps
 
   return (
     <FormikProvider value={form}>
-      <Sheet isOpen title="Connect a store" onClose={onClose} footer={<Button label="Create connection" disabledReason={offlineReason} onPress={form.submitForm} />}>
+      <Sheet
+        isOpen
+        title="Connect a store"
+        onClose={onClose}
+        footer={
+          <Button
+            label="Create connection"
+            disabledReason={offlineReason}
+            onPress={form.submitForm}
+          />
+        }>
         <RowGroup>
           {KINDS.map(kind => {
             const {label, description, icon, tone} = KIND_APPEARANCE[kind];
             return (
-              <RadioRow key={kind} title={label} subtitle={description} leading={<IconTile icon={icon} tone={tone} />} isChecked={form.values.kind === kind} onPress={() => form.setFieldValue('kind', kind)} />
+              <RadioRow
+                key={kind}
+                title={label}
+                subtitle={description}
+                leading={<IconTile icon={icon} tone={tone} />}
+                isChecked={form.values.kind === kind}
+                onPress={() => form.setFieldValue('kind', kind)}
+              />
             );
           })}
         </RowGroup>
-        <FormTextField name="name" label="Store name" maxLength={MAX_NAME_LENGTH} returnKeyType="done" />
+        <FormTextField
+          name="name"
+          label="Store name"
+          maxLength={MAX_NAME_LENGTH}
+          returnKeyType="done"
+        />
       </Sheet>
     </FormikProvider>
   );

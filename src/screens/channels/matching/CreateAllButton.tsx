@@ -1,16 +1,27 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, ConfirmSheet} from '../../../components';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {formatCount} from '../../../formatting';
 import type {MatchActions} from './useMatchActions';
 
-export function CreateAllButton({productCount, actions}: {productCount: number; actions: MatchActions}): ReactElement {
+export function CreateAllButton({
+  productCount,
+  actions,
+}: {
+  productCount: number;
+  actions: MatchActions;
+}): ReactElement {
   const offlineReason = useOfflineReason();
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <>
-      <Button label="Create all as new products" icon="playlist-plus" disabledReason={offlineReason} onPress={() => setIsConfirming(true)} />
+      <Button
+        label="Create all as new products"
+        icon="playlist-plus"
+        disabledReason={offlineReason}
+        onPress={() => setIsConfirming(true)}
+      />
       <ConfirmSheet
         isOpen={isConfirming}
         title={`Create ${formatCount(productCount, 'product')}?`}

@@ -1,10 +1,21 @@
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Button, EmptyState, GroupedRow, List, ProductTile, RadioRow, SearchField, Sheet, Stack, Text} from '../../../components';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  List,
+  ProductTile,
+  RadioRow,
+  SearchField,
+  Sheet,
+  Stack,
+  Text,
+} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {suggestProducts} from '../../../features/channels/suggestProducts';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {searchProducts} from '../../../features/orders/form/productSuggestions';
 import {joinDetails} from '../../../formatting';
 import type {UnmatchedProduct} from '../../../services/generatedApi';
@@ -36,7 +47,13 @@ export function MatchSheet({unmatched, actions, onClose}: MatchSheetProps): Reac
       title="Which product is it?"
       layout="fixed"
       onClose={onClose}
-      footer={<Button label="Match" disabledReason={productId ? offlineReason : 'Pick a product first'} onPress={confirmMatch} />}>
+      footer={
+        <Button
+          label="Match"
+          disabledReason={productId ? offlineReason : 'Pick a product first'}
+          onPress={confirmMatch}
+        />
+      }>
       <ProductChoices unmatched={unmatched} productId={productId} onSelect={setProductId} />
     </Sheet>
   );
@@ -48,19 +65,28 @@ interface ProductChoicesProps {
   onSelect: (productId: string) => void;
 }
 
-function ProductChoices({unmatched: {name, sku, price_cents}, productId, onSelect}: ProductChoicesProps): ReactElement {
+function ProductChoices({
+  unmatched: {name, sku, price_cents},
+  productId,
+  onSelect,
+}: ProductChoicesProps): ReactElement {
   const {formatMoney} = useFormatter();
   const products = useAppSelector(selectProducts);
   const [query, setQuery] = useState('');
   const appliedQuery = useDeferredValue(query);
   const choices = useMemo(
-    () => (appliedQuery ? searchProducts(products, appliedQuery) : suggestProducts(products, `${sku ?? ''} ${name}`)),
+    () =>
+      appliedQuery
+        ? searchProducts(products, appliedQuery)
+        : suggestProducts(products, `${sku ?? ''} ${name}`),
     [products, appliedQuery, name, sku],
   );
   return (
     <>
       <Stack gap="sm" style={styles.search}>
-        <Text color="muted" numberOfLines={2}>{joinDetails(name, formatMoney(price_cents))}</Text>
+        <Text color="muted" numberOfLines={2}>
+          {joinDetails(name, formatMoney(price_cents))}
+        </Text>
         <SearchField placeholder="Search your catalogue" value={query} onChangeText={setQuery} />
       </Stack>
       <List
@@ -78,7 +104,13 @@ function ProductChoices({unmatched: {name, sku, price_cents}, productId, onSelec
             />
           </GroupedRow>
         )}
-        ListEmptyComponent={<EmptyState icon="text-search" title="No matching products" message="Close this and choose Create new instead." />}
+        ListEmptyComponent={
+          <EmptyState
+            icon="text-search"
+            title="No matching products"
+            message="Close this and choose Create new instead."
+          />
+        }
       />
     </>
   );

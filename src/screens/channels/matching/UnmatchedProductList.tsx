@@ -14,7 +14,12 @@ interface UnmatchedProductListProps {
   onRefresh: () => unknown;
 }
 
-export function UnmatchedProductList({products, header, actions, onRefresh}: UnmatchedProductListProps): ReactElement {
+export function UnmatchedProductList({
+  products,
+  header,
+  actions,
+  onRefresh,
+}: UnmatchedProductListProps): ReactElement {
   const {formatMoney} = useFormatter();
   const [selected, setSelected] = useState<UnmatchedProduct>();
   return (
@@ -30,18 +35,36 @@ export function UnmatchedProductList({products, header, actions, onRefresh}: Unm
             <Row align="flex-start">
               <Stack gap="xxs" fill>
                 <Text variant="subheading">{item.name}</Text>
-                <Text variant="caption" color="muted">{joinDetails(item.sku ?? 'No SKU', formatMoney(item.price_cents))}</Text>
+                <Text variant="caption" color="muted">
+                  {joinDetails(item.sku ?? 'No SKU', formatMoney(item.price_cents))}
+                </Text>
               </Stack>
               <Tag label={formatCount(item.order_count, 'order')} tone="warning" />
             </Row>
             <Row key={item.match_key} wrap>
-              <Button label="Create new" accessibilityLabel={`Create new: ${item.name}`} variant="secondary" size="small" fill onPress={() => actions.createProducts(item.match_key)} />
-              <Button label="Pick product" accessibilityLabel={`Pick product: ${item.name}`} variant="secondary" size="small" fill onPress={() => setSelected(item)} />
+              <Button
+                label="Create new"
+                accessibilityLabel={`Create new: ${item.name}`}
+                variant="secondary"
+                size="small"
+                fill
+                onPress={() => actions.createProducts(item.match_key)}
+              />
+              <Button
+                label="Pick product"
+                accessibilityLabel={`Pick product: ${item.name}`}
+                variant="secondary"
+                size="small"
+                fill
+                onPress={() => setSelected(item)}
+              />
             </Row>
           </Card>
         )}
       />
-      {selected && <MatchSheet unmatched={selected} actions={actions} onClose={() => setSelected(undefined)} />}
+      {selected && (
+        <MatchSheet unmatched={selected} actions={actions} onClose={() => setSelected(undefined)} />
+      )}
     </>
   );
 }

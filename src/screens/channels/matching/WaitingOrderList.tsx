@@ -12,7 +12,12 @@ interface WaitingOrderListProps {
   onRefresh: () => unknown;
 }
 
-export function WaitingOrderList({orders, header, actions, onRefresh}: WaitingOrderListProps): ReactElement {
+export function WaitingOrderList({
+  orders,
+  header,
+  actions,
+  onRefresh,
+}: WaitingOrderListProps): ReactElement {
   const [orderToDiscard, setOrderToDiscard] = useState<WaitingOrder>();
 
   async function confirmDiscard(): Promise<void> {
@@ -32,8 +37,17 @@ export function WaitingOrderList({orders, header, actions, onRefresh}: WaitingOr
           <GroupedRow isFirst={index === 0} isLast={index === orders.length - 1}>
             <ListRow
               title={item.customer_name}
-              subtitle={joinDetails(item.external_number && `Store order ${item.external_number}`, `${formatCount(item.unmatched_count, 'product')} to match`)}
-              control={<IconButton icon="trash-can-outline" label={`Discard the order of ${item.customer_name}`} onPress={() => setOrderToDiscard(item)} />}
+              subtitle={joinDetails(
+                item.external_number && `Store order ${item.external_number}`,
+                `${formatCount(item.unmatched_count, 'product')} to match`,
+              )}
+              control={
+                <IconButton
+                  icon="trash-can-outline"
+                  label={`Discard the order of ${item.customer_name}`}
+                  onPress={() => setOrderToDiscard(item)}
+                />
+              }
             />
           </GroupedRow>
         )}

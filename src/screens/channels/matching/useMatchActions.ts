@@ -1,7 +1,12 @@
 import {useToast} from '../../../components';
 import {storeOrdersToMatch} from '../../../features/channels/ordersToMatch';
 import {formatCount} from '../../../formatting';
-import {useCreateUnmatchedProductsMutation, useDiscardWaitingOrderMutation, useMatchProductMutation, type OrdersToMatch} from '../../../services/generatedApi';
+import {
+  useCreateUnmatchedProductsMutation,
+  useDiscardWaitingOrderMutation,
+  useMatchProductMutation,
+  type OrdersToMatch,
+} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
 import {useErrorToast} from '../../../sync/hooks';
 
@@ -21,7 +26,10 @@ export function useMatchActions(waitingCount: number): MatchActions {
   const [createProducts] = useCreateUnmatchedProductsMutation();
   const [discardOrder] = useDiscardWaitingOrderMutation();
 
-  async function reportResult(request: Promise<OrdersToMatch>, describeResult: (list: OrdersToMatch) => string): Promise<boolean> {
+  async function reportResult(
+    request: Promise<OrdersToMatch>,
+    describeResult: (list: OrdersToMatch) => string,
+  ): Promise<boolean> {
     try {
       const list = await request;
       dispatch(storeOrdersToMatch(list));
@@ -39,8 +47,10 @@ export function useMatchActions(waitingCount: number): MatchActions {
   }
 
   return {
-    matchProduct: (match_key, product_id) => reportResult(matchProduct({body: {match_key, product_id}}).unwrap(), describeMatch),
-    createProducts: match_key => reportResult(createProducts({body: {match_key}}).unwrap(), describeMatch),
+    matchProduct: (match_key, product_id) =>
+      reportResult(matchProduct({body: {match_key, product_id}}).unwrap(), describeMatch),
+    createProducts: match_key =>
+      reportResult(createProducts({body: {match_key}}).unwrap(), describeMatch),
     discardOrder: id => reportResult(discardOrder({id}).unwrap(), () => 'Order discarded'),
   };
 }

@@ -9,7 +9,7 @@ import {
   SettingsRow,
   useBackHandler,
 } from '../../../components';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {formatCount, joinDetails} from '../../../formatting';
 import {SOURCE_LABELS} from '../labels';
 import {FieldList} from './FieldList';

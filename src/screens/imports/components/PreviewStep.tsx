@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Banner, Button, Screen, useBackHandler} from '../../../components';
-import {useOfflineReason} from '../../../features/imports/useOfflineReason';
+import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {formatCount} from '../../../formatting';
 import {ITEM_NOUNS} from '../labels';
 import {PreviewOptions} from './PreviewOptions';
