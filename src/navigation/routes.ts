@@ -42,6 +42,8 @@ export type RootStackParamList = {
   Settings: undefined;
   BusinessProfile: undefined;
   ChangePassword: undefined;
+  Pack: {orderId: string};
+  PickList: undefined;
   Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };

@@ -16,6 +16,8 @@ import {ImportScreen} from '../screens/imports/ImportScreen';
 import {OrderDetailScreen} from '../screens/orders/detail/OrderDetailScreen';
 import {OrderFormScreen} from '../screens/orders/form/OrderFormScreen';
 import {SaleCompleteScreen} from '../screens/orders/sale/SaleCompleteScreen';
+import {PackScreen} from '../screens/packing/PackScreen';
+import {PickListScreen} from '../screens/packing/pickList/PickListScreen';
 import {PrintersScreen} from '../screens/printers/PrintersScreen';
 import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
@@ -72,6 +74,8 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'SalesChannels', component: SalesChannelsScreen, permission: 'channels.manage'},
   {name: 'SalesChannel', component: SalesChannelScreen, permission: 'channels.manage'},
   {name: 'OrdersToMatch', component: OrdersToMatchScreen, permission: 'data.import'},
+  {name: 'Pack', component: PackScreen, permission: 'orders.pack'},
+  {name: 'PickList', component: PickListScreen, permission: 'orders.pack'},
   {name: 'Team', component: TeamScreen, permission: 'team.manage'},
   {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
   {name: 'Member', component: MemberScreen, permission: 'team.manage'},

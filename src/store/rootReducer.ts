@@ -2,6 +2,7 @@ import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
 import {installationSlice, pendingLinkSlice} from '../features/account/accountSlices';
 import {orderDraftsSlice} from '../features/orders/form/orderDraftsSlice';
+import {pickListSlice} from '../features/packing/pickListSlice';
 import {preferencesSlice} from '../features/preferences/preferencesSlice';
 import {draftsErased, lastSessionSlice, sessionSlice} from '../features/session/sessionSlice';
 import {printerSettingsSlice} from '../printing/printerSettingsSlice';
@@ -19,6 +20,7 @@ const settingsReducers = {
 /** Persisted, and erased when the user signs out or another one signs in. */
 const draftReducers = {
   orderDrafts: orderDraftsSlice.reducer,
+  pickList: pickListSlice.reducer,
 };
 
 /** Never stored. */

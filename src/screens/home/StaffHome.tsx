@@ -5,6 +5,7 @@ import {useAppSelector} from '../../store';
 import {selectCurrentRole} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
 import {IncomingOrdersSection} from '../channels/components/IncomingOrdersSection';
+import {ToUnpackSection} from '../packing/entryPoints/ToUnpackSection';
 import {DeletionNotice} from '../settings/components/DeletionNotice';
 import {FirstStepsSection} from './components/FirstStepsSection';
 import {HomeHeading} from './components/HomeHeading';
@@ -29,6 +30,7 @@ export function StaffHome(): ReactElement {
       {role === 'admin' && <FirstStepsSection />}
       {isPermitted('reports.read') && <SalesSection />}
       {role === 'warehouse' && <NextOrderSection />}
+      {isPermitted('orders.pack') && <ToUnpackSection />}
       <StatusCountsSection />
       <LowStockSection />
     </Screen>

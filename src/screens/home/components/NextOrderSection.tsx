@@ -15,14 +15,17 @@ import {
 import {formatOrderNumber} from '../../../domain';
 import {selectOrdersToPack} from '../../../features/home/homeSelectors';
 import {countUnits} from '../../../features/orders/orderStatistics';
+import {selectNextOrderToPack} from '../../../features/packing/packingSelectors';
 import {formatCount, formatNumber, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {DueTag} from '../../orders/components/DueTag';
+import {getStartPackingLabel, useStartPacking} from '../../packing/useStartPacking';
 
 export function NextOrderSection(): ReactElement {
   const navigation = useNavigation();
   const orders = useAppSelector(selectOrdersToPack);
-  const [order] = orders;
+  const order = useAppSelector(selectNextOrderToPack) ?? orders[0];
+  const startPacking = useStartPacking();
 
   if (!order) {
     return (
@@ -37,7 +40,10 @@ export function NextOrderSection(): ReactElement {
   }
   return (
     <>
-      <SectionHeader title={`Next to pack · ${formatNumber(orders.length)} waiting`} />
+      <SectionHeader
+        title={`Next to pack · ${formatNumber(orders.length)} waiting`}
+        action={{label: 'Pick list', onPress: () => navigation.navigate('PickList')}}
+      />
       <Card>
         <Row wrap>
           <Text variant="overline" color="muted" fill>
@@ -58,9 +64,9 @@ export function NextOrderSection(): ReactElement {
           </Text>
         </Stack>
         <Button
-          label="Open order"
-          icon="package-variant"
-          onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}
+          label={getStartPackingLabel(order)}
+          icon="barcode-scan"
+          onPress={() => startPacking(order)}
         />
       </Card>
     </>

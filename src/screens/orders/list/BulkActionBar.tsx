@@ -1,5 +1,6 @@
 import type {ReactElement} from 'react';
 import {Button, Row} from '../../../components';
+import {PickListButton} from '../../packing/entryPoints/PickListButton';
 import {PrintButton} from '../components/PrintButton';
 import {BulkConfirmButton} from './BulkConfirmButton';
 import type {OrderSelection} from './useOrderSelection';
@@ -15,6 +16,7 @@ export function BulkActionBar({selection}: {selection: OrderSelection}): ReactEl
         onPress={toggleAll}
       />
       <PrintButton label="Print" orders={orders} initialType="label" />
+      <PickListButton orders={orders} onDone={stop} />
       <BulkConfirmButton orders={orders} onDone={stop} />
     </Row>
   );

@@ -1,4 +1,5 @@
 import type {Order} from '../../../../domain';
+import {usePackAction} from '../../../packing/entryPoints/usePackAction';
 import type {OrderAction} from './orderAction';
 import {useCancelAction} from './useCancelAction';
 import {useConfirmAction} from './useConfirmAction';
@@ -11,6 +12,7 @@ export function useOrderActions(order: Order): OrderAction[] {
   return [
     useConfirmAction(order),
     useHandOverAction(order),
+    usePackAction(order),
     usePrintAction(order),
     useEditAction(order),
     useCancelAction(order),

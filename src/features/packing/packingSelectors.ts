@@ -1,0 +1,64 @@
+import {createSelector} from '@reduxjs/toolkit';
+import type {Order, OrderLine} from '../../domain';
+import type {RootState} from '../../store';
+import {
+  compareNewestFirst,
+  createListSelector,
+  selectCurrentMember,
+  selectOrderById,
+  selectOrderTable,
+  selectProductTable,
+} from '../../sync';
+import {selectOrdersToPack} from '../home/homeSelectors';
+import {getPackerId} from './packingProgress';
+import {selectPickListOrders} from './pickList';
+import {compareByShelf} from './shelfOrder';
+
+const NO_LINES: OrderLine[] = [];
+
+export function selectOrderLines(state: RootState, orderId: string): OrderLine[] {
+  return selectOrderById(state, orderId)?.lines ?? NO_LINES;
+}
+
+export function selectOrderLine(
+  state: RootState,
+  orderId: string,
+  lineId: string | null,
+): OrderLine | undefined {
+  return selectOrderLines(state, orderId).find(line => line.id === lineId);
+}
+
+export function selectOrderNote(state: RootState, orderId: string): string | null {
+  return selectOrderById(state, orderId)?.note ?? null;
+}
+
+export const selectLinesByShelf = createSelector(
+  [selectOrderLines, selectProductTable],
+  (lines, products) =>
+    [...lines].sort((left, right) =>
+      compareByShelf(products.get(left.product_id), products.get(right.product_id)),
+    ),
+);
+
+/** Changes when the lines or the note are edited, and not when a unit is scanned. */
+export const selectPackingFingerprint = createSelector(
+  [selectOrderLines, selectOrderNote],
+  (lines, note) => JSON.stringify([note, lines.map(line => [line.id, line.qty])]),
+);
+
+export const selectOrdersToUnpack = createListSelector(selectOrderTable, {
+  filter: order => order.needs_unpacking,
+  compare: compareNewestFirst,
+});
+
+/**
+ * Prefers an order that this member has started, then the pick list's orders, then the earliest
+ * due. Skips orders that another member is packing, so that two packers never share a parcel.
+ */
+export const selectNextOrderToPack = createSelector(
+  [selectOrdersToPack, selectPickListOrders, (state: RootState) => selectCurrentMember(state)?.id],
+  (orders, pickListOrders, memberId): Order | undefined =>
+    orders.find(
+      order => order.status === 'packing' && getPackerId(order, 'packing') === memberId,
+    ) ?? [...pickListOrders, ...orders].find(order => order.status === 'confirmed'),
+);

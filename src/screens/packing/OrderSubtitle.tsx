@@ -1,0 +1,22 @@
+import type {ReactElement} from 'react';
+import {Row, Text} from '../../components';
+import {formatOrderNumber, type Order} from '../../domain';
+import {countUnits} from '../../features/orders/orderStatistics';
+import {formatCount, joinDetails} from '../../formatting';
+import {DueTag} from '../orders/components/DueTag';
+
+/** The second line of a row for an order that is waiting to be packed. */
+export function OrderSubtitle({order}: {order: Order}): ReactElement {
+  return (
+    <Row wrap>
+      <Text variant="caption" color="muted">
+        {joinDetails(
+          formatOrderNumber(order),
+          formatCount(countUnits(order.lines), 'item'),
+          order.status === 'packing' && 'Started',
+        )}
+      </Text>
+      <DueTag order={order} />
+    </Row>
+  );
+}

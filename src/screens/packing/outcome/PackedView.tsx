@@ -1,0 +1,52 @@
+import type {ReactElement} from 'react';
+import {Row, Screen, useAnnouncement} from '../../../components';
+import {formatOrderNumber, type Order} from '../../../domain';
+import {countUnits} from '../../../features/orders/orderStatistics';
+import {getPackerId} from '../../../features/packing/packingProgress';
+import {formatCount, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectCurrentMember, selectMemberById} from '../../../sync';
+import {PrintButton} from '../../orders/components/PrintButton';
+import {MissingProductsCard} from './MissingProductsCard';
+import {NextOrderButton} from './NextOrderButton';
+import {NextOrderPreview} from './NextOrderPreview';
+import {OutcomeHeading} from './OutcomeHeading';
+
+interface PackedViewProps {
+  order: Order;
+  missingProductIds: string[];
+}
+
+export function PackedView({order, missingProductIds}: PackedViewProps): ReactElement {
+  const member = useAppSelector(selectCurrentMember);
+  const packer = useAppSelector(state => selectMemberById(state, getPackerId(order, 'packed')));
+  const title = packer && packer.id !== member?.id ? `Packed by ${packer.name}` : 'Order packed';
+  useAnnouncement(title);
+
+  return (
+    <Screen
+      title={`Pack ${formatOrderNumber(order)}`}
+      footer={
+        // Print is where "Mark packed" was, so that a double tap cannot start the next order.
+        <>
+          <NextOrderButton />
+          <Row>
+            <PrintButton label="Print label" orders={[order]} initialType="label" />
+          </Row>
+        </>
+      }>
+      <OutcomeHeading
+        icon="package-variant-closed-check"
+        tone="success"
+        title={title}
+        message={joinDetails(
+          order.customer_name,
+          formatCount(countUnits(order.lines), 'item'),
+          FULFILMENT_LABELS[order.fulfilment_method],
+        )}
+      />
+      {missingProductIds.length > 0 && <MissingProductsCard productIds={missingProductIds} />}
+      <NextOrderPreview />
+    </Screen>
+  );
+}

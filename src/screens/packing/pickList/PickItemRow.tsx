@@ -1,0 +1,40 @@
+import {memo} from 'react';
+import {CheckboxRow, ProductTile, Text, useIsCompactWidth} from '../../../components';
+import {selectIsPicked, type PickItem} from '../../../features/packing/pickList';
+import {setPickedQty} from '../../../features/packing/pickListSlice';
+import {formatCount, formatNumber, joinDetails} from '../../../formatting';
+import {useAppDispatch, useAppSelector} from '../../../store';
+
+const MAX_NAMED_ORDER_COUNT = 3;
+
+function describeOrders({orderQtys}: PickItem): string {
+  if (orderQtys.length > MAX_NAMED_ORDER_COUNT) {
+    return `For ${formatCount(orderQtys.length, 'order')}`;
+  }
+  return joinDetails(
+    ...orderQtys.map(({orderNumber, qty}) => `${formatNumber(qty)}\u00A0for\u00A0${orderNumber}`),
+  );
+}
+
+export const PickItemRow = memo(({item}: {item: PickItem}) => {
+  const {product, qty} = item;
+  const dispatch = useAppDispatch();
+  const isCompact = useIsCompactWidth();
+  const isPicked = useAppSelector(state => selectIsPicked(state, item));
+  const color = isPicked ? 'muted' : 'text';
+  return (
+    <CheckboxRow
+      title={product.name}
+      titleColor={color}
+      subtitle={`${product.sku}\n${describeOrders(item)}`}
+      leading={!isCompact && <ProductTile name={product.name} />}
+      trailing={
+        <Text variant="heading" color={color}>
+          × {formatNumber(qty)}
+        </Text>
+      }
+      isChecked={isPicked}
+      onPress={() => dispatch(setPickedQty({productId: product.id, qty: isPicked ? 0 : qty}))}
+    />
+  );
+});

@@ -1,0 +1,70 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {memo, useImperativeHandle, useRef, type Ref} from 'react';
+import {StyleSheet, View} from 'react-native';
+import {shallowEqual} from 'react-redux';
+import {Banner, GroupedRow, List} from '../../../components';
+import {selectLinesByShelf, selectOrderNote} from '../../../features/packing/packingSelectors';
+import {useAppSelector} from '../../../store';
+import {useRefresh} from '../../../sync/hooks';
+import {spacing} from '../../../theme';
+import {PackingLineRow} from './PackingLineRow';
+
+/** Where a scanned row comes to rest, from 0 (top) to 1, so that the next rows are in view. */
+const SCANNED_ROW_POSITION = 0.3;
+
+export interface ChecklistHandle {
+  scrollToLine: (lineId: string) => void;
+}
+
+interface PackingChecklistProps {
+  orderId: string;
+  onEditLine: (lineId: string) => void;
+  ref: Ref<ChecklistHandle>;
+}
+
+/** Rows keep their position once packed, so that none moves under a thumb that is ticking. */
+export const PackingChecklist = memo(({orderId, onEditLine, ref}: PackingChecklistProps) => {
+  const refresh = useRefresh();
+  const listRef = useRef<FlashListRef<string>>(null);
+  const note = useAppSelector(state => selectOrderNote(state, orderId));
+  const lineIds = useAppSelector(
+    state => selectLinesByShelf(state, orderId).map(line => line.id),
+    shallowEqual,
+  );
+
+  useImperativeHandle(ref, () => ({
+    scrollToLine: lineId =>
+      listRef.current?.scrollToItem({
+        item: lineId,
+        viewPosition: SCANNED_ROW_POSITION,
+        animated: true,
+      }),
+  }));
+
+  return (
+    <List
+      ref={listRef}
+      data={lineIds}
+      keyExtractor={lineId => lineId}
+      onRefresh={refresh}
+      renderItem={({item: lineId, index}) => (
+        <GroupedRow isFirst={index === 0} isLast={index === lineIds.length - 1}>
+          <PackingLineRow orderId={orderId} lineId={lineId} onEdit={onEditLine} />
+        </GroupedRow>
+      )}
+      ListHeaderComponent={
+        note ? (
+          <View style={styles.note}>
+            <Banner tone="warning" icon="note-text-outline" message={note} />
+          </View>
+        ) : null
+      }
+      contentContainerStyle={styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  list: {paddingTop: 0},
+  note: {paddingBottom: spacing.md},
+});

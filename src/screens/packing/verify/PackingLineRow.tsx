@@ -1,0 +1,72 @@
+import {memo, type ReactElement} from 'react';
+import Animated, {ZoomIn} from 'react-native-reanimated';
+import {IconButton, IconTile, Text} from '../../../components';
+import {isLinePacked} from '../../../domain';
+import {buildPack} from '../../../features/packing/packingActions';
+import {canTickByHand} from '../../../features/packing/packingProgress';
+import {selectOrderLine} from '../../../features/packing/packingSelectors';
+import {formatShelf} from '../../../features/packing/shelfOrder';
+import {formatNumber, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectProductById} from '../../../sync';
+import {useQueueChange} from '../../../sync/hooks';
+import {ShelfRow} from '../../components/ShelfRow';
+
+interface PackingLineRowProps {
+  orderId: string;
+  lineId: string;
+  onEdit: (lineId: string) => void;
+}
+
+export const PackingLineRow = memo(({orderId, lineId, onEdit}: PackingLineRowProps) => {
+  const queueChange = useQueueChange();
+  const line = useAppSelector(state => selectOrderLine(state, orderId, lineId));
+  const product = useAppSelector(state => selectProductById(state, line?.product_id));
+  if (!line) {
+    return null;
+  }
+  const isPacked = isLinePacked(line);
+  const packedText = formatNumber(line.packed_qty);
+  const orderedText = formatNumber(line.qty);
+
+  return (
+    <ShelfRow
+      aria-label={joinDetails(
+        line.name,
+        `${packedText} of ${orderedText} packed`,
+        formatShelf(product),
+      )}
+      productId={line.product_id}
+      title={line.name}
+      leading={isPacked ? <PackedTile /> : undefined}
+      trailing={
+        <Text variant="captionStrong" color="muted">
+          <Text variant="subheading" color={isPacked ? 'success' : 'text'}>
+            {packedText}
+          </Text>
+          {` / ${orderedText}`}
+        </Text>
+      }
+      control={
+        canTickByHand(product) && (
+          <IconButton
+            icon="plus-circle"
+            label={`Tick one ${line.name}`}
+            color="link"
+            isDisabled={isPacked}
+            onPress={() => queueChange(buildPack(orderId, lineId, 1))}
+          />
+        )
+      }
+      onPress={() => onEdit(lineId)}
+    />
+  );
+});
+
+function PackedTile(): ReactElement {
+  return (
+    <Animated.View entering={ZoomIn.duration(180)}>
+      <IconTile icon="check-bold" tone="success" />
+    </Animated.View>
+  );
+}
