@@ -3,6 +3,10 @@ import {sql, type Kysely} from 'kysely';
 // Clients create ids, so every key includes business_id: one business cannot collide with, or refer
 // to, a row of another. Foreign keys that do not cascade are deferred, so that deleting a business
 // can remove its tables in any order. A `position` column holds the order of insertion.
+//
+// Every secondary index that starts with business_id is partial, some with a predicate that all rows
+// meet. A lookup by key does not imply the predicate and so cannot use that index, which the planner
+// would otherwise prefer for a business that is missing from its statistics.
 export async function up(database: Kysely<unknown>): Promise<void> {
   await sql`
     create extension if not exists pg_trgm;
@@ -40,9 +44,9 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       updated_at timestamptz not null,
       sync_version bigint not null,
       primary key (business_id, id),
-      unique (business_id, sku_key) deferrable
+      unique (sku_key, business_id) deferrable
     );
-    create index on products (business_id, sync_version);
+    create index on products (business_id, sync_version) where sync_version is not null;
 
     create table product_barcodes (
       business_id uuid not null,
@@ -88,7 +92,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       version integer not null check (version >= 1),
       sync_version bigint not null,
       primary key (business_id, id),
-      unique (business_id, number),
+      unique (number, business_id),
       foreign key (business_id, driver_member_id) references members (business_id, id)
         deferrable initially deferred,
       constraint orders_closed_at_check
@@ -98,9 +102,11 @@ export async function up(database: Kysely<unknown>): Promise<void> {
         or (driver_member_id is not null and address is not null)
       )
     );
-    create index on orders (business_id, sync_version);
-    create index on orders (business_id, created_at, number);
-    create index on orders (business_id, closed_at);
+    create index on orders (business_id, sync_version) where sync_version is not null;
+    create index on orders (business_id, created_at, number) where created_at is not null;
+    create index on orders (business_id, closed_at) where closed_at is not null;
+    create index orders_open_idx on orders (business_id, created_at, number)
+      where closed_at is null;
     create index on orders (customer_key);
     create index on orders (driver_member_id, created_at) where driver_member_id is not null;
     create index orders_flagged_idx on orders (business_id)
@@ -158,7 +164,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       primary key (business_id, order_id, id),
       foreign key (business_id, order_id) references orders on delete cascade
     );
-    create index on payments (business_id, at);
+    create index on payments (business_id, at) where at is not null;
 
     create table delivery_proofs (
       business_id uuid not null,

@@ -87,10 +87,12 @@ function buildFilterConditions(auth: MemberAuth, query: OrderListQuery): Conditi
   const conditions: (Condition | false | '' | undefined)[] = [
     sql`business_id = ${auth.business_id}`,
     !hasPermission(auth.role, 'orders.read_all') && sql`driver_member_id = ${auth.member_id}`,
+    // Always true, and makes the partial index on created_at usable.
+    sql`created_at > '-infinity'`,
     lastKey && sql`(created_at, number) < (${lastKey.created_at}, ${lastKey.number})`,
     search && buildSearchCondition(search),
     status && sql`status = ${status}`,
-    // Implied by the status, and lets the closed_at index find the few open orders.
+    // Implied by the status, and lets orders_open_idx find the few open orders.
     status && !isClosedStatus(status) && sql`closed_at is null`,
     channel && sql`channel = ${channel}`,
     unpaid && sql`amount_due_cents > 0`,
