@@ -1,5 +1,11 @@
 import {useMemo, useState, type ReactElement} from 'react';
-import {createOptions, SegmentedControl, type SheetControlProps} from '../../components';
+import {
+  Banner,
+  createOptions,
+  SegmentedControl,
+  Sheet,
+  type SheetControlProps,
+} from '../../components';
 import type {Order} from '../../domain';
 import {useAppSelector} from '../../store';
 import {selectBusiness} from '../../sync';
@@ -11,6 +17,8 @@ import {
 } from '../documents/orderDocuments';
 import {PrintSheet} from './PrintSheet';
 
+/** About one roll of paper. It also bounds the time to lay out the preview. */
+const MAX_ORDER_COUNT = 200;
 const DOCUMENT_OPTIONS = createOptions(ORDER_DOCUMENT_TYPES, ORDER_DOCUMENT_LABELS);
 
 interface OrderPrintSheetProps extends SheetControlProps {
@@ -26,11 +34,23 @@ export function OrderPrintSheet({
 }: OrderPrintSheetProps): ReactElement | null {
   const business = useAppSelector(selectBusiness);
   const [type, setType] = useState(initialType);
+  const isOverLimit = orders.length > MAX_ORDER_COUNT;
   const request = useMemo(
-    () => business && createOrderPrintRequest(type, isOpen ? orders : [], business),
-    [business, isOpen, orders, type],
+    () => business && createOrderPrintRequest(type, isOpen && !isOverLimit ? orders : [], business),
+    [business, isOpen, isOverLimit, orders, type],
   );
 
+  if (isOverLimit) {
+    return (
+      <Sheet title="Print" isOpen={isOpen} onClose={onClose}>
+        <Banner
+          tone="warning"
+          title="Too many orders"
+          message={`Select up to ${MAX_ORDER_COUNT} orders to print at a time.`}
+        />
+      </Sheet>
+    );
+  }
   if (!request) {
     return null;
   }

@@ -39,6 +39,15 @@ export function PrintSheet({
   const openPrinters = () => navigation.navigate('Printers', {hasWaitingJob: true});
   const handlePrint = () => (printer ? setJobId(submitJob(request)) : openPrinters());
 
+  function handleClose(): void {
+    // Printing again from current data replaces a job that sent nothing. A partly sent job is kept
+    // so that it can resume.
+    if (job?.errorCode && job.sentCount === 0) {
+      discardJob(job);
+    }
+    onClose();
+  }
+
   const footer = (
     <>
       {job ? (
@@ -57,7 +66,7 @@ export function PrintSheet({
     </>
   );
   return (
-    <Sheet title="Print" isOpen={isOpen} onClose={onClose} footer={footer}>
+    <Sheet title="Print" isOpen={isOpen} onClose={handleClose} footer={footer}>
       {children}
       <PrintPreview documents={request.documents} format={printer ?? DEFAULT_PRINT_FORMAT} />
     </Sheet>

@@ -3,11 +3,10 @@ import {
   formatOrderNumber,
   getBusinessDay,
   getOrderLabelCode,
-  sumBy,
   type Business,
   type Order,
 } from '../../domain';
-import {formatCount, formatDay, formatTime} from '../../formatting';
+import {formatDay, formatTime} from '../../formatting';
 import type {BarcodeBlock, PairBlock, TextBlock} from '../layout/types';
 
 /** Returns "EUR 1,842.50". Most currency symbols are missing from printer code pages. */
@@ -17,13 +16,6 @@ export function formatPrintedMoney(cents: number, currency: string): string {
 
 export function formatPrintedDateTime(timestamp: string, {utc_offsets}: Business): string {
   return `${formatDay(getBusinessDay(timestamp, utc_offsets))} ${formatTime(timestamp, utc_offsets)}`;
-}
-
-export function formatItemCount(order: Order): string {
-  return formatCount(
-    sumBy(order.lines, line => line.qty),
-    'item',
-  );
 }
 
 export function createOptionalPair(label: string, value: string | null): PairBlock[] {

@@ -1,12 +1,12 @@
 import type {Business, Order, OrderLine} from '../../domain';
-import {formatDay, FULFILMENT_LABELS} from '../../formatting';
+import {countUnits} from '../../features/orders/orderStatistics';
+import {formatCount, formatDay, FULFILMENT_LABELS} from '../../formatting';
 import type {PrintDocument, TextBlock} from '../layout/types';
 import {
   createCustomerBlocks,
   createOptionalPair,
   createOrderBarcode,
   createOrderHeading,
-  formatItemCount,
   formatPrintedDateTime,
 } from './orderBlocks';
 
@@ -38,7 +38,7 @@ export function createPackingSlip(order: Order, business: Business): PrintDocume
     {
       type: 'pair',
       label: FULFILMENT_LABELS[order.fulfilment_method],
-      value: formatItemCount(order),
+      value: formatCount(countUnits(order.lines), 'item'),
       isBold: true,
     },
     {type: 'text', prefix: 'Note: ', text: order.note},

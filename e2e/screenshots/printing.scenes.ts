@@ -1,0 +1,96 @@
+import type {FakePrinterState} from '../../dev/fakes/printer/FakePrinterTransport';
+import {openPrintSheet, pairPrinter, setPrinterState} from '../printerSteps';
+import {defineScenes} from '../support';
+import type {Scene, SceneContext} from '../support/scenes';
+
+function createScene(name: string, steps: Scene['steps']): Scene {
+  return {name, role: 'admin', data: 'empty', steps};
+}
+
+function createPrintersScene(name: string, state: Partial<FakePrinterState>, text: string): Scene {
+  return createScene(name, async ({phone}) => {
+    await setPrinterState(phone, state);
+    await phone.openDrawerItem('Printers');
+    await phone.waitForText(text);
+  });
+}
+
+async function openOrderSheet(
+  {phone, business}: SceneContext,
+  customerName = 'Riverside Bakery',
+): Promise<void> {
+  const honey = await business.createProduct({name: 'Wildflower honey', sku: 'HON-WF-340'});
+  const beans = await business.createProduct({sku: 'COF-ESP-1K', price_cents: 2800});
+  await business.createOrder({
+    status: 'confirmed',
+    customer_name: customerName,
+    customer_phone: '01632 960117',
+    note: 'Side door, before noon',
+    delivery_fee_cents: 450,
+    lines: [
+      {product: honey, qty: 3},
+      {product: beans, qty: 2},
+    ],
+  });
+  await openPrintSheet(phone, customerName);
+}
+
+async function pairAndReturn({phone}: SceneContext, width = 58): Promise<void> {
+  await pairPrinter(phone, `POS-${width}`);
+  await phone.page.getByRole('radio', {name: `${width} mm paper`}).click();
+  await phone.pressButton('Back');
+  await phone.getText(/sent to the printer/).waitFor({state: 'hidden'});
+}
+
+defineScenes('printing', [
+  createPrintersScene('devices', {pairedDeviceIds: ['02:00:00:00:00:80']}, 'POS-58'),
+  createPrintersScene('bluetooth-off', {adapterState: 'off'}, 'Bluetooth is off'),
+  createPrintersScene(
+    'permission-denied',
+    {adapterState: 'unauthorized'},
+    'Bluetooth access is off',
+  ),
+  createPrintersScene('nothing-found', {isPoweredOn: false}, 'No printers found'),
+  createScene('scanning', async ({phone}) => {
+    await phone.page.evaluate(() => {
+      previewPlatform.printer.discoverDevices = () => new Promise(() => undefined);
+    });
+    await phone.openDrawerItem('Printers');
+    await phone.waitForText(/Looking for printers/);
+  }),
+  createScene('pairing-failed', async ({phone}) => {
+    await setPrinterState(phone, {isPairingAccepted: false});
+    await phone.openDrawerItem('Printers');
+    await phone.pressButton('Pair POS-58');
+    await phone.waitForText('Pairing failed');
+  }),
+  createScene('paired', ({phone}) => pairPrinter(phone)),
+  createScene('character-set', async ({phone}) => {
+    await pairPrinter(phone);
+    await phone.pressButton(/Character set/);
+    await phone.waitForText('Cyrillic');
+  }),
+  createScene('sheet-label', async context => {
+    await pairAndReturn(context);
+    await openOrderSheet(context);
+  }),
+  createScene('sheet-slip-no-printer', async context => {
+    await openOrderSheet(context);
+    await context.phone.page.getByRole('radio', {name: 'Slip'}).click();
+  }),
+  createScene('sheet-receipt-80mm', async context => {
+    await pairAndReturn(context, 80);
+    await openOrderSheet(context);
+    await context.phone.page.getByRole('radio', {name: 'Receipt'}).click();
+  }),
+  createScene('sheet-missing-characters', context =>
+    openOrderSheet(context, 'Győr Tea House 茶 and Delicatessen on the Harbour'),
+  ),
+  createScene('sheet-failed', async context => {
+    await pairAndReturn(context);
+    await setPrinterState(context.phone, {adapterState: 'off'});
+    await openOrderSheet(context);
+    await context.phone.pressButton('Print label');
+    await context.phone.waitForText('Bluetooth is off');
+  }),
+]);
