@@ -1,11 +1,9 @@
 import {createEmitter, type Unsubscribe} from '../platform';
 import {isApiError} from './apiError';
+import type {Tokens} from './generatedApi';
 import type {ApiRequest, SendRequest} from './httpClient';
 
-export interface Tokens {
-  access_token: string;
-  refresh_token: string;
-}
+export type {Tokens};
 
 export type AccessEndReason = 'membership_ended' | 'business_deleted';
 

@@ -4,6 +4,7 @@ import autoMergeLevel2 from 'redux-persist/lib/stateReconciler/autoMergeLevel2';
 
 import {handleAuthEvent, restoreSession} from '../features/session/sessionActions';
 import type {DevicePlatform, KeyValueStorage} from '../platform';
+import {createSerialQueue} from '../platform/serialQueue';
 import {createAuthClient} from '../services/authClient';
 import {baseApi} from '../services/baseApi';
 import {systemClock, type Clock} from '../services/clock';
@@ -18,10 +19,10 @@ export interface AppStoreOptions {
   clock?: Clock;
 }
 
-function createPersistStorage(storage: KeyValueStorage): Storage {
+function createPersistStorage(storage: KeyValueStorage, onWriteFailure: () => void): Storage {
   return {
     getItem: async key => (await storage.getMany([key]))[key],
-    setItem: (key, value) => storage.setMany({[key]: value}),
+    setItem: (key, value) => storage.setMany({[key]: value}).catch(onWriteFailure),
     removeItem: key => storage.removeMany([key]),
   };
 }
@@ -34,17 +35,27 @@ export function createAppStore(
   const getServerUrl = (): string => store.getState().lastSession.serverUrl;
   const auth = createAuthClient(createHttpClient(transport.fetch, clock, getServerUrl));
   const {sendRequest} = auth;
-  const services: StoreServices = {platform, clock, transport, auth, sendRequest, sync: null};
+  const services: StoreServices = {
+    platform,
+    clock,
+    transport,
+    auth,
+    sendRequest,
+    sync: null,
+    lockSyncStorage: createSerialQueue(),
+  };
 
   const persistConfig = {
     key: 'root',
     version: 1,
-    storage: createPersistStorage(platform.storage),
+    storage: createPersistStorage(
+      platform.storage,
+      (): void => void store.dispatch(storageWriteFailed()),
+    ),
     whitelist: PERSISTED_KEYS,
     stateReconciler: autoMergeLevel2,
     // After its default timeout, redux-persist overwrites the value that it is still reading.
     timeout: 0,
-    writeFailHandler: (): void => void store.dispatch(storageWriteFailed()),
   };
   const store = configureStore({
     reducer: persistReducer<RootState>(persistConfig, rootReducer),

@@ -1,6 +1,7 @@
 import type {Store, ThunkAction, ThunkDispatch, UnknownAction} from '@reduxjs/toolkit';
 
 import type {DevicePlatform} from '../platform';
+import type {SerialQueue} from '../platform/serialQueue';
 import type {AuthClient} from '../services/authClient';
 import type {Clock} from '../services/clock';
 import type {SendRequest} from '../services/httpClient';
@@ -19,6 +20,8 @@ export interface StoreServices {
   sendRequest: SendRequest;
   /** Null unless the session is active. */
   sync: SyncSession | null;
+  /** Keeps a sign-in from loading a cache that a sign-out is still erasing. */
+  lockSyncStorage: SerialQueue;
 }
 
 export type AppDispatch = ThunkDispatch<RootState, StoreServices, UnknownAction>;

@@ -1,3 +1,4 @@
+import type {KeyValueStorage} from '../platform';
 import {RequestError} from '../services/apiError';
 import type {AppThunk, StoreServices} from '../store';
 import {createSyncContext, type SyncContext} from './engine/syncContext';
@@ -42,7 +43,7 @@ export function startSync(owner: SyncOwner): AppThunk<Promise<void>> {
     dispatch(statusUpdated({owner}));
     let cursor: string | undefined;
     try {
-      cursor = await loadStoredData(context);
+      cursor = await services.lockSyncStorage(() => loadStoredData(context));
     } catch {
       context.dispatch(statusUpdated({loadState: 'failed'}));
       return;
@@ -60,20 +61,30 @@ export function restartSync(): AppThunk<Promise<void>> {
     sync ? dispatch(startSync(sync.context.owner)) : undefined;
 }
 
+async function removeOwnerKeys(
+  storage: KeyValueStorage,
+  ownerKey: string,
+  shouldEraseUnsentWork: boolean,
+): Promise<void> {
+  const {cache, ...unsentPrefixes} = getKeyPrefixes(ownerKey);
+  const allKeys = await storage.getAllKeys();
+  await removeCacheKeys(storage, filterKeys(allKeys, cache));
+  if (shouldEraseUnsentWork) {
+    await storage.removeMany(
+      Object.values(unsentPrefixes).flatMap(prefix => filterKeys(allKeys, prefix)),
+    );
+  }
+}
+
 export function eraseSyncData(
   ownerKey: string,
   shouldEraseUnsentWork: boolean,
 ): AppThunk<Promise<void>> {
-  return async (dispatch, _getState, {platform: {storage}}) => {
-    const {cache, ...unsentPrefixes} = getKeyPrefixes(ownerKey);
+  return async (dispatch, _getState, {platform, lockSyncStorage}) => {
     try {
-      const allKeys = await storage.getAllKeys();
-      await removeCacheKeys(storage, filterKeys(allKeys, cache));
-      if (shouldEraseUnsentWork) {
-        await storage.removeMany(
-          Object.values(unsentPrefixes).flatMap(prefix => filterKeys(allKeys, prefix)),
-        );
-      }
+      await lockSyncStorage(() =>
+        removeOwnerKeys(platform.storage, ownerKey, shouldEraseUnsentWork),
+      );
     } catch {
       dispatch(storageWriteFailed());
     }

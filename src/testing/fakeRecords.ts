@@ -1,5 +1,5 @@
 import {canReadOrder, type Business, type Member} from '../domain';
-import type {SyncPage} from '../sync/engine/protocol';
+import type {SyncPage} from '../services/generatedApi';
 import type {RecordLists, SyncedRecord} from '../sync/state/recordsSlice';
 
 export interface FakeRecords {

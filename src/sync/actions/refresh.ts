@@ -1,5 +1,5 @@
-import type {Order} from '../../domain';
 import type {ApiError} from '../../services/apiError';
+import type {GetOrderApiResponse} from '../../services/generatedApi';
 import type {AppThunk} from '../../store';
 import {requireSyncEngine} from '../lifecycle';
 import {recordsReceived} from '../state/recordsSlice';
@@ -13,7 +13,7 @@ export function syncNow(): AppThunk<Promise<ApiError | null>> {
 export function loadOrder(orderId: string): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => {
     const {sendRequest, dispatch} = requireSyncEngine(services).context;
-    const {order} = await sendRequest<{order: Order}>({
+    const {order} = await sendRequest<GetOrderApiResponse>({
       url: `/orders/${encodeURIComponent(orderId)}`,
     });
     dispatch(recordsReceived({orders: [order]}));

@@ -3,7 +3,7 @@ import {v4 as createUuid} from 'uuid';
 
 import type {Order} from '../../domain';
 import type {ApiError} from '../../services/apiError';
-import type {ChangeResult} from '../engine/protocol';
+import type {ChangeResult} from '../../services/generatedApi';
 import {dependsOnRejected, dependsOnUnanswered, listDependants} from './dependants';
 import {getOrderFingerprint} from './orderFingerprint';
 import type {ChangeOutcome, PendingChange} from './pendingChange';

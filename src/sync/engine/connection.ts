@@ -29,18 +29,21 @@ export function createConnection(
   let closeSocket: CloseSocket | undefined;
   let isConnected = false;
   let isClosed = false;
+  let wasRefused = false;
 
   function handleConnect(): void {
     const wasOffline = selectConnection(getState()) === 'offline';
     isConnected = true;
+    wasRefused = false;
     retryTimer.reset();
     dispatch(statusUpdated({connection: 'online'}));
     onConnect(wasOffline);
   }
 
   async function handleClose(isRefused: boolean): Promise<void> {
-    // The server ends a healthy socket whenever its token expires. That is not being offline.
-    const isTokenRenewal = isRefused && isConnected;
+    // A first refusal means an expired token, as on most app starts. That is not being offline.
+    const isTokenRenewal = isRefused && !wasRefused;
+    wasRefused = isRefused;
     isConnected = false;
     closeSocket = undefined;
     if (!isTokenRenewal) {

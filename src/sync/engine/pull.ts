@@ -1,10 +1,10 @@
 import {MS_PER_DAY, sumBy} from '../../domain';
 import {getTimestamp} from '../../services/clock';
+import type {SyncPage} from '../../services/generatedApi';
 import {selectAppliedChanges} from '../selectors/queueSelectors';
 import {recordsEvicted, recordsReceived} from '../state/recordsSlice';
 import {statusUpdated} from '../state/statusSlice';
 import {listExpiredIds, listUnassignedIds} from './eviction';
-import type {SyncPage} from './protocol';
 import type {SyncContext} from './syncContext';
 
 export interface Puller {

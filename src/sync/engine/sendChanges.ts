@@ -1,8 +1,14 @@
 import {MAX_BATCH_CHANGE_COUNT, TABLES_BY_CHANGE_TYPE, type Order} from '../../domain';
-import {RequestError, toApiError} from '../../services/apiError';
+import {RequestError} from '../../services/apiError';
 import {getTimestamp} from '../../services/clock';
+import type {
+  ChangeResult,
+  OrderConflict,
+  OrderResult,
+  PushChangesApiArg,
+  PushChangesApiResponse,
+} from '../../services/generatedApi';
 import type {PendingChange, QueuedPayload} from '../changes/pendingChange';
-import type {ChangeResult} from './protocol';
 import {isRejection} from './requestErrors';
 import type {SyncContext} from './syncContext';
 
@@ -41,9 +47,9 @@ async function sendBatch(context: SyncContext, batch: PendingChange[]): Promise<
     created_at,
     depends_on_change_id,
   }));
-  const body = {sent_at: getTimestamp(context.clock), changes};
+  const body: PushChangesApiArg['body'] = {sent_at: getTimestamp(context.clock), changes};
   const request = {url: '/changes', method: 'POST', body};
-  return (await context.sendRequest<{results: ChangeResult[]}>(request)).results;
+  return (await context.sendRequest<PushChangesApiResponse>(request)).results;
 }
 
 type DirectCall = Pick<PendingChange, 'change_id' | 'created_at' | 'depends_on_change_id'> & {
@@ -61,19 +67,13 @@ export async function sendDirectCall(
   const fields = {...payload, type: undefined, order_id: undefined, audit_id: undefined};
   const body = {...fields, change_id, created_at, sent_at, depends_on_change_id};
   try {
-    const response = await sendRequest<{sync_version: number; order?: Order | null}>({
-      url,
-      method: 'POST',
-      body,
-    });
-    const order = response.order ?? undefined;
-    return {id: change_id, status: 'applied', sync_version: response.sync_version, order};
+    const {sync_version, order} = await sendRequest<OrderResult>({url, method: 'POST', body});
+    return {id: change_id, status: 'applied', sync_version, order};
   } catch (error) {
     if (!(error instanceof RequestError && isRejection(error))) {
       throw error;
     }
-    const order = (error.body as {order?: Order | null}).order ?? undefined;
-    return {id: change_id, status: 'rejected', error: toApiError(error), order};
+    return {id: change_id, status: 'rejected', ...(error.body as OrderConflict)};
   }
 }
 

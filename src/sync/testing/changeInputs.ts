@@ -1,6 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {ChangePayload, Order, OrderStatus, Product} from '../../domain';
+import type {Change} from '../../services/generatedApi';
 import {flushPromises, type TestStore} from '../../testing';
 import {queueChanges, type ChangeInput} from '..';
 
@@ -39,4 +40,11 @@ export async function queueAndFlush({store}: TestStore, ...inputs: ChangeInput[]
 export async function setConnected({platform}: TestStore, isConnected: boolean): Promise<void> {
   platform.network.setConnected(isConnected);
   await flushPromises();
+}
+
+/** Lists the changes of every POST /changes so far, repeats included. */
+export function listSentChanges({server}: TestStore): Change[] {
+  return server
+    .listRequests('POST /changes')
+    .flatMap(({body}) => (body as {changes: Change[]}).changes);
 }

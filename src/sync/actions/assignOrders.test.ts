@@ -1,0 +1,63 @@
+import {getErrorText} from '../../services/errorText';
+import {
+  buildHttpError,
+  buildMember,
+  buildOrder,
+  createTestStore,
+  type FakeRequest,
+} from '../../testing';
+import {assignOrders, selectOrderById} from '..';
+import {buildAddressEdit, listSentChanges, queueAndFlush} from '../testing/changeInputs';
+
+const ASSIGN_ROUTE = 'POST /orders/:id/assign';
+
+const driver = buildMember();
+const order = buildOrder({status: 'packed'});
+const orderWithoutAddress = buildOrder({status: 'packed', address: null});
+const records = {members: [driver], orders: [order, orderWithoutAddress]};
+
+it('says that assigning needs a connection while offline', async () => {
+  const {store} = await createTestStore({...records, isOnline: false});
+
+  const [result] = await store.dispatch(assignOrders([order.id], driver.id));
+
+  expect(getErrorText(result?.error)).toContain('needs connection');
+});
+
+it('assigns the other orders when one is refused', async () => {
+  const {store, server} = await createTestStore(records);
+  server.respond(ASSIGN_ROUTE, ({path}: FakeRequest) => {
+    if (path.includes(orderWithoutAddress.id)) {
+      throw buildHttpError('address_required');
+    }
+    return {order: {...order, status: 'assigned', sync_version: 2}, sync_version: 2};
+  });
+
+  const results = await store.dispatch(assignOrders([orderWithoutAddress.id, order.id], driver.id));
+
+  expect(results.map(({error}) => error?.code)).toEqual(['address_required', undefined]);
+  expect(selectOrderById(store.getState(), order.id)?.status).toBe('assigned');
+});
+
+it('pushes a queued edit first and builds on it', async () => {
+  const app = await createTestStore(records);
+  await queueAndFlush(app, buildAddressEdit(orderWithoutAddress, '31 Market Square'));
+  app.server.answerChanges(() => ({status: 'applied'}));
+
+  await app.store.dispatch(assignOrders([orderWithoutAddress.id], driver.id));
+
+  expect(app.listQueuedPayloads()).toEqual([]);
+  expect(app.server.listRequests(ASSIGN_ROUTE)).toMatchObject([
+    {body: {version: 2, depends_on_change_id: listSentChanges(app)[0]?.id}},
+  ]);
+});
+
+it('stops after a request that gets no answer', async () => {
+  const {store, server} = await createTestStore(records);
+  server.respond(ASSIGN_ROUTE, () => Promise.reject(new TypeError('Network request failed')));
+
+  const results = await store.dispatch(assignOrders([order.id, orderWithoutAddress.id], driver.id));
+
+  expect(results.map(({error}) => error?.code)).toEqual(['network_error', 'network_error']);
+  expect(server.listRequests(ASSIGN_ROUTE)).toHaveLength(1);
+});

@@ -1,0 +1,53 @@
+import {buildProduct, createTestStore, flushPromises} from '../../testing';
+import {savePhoto, selectFailedPhotos, selectUnsentCount} from '..';
+import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+
+const UPLOAD_ROUTE = 'PUT /photos/:id';
+const PHOTO_BASE64 = '/9j/4AAQ';
+
+it('counts a stored photo as unsent work after a restart', async () => {
+  const app = await createTestStore({isOnline: false});
+  await app.store.dispatch(savePhoto(PHOTO_BASE64));
+
+  const {store} = await app.restart();
+
+  expect(selectUnsentCount(store.getState())).toBe(1);
+});
+
+it('uploads a photo on reconnecting and frees its storage', async () => {
+  const app = await createTestStore({isOnline: false});
+  app.server.respond(UPLOAD_ROUTE, {});
+  const path = await app.store.dispatch(savePhoto(PHOTO_BASE64));
+
+  await setConnected(app, true);
+
+  expect(app.server.listRequests(UPLOAD_ROUTE)).toMatchObject([
+    {path, body: {base64: PHOTO_BASE64}},
+  ]);
+  expect([...app.platform.storage.values.values()]).not.toContain(PHOTO_BASE64);
+});
+
+it('sends changes while an upload hangs', async () => {
+  const product = buildProduct();
+  const app = await createTestStore({products: [product]});
+  app.server.answerChanges(() => ({status: 'applied'}));
+  app.server.respond(UPLOAD_ROUTE, () => new Promise(() => undefined));
+  await app.store.dispatch(savePhoto(PHOTO_BASE64));
+  await flushPromises();
+
+  await queueAndFlush(app, buildReceipt(product));
+
+  expect(app.listQueuedPayloads()).toEqual([]);
+});
+
+it('keeps a refused photo with its reason', async () => {
+  const {store, server} = await createTestStore();
+  server.respondWithError(UPLOAD_ROUTE, 'payload_too_large');
+
+  await store.dispatch(savePhoto(PHOTO_BASE64));
+  await flushPromises();
+
+  expect(selectFailedPhotos(store.getState())).toMatchObject([
+    {error: {code: 'payload_too_large'}},
+  ]);
+});

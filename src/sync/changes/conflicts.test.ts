@@ -1,0 +1,152 @@
+import type {Order} from '../../domain';
+import {
+  buildOrder,
+  buildOrderLine,
+  createTestStore,
+  flushPromises,
+  TEST_MEMBER_ID,
+  type TestStore,
+} from '../../testing';
+import {
+  applyChangesAgain,
+  getOrderBase,
+  selectFailedChanges,
+  selectOrderById,
+  selectUnsentCount,
+} from '..';
+import {
+  buildAddressEdit,
+  buildScan,
+  buildTransition,
+  listSentChanges,
+  queueAndFlush,
+} from '../testing/changeInputs';
+
+const order = buildOrder({status: 'assigned', driver_member_id: TEST_MEMBER_ID});
+
+/** Starts a phone that has missed `remoteEdit`, against a server that checks only versions. */
+async function startOutdatedApp(
+  cachedOrder: Order,
+  remoteEdit: Partial<Order>,
+): Promise<TestStore> {
+  const app = await createTestStore({orders: [cachedOrder]});
+  let latest = {...cachedOrder, ...remoteEdit, version: cachedOrder.version + 1};
+  app.server.saveRecords({orders: [latest]});
+  app.server.answerChanges(payload => {
+    if (!('version' in payload)) {
+      return {status: 'applied'};
+    }
+    if (payload.version !== latest.version) {
+      const sync_version = app.server.getSyncVersion();
+      return {status: 'rejected', code: 'version_conflict', order: {...latest, sync_version}};
+    }
+    const {address = latest.address, to_status = latest.status} = {
+      address: undefined,
+      to_status: undefined,
+      ...payload,
+    };
+    latest = {...latest, address, status: to_status, version: latest.version + 1};
+    return {status: 'applied', records: {orders: [latest]}};
+  });
+  return app;
+}
+
+function listFailures({store}: TestStore): string[] {
+  return selectFailedChanges(store.getState()).map(
+    ({payload, outcome}) => `${payload.type} ${'error' in outcome && outcome.error.code}`,
+  );
+}
+
+it('repeats pickup and delivery by itself after an edited note', async () => {
+  const app = await startOutdatedApp(order, {note: 'Side door'});
+
+  await queueAndFlush(
+    app,
+    buildTransition(order, 'out_for_delivery'),
+    buildTransition(order, 'delivered'),
+  );
+
+  expect(selectOrderById(app.store.getState(), order.id)).toMatchObject({
+    status: 'delivered',
+    note: 'Side door',
+  });
+  expect(selectUnsentCount(app.store.getState())).toBe(0);
+});
+
+it.each<[string, Partial<Order>]>([
+  ['status', {status: 'cancelled'}],
+  ['driver', {driver_member_id: null}],
+  ['address', {address: '31 Market Square'}],
+  ['lines', {lines: [buildOrderLine()]}],
+])('leaves a transition to the user when the %s changed', async (_field, remoteEdit) => {
+  const app = await startOutdatedApp(order, remoteEdit);
+
+  await queueAndFlush(app, buildTransition(order, 'out_for_delivery'));
+
+  expect(listFailures(app)).toEqual(['order.transition version_conflict']);
+});
+
+it('does not carry an edit past a conflict with the transition before it', async () => {
+  const app = await startOutdatedApp(order, {note: 'Side door'});
+
+  await queueAndFlush(
+    app,
+    buildTransition(order, 'out_for_delivery'),
+    buildAddressEdit(order, 'A'),
+  );
+
+  expect(listFailures(app)).toEqual(['order.update version_conflict']);
+});
+
+it('rejects a dependant whose predicted version matches by accident', async () => {
+  const app = await startOutdatedApp(order, {note: 'Side door'});
+
+  await queueAndFlush(
+    app,
+    buildAddressEdit(order, 'A'),
+    buildTransition(order, 'out_for_delivery'),
+  );
+
+  expect(listFailures(app)).toEqual([
+    'order.update version_conflict',
+    'order.transition dependency_failed',
+  ]);
+});
+
+it('still sends the scans that follow a conflict', async () => {
+  const confirmedOrder = buildOrder({status: 'confirmed'});
+  const app = await startOutdatedApp(confirmedOrder, {status: 'packing'});
+
+  await queueAndFlush(app, buildTransition(confirmedOrder, 'packing'), buildScan(confirmedOrder));
+
+  expect(listSentChanges(app)).toMatchObject([{payload: {type: 'order.pack'}}]);
+});
+
+it('applies an edit and its dependant again on the latest order', async () => {
+  const app = await startOutdatedApp(order, {address: '31 Market Square'});
+  await queueAndFlush(
+    app,
+    buildAddressEdit(order, '33 Market Square'),
+    buildTransition(order, 'out_for_delivery'),
+  );
+  const failedIds = selectFailedChanges(app.store.getState()).map(({id}) => id);
+
+  await app.store.dispatch(applyChangesAgain(failedIds));
+  await flushPromises();
+
+  expect(selectOrderById(app.store.getState(), order.id)).toMatchObject({
+    address: '33 Market Square',
+    status: 'out_for_delivery',
+  });
+  expect(selectUnsentCount(app.store.getState())).toBe(0);
+});
+
+it('refuses a form that was opened before another phone changed the order', async () => {
+  const app = await createTestStore({orders: [order]});
+  const base = getOrderBase(app.store.getState(), order.id);
+  app.server.publishRecords({orders: [{...order, version: 2}]});
+
+  const saving = queueAndFlush(app, {type: 'order.update', order_id: order.id, note: 'A', ...base});
+
+  await expect(saving).rejects.toMatchObject({code: 'version_conflict'});
+});
