@@ -10,6 +10,7 @@ export interface DrawerItem {
 /** In display order, after Home. A role sees the items whose screens it may open. */
 export const DRAWER_ITEMS: DrawerItem[] = [
   {label: 'Pick list', icon: 'format-list-checks', screen: 'PickList'},
+  {label: 'Stock audits', icon: 'clipboard-check-outline', screen: 'Audits'},
   {label: 'Sales channels', icon: 'storefront-outline', screen: 'SalesChannels'},
   {label: 'Import', icon: 'tray-arrow-down', screen: 'Import'},
   {label: 'Export', icon: 'tray-arrow-up', screen: 'Export'},

@@ -44,6 +44,8 @@ export type RootStackParamList = {
   ChangePassword: undefined;
   Pack: {orderId: string};
   PickList: undefined;
+  Audits: undefined;
+  Audit: {auditId: string; productIdsToCount?: string[]};
   Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };

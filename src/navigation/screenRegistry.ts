@@ -1,5 +1,7 @@
 import type {ComponentType} from 'react';
 import type {Permission} from '../domain';
+import {AuditScreen} from '../screens/audits/AuditScreen';
+import {AuditListScreen} from '../screens/audits/list/AuditListScreen';
 import {AccessEndedScreen} from '../screens/auth/AccessEndedScreen';
 import {AccountLinkScreen} from '../screens/auth/AccountLinkScreen';
 import {ForgotPasswordScreen} from '../screens/auth/ForgotPasswordScreen';
@@ -76,6 +78,8 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'OrdersToMatch', component: OrdersToMatchScreen, permission: 'data.import'},
   {name: 'Pack', component: PackScreen, permission: 'orders.pack'},
   {name: 'PickList', component: PickListScreen, permission: 'orders.pack'},
+  {name: 'Audits', component: AuditListScreen, permission: 'audits.run'},
+  {name: 'Audit', component: AuditScreen, permission: 'audits.run'},
   {name: 'Team', component: TeamScreen, permission: 'team.manage'},
   {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
   {name: 'Member', component: MemberScreen, permission: 'team.manage'},

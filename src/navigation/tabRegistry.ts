@@ -3,6 +3,7 @@ import type {IconName} from '../components';
 import type {Permission} from '../domain';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {OrderListScreen} from '../screens/orders/list/OrderListScreen';
+import {ScanScreen} from '../screens/scan/ScanScreen';
 import type {TabParamList, TabScreenProps} from './routes';
 
 export type TabEntry = {
@@ -25,4 +26,5 @@ export const TABS: TabEntry[] = [
     icon: 'receipt-text-outline',
     activeIcon: 'receipt-text',
   },
+  {name: 'Scan', component: ScanScreen, icon: 'barcode-scan', activeIcon: 'barcode-scan'},
 ];

@@ -1,5 +1,5 @@
 import {normalizeSearchText, type Product} from '../../domain';
-import {compareText, memoizeByRecord} from '../../sync';
+import {compareText, createListSelector, memoizeByRecord, selectProductTable} from '../../sync';
 
 const NUMBER_WIDTH = 10;
 const NO_SHELF_SORT_KEY = '\uffff';
@@ -23,3 +23,8 @@ export function compareByShelf(left: Product | undefined, right: Product | undef
 export function formatShelf(product: Product | undefined): string | null {
   return product?.shelf_location ? `Shelf ${product.shelf_location}` : null;
 }
+
+/** Includes archived products. */
+export const selectProductsByShelf = createListSelector(selectProductTable, {
+  compare: compareByShelf,
+});

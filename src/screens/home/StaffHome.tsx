@@ -4,6 +4,7 @@ import {usePermissionCheck} from '../../features/business/usePermission';
 import {useAppSelector} from '../../store';
 import {selectCurrentRole} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
+import {OpenAuditSection} from '../audits/list/OpenAuditSection';
 import {IncomingOrdersSection} from '../channels/components/IncomingOrdersSection';
 import {ToUnpackSection} from '../packing/entryPoints/ToUnpackSection';
 import {DeletionNotice} from '../settings/components/DeletionNotice';
@@ -33,6 +34,7 @@ export function StaffHome(): ReactElement {
       {isPermitted('orders.pack') && <ToUnpackSection />}
       <StatusCountsSection />
       <LowStockSection />
+      {isPermitted('audits.run') && <OpenAuditSection />}
     </Screen>
   );
 }

@@ -36,5 +36,11 @@ function PackOrder({order}: {order: Order}): ReactElement {
   if (order.status === 'cancelled') {
     return <CancelledView order={order} />;
   }
-  return <PackedView order={order} missingProductIds={missingProductIds} />;
+  return (
+    <PackedView
+      order={order}
+      missingProductIds={missingProductIds}
+      onCountStarted={() => setMissingProductIds([])}
+    />
+  );
 }

@@ -10,7 +10,7 @@ import {ProductSearchList} from '../components/ProductSearchList';
 interface LinkBarcodeSheetProps {
   barcode: string;
   suggestedIds?: readonly string[];
-  onLinked: (product: Product) => void;
+  onLinked?: (product: Product) => void;
   onClose: () => void;
 }
 
@@ -26,7 +26,7 @@ export function LinkBarcodeSheet({
   const linkBarcode = async (product: Product) => {
     if (await queueChange({type: 'product.link_barcode', product_id: product.id, barcode})) {
       onClose();
-      onLinked(product);
+      onLinked?.(product);
     }
   };
 

@@ -15,9 +15,14 @@ import {OutcomeHeading} from './OutcomeHeading';
 interface PackedViewProps {
   order: Order;
   missingProductIds: string[];
+  onCountStarted: () => void;
 }
 
-export function PackedView({order, missingProductIds}: PackedViewProps): ReactElement {
+export function PackedView({
+  order,
+  missingProductIds,
+  onCountStarted,
+}: PackedViewProps): ReactElement {
   const member = useAppSelector(selectCurrentMember);
   const packer = useAppSelector(state => selectMemberById(state, getPackerId(order, 'packed')));
   const title = packer && packer.id !== member?.id ? `Packed by ${packer.name}` : 'Order packed';
@@ -45,7 +50,9 @@ export function PackedView({order, missingProductIds}: PackedViewProps): ReactEl
           FULFILMENT_LABELS[order.fulfilment_method],
         )}
       />
-      {missingProductIds.length > 0 && <MissingProductsCard productIds={missingProductIds} />}
+      {missingProductIds.length > 0 && (
+        <MissingProductsCard productIds={missingProductIds} onCountStarted={onCountStarted} />
+      )}
       <NextOrderPreview />
     </Screen>
   );
