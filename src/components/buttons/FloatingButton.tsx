@@ -8,14 +8,9 @@ const HEIGHT = 56;
 
 export const FLOATING_BUTTON_CLEARANCE = HEIGHT + 2 * spacing.lg;
 
-interface FloatingButtonProps extends Action {
-  variant?: 'primary' | 'secondary';
-  accessibilityLabel?: string;
-}
-
 /** Pass it to Screen's `floatingButton`, which positions it and pads the content's end. */
-export function FloatingButton({icon = 'plus', ...buttonProps}: FloatingButtonProps): ReactElement {
-  return <Button {...buttonProps} icon={icon} style={styles.button} />;
+export function FloatingButton({icon = 'plus', ...action}: Action): ReactElement {
+  return <Button {...action} icon={icon} style={styles.button} />;
 }
 
 const styles = StyleSheet.create({

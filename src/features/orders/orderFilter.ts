@@ -26,17 +26,6 @@ export interface BusinessCalendar {
   utcOffsets: UtcOffset[];
 }
 
-/** Converts the filter's days to timestamps: `from` is inclusive and `to` is exclusive. */
-export function getCreationRange(
-  {fromDay, toDay}: OrderFilter,
-  utcOffsets: UtcOffset[],
-): {from?: string; to?: string} {
-  return {
-    from: fromDay && getDayStart(fromDay, utcOffsets),
-    to: toDay && getDayStart(addDays(toDay, 1), utcOffsets),
-  };
-}
-
 export function isFilterEmpty(filter: OrderFilter): boolean {
   return !Object.values(filter).some(Boolean);
 }
@@ -49,8 +38,9 @@ export function filterOrders(
   if (isFilterEmpty(filter)) {
     return orders;
   }
-  const {status, channel, isUnpaid} = filter;
-  const {from, to} = getCreationRange(filter, utcOffsets);
+  const {status, channel, isUnpaid, fromDay, toDay} = filter;
+  const from = fromDay && getDayStart(fromDay, utcOffsets);
+  const to = toDay && getDayStart(addDays(toDay, 1), utcOffsets);
   const closedFrom = filter.isClosedToday && getDayStart(today, utcOffsets);
   const search = filter.search && parseOrderSearch(filter.search);
   return orders.filter(

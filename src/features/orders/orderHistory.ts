@@ -1,10 +1,7 @@
 import {addDays, CLOSED_RECORD_RETENTION_DAYS} from '../../domain';
 import {baseApi} from '../../services/baseApi';
-import type {Order} from '../../domain';
-import {getCreationRange, type BusinessCalendar, type OrderFilter} from './orderFilter';
-
-type ListOrdersApiArg = Record<string, string | boolean | undefined>;
-type ListOrdersApiResponse = {orders: Order[]; next_cursor: string | null};
+import type {ListOrdersApiArg, ListOrdersApiResponse} from '../../services/generatedApi';
+import type {BusinessCalendar, OrderFilter} from './orderFilter';
 
 // The generated API has no infinite queries, so this one pages GET /orders with its types.
 export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
@@ -25,20 +22,20 @@ export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
  */
 export function buildHistoryQuery(
   filter: OrderFilter,
-  {today, utcOffsets}: BusinessCalendar,
+  {today}: BusinessCalendar,
 ): ListOrdersApiArg | null {
   const lastHistoryDay = addDays(today, -CLOSED_RECORD_RETENTION_DAYS + 1);
   const toDay = filter.toDay && filter.toDay < lastHistoryDay ? filter.toDay : lastHistoryDay;
   if (filter.isClosedToday || (filter.fromDay && filter.fromDay > toDay)) {
     return null;
   }
-  const {from, to} = getCreationRange({...filter, toDay}, utcOffsets);
+
   return {
     search: filter.search?.trim() || undefined,
     status: filter.status,
     channel: filter.channel,
     unpaid: filter.isUnpaid || undefined,
-    created_from: from,
-    created_to: to,
+    created_from: filter.fromDay,
+    created_to: toDay,
   };
 }
