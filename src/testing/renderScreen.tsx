@@ -5,13 +5,18 @@ import {
 } from '@react-navigation/native';
 import {act, render} from '@testing-library/react-native';
 import type {ReactElement} from 'react';
+import {configureReanimatedLogger, ReanimatedLogLevel} from 'react-native-reanimated';
 import {AppProviders} from '../AppProviders';
 import {RootNavigator} from '../navigation/RootNavigator';
 import type {RootStackParamList, TabParamList} from '../navigation/routes';
 import {MEMBER_SCREENS} from '../navigation/screenRegistry';
 import {TABS} from '../navigation/tabRegistry';
-import {flushPromises} from './flushPromises';
+import {waitForNavigators} from './interactions';
 import {createTestStore, type TestStore, type TestStoreOptions} from './testStore';
+
+// The bottom sheet and the drawer pass dependency lists to Reanimated's hooks. Reanimated captures a
+// stack trace on every such call in order to warn about it, which is slow under Jest.
+configureReanimatedLogger({level: ReanimatedLogLevel.error});
 
 type ParamList = RootStackParamList & TabParamList;
 
@@ -58,7 +63,7 @@ export async function renderWithProviders(
       {element}
     </AppProviders>,
   );
-  await act(flushPromises);
+  await act(waitForNavigators);
   return {...testStore, navigation};
 }
 

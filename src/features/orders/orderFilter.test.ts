@@ -47,7 +47,7 @@ test("adds an order to the sales of its day in the business's time zone", () => 
 test('requests history up to the end of the first fully cached day', () => {
   expect(buildHistoryQuery({isUnpaid: true}, AUCKLAND)).toEqual({
     unpaid: true,
-    created_to: '2027-01-06',
+    createdTo: '2027-01-06',
   });
 });
 

@@ -3,14 +3,24 @@ import {baseApi} from '../../services/baseApi';
 import type {ListOrdersApiArg, ListOrdersApiResponse} from '../../services/generatedApi';
 import type {BusinessCalendar, OrderFilter} from './orderFilter';
 
+type HistoryQuery = Pick<
+  ListOrdersApiArg,
+  'search' | 'status' | 'channel' | 'unpaid' | 'createdFrom' | 'createdTo'
+>;
+
 // The generated API has no infinite queries, so this one pages GET /orders with its types.
 export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
-    orderHistory: build.infiniteQuery<ListOrdersApiResponse, ListOrdersApiArg, string | null>({
+    orderHistory: build.infiniteQuery<ListOrdersApiResponse, HistoryQuery, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
-      query: ({queryArg, pageParam}) => ({
+      query: ({queryArg: {createdFrom, createdTo, ...filters}, pageParam}) => ({
         url: '/orders',
-        params: {...queryArg, cursor: pageParam ?? undefined},
+        params: {
+          ...filters,
+          created_from: createdFrom,
+          created_to: createdTo,
+          cursor: pageParam ?? undefined,
+        },
       }),
     }),
   }),
@@ -23,7 +33,7 @@ export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
 export function buildHistoryQuery(
   filter: OrderFilter,
   {today}: BusinessCalendar,
-): ListOrdersApiArg | null {
+): HistoryQuery | null {
   const lastHistoryDay = addDays(today, -CLOSED_RECORD_RETENTION_DAYS + 1);
   const toDay = filter.toDay && filter.toDay < lastHistoryDay ? filter.toDay : lastHistoryDay;
   if (filter.isClosedToday || (filter.fromDay && filter.fromDay > toDay)) {
@@ -35,7 +45,7 @@ export function buildHistoryQuery(
     status: filter.status,
     channel: filter.channel,
     unpaid: filter.isUnpaid || undefined,
-    created_from: filter.fromDay,
-    created_to: toDay,
+    createdFrom: filter.fromDay,
+    createdTo: toDay,
   };
 }

@@ -4,12 +4,11 @@ import type {Order} from '../../domain';
 import {useAppSelector} from '../../store';
 import {compareNewestFirst, selectIsOnline, selectOrders, selectOrderTable} from '../../sync';
 import {useFormatter} from '../business/useFormatter';
+import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {filterOrders, type OrderFilter} from './orderFilter';
 import {buildHistoryQuery, useOrderHistoryInfiniteQuery} from './orderHistory';
 import {startSearchIndexing} from './orderSearchIndex';
-
-export type HistoryStatus = 'loading' | 'more' | 'complete' | 'offline' | 'failed';
 
 interface OrderList {
   orders: Order[];
@@ -42,25 +41,10 @@ export function useOrderList(filter: OrderFilter): OrderList {
     );
   }, [cachedOrders, orderTable, pages, filter, calendar]);
 
-  const getHistoryStatus = (): HistoryStatus => {
-    if (!query) {
-      return 'complete';
-    }
-    if (!isOnline) {
-      return pages && !history.hasNextPage ? 'complete' : 'offline';
-    }
-    if (history.isFetching || search !== filter.search) {
-      return 'loading';
-    }
-    if (history.isError) {
-      return 'failed';
-    }
-    return history.hasNextPage ? 'more' : 'complete';
-  };
-
+  const isFetching = history.isFetching || search !== filter.search;
   return {
     orders,
-    historyStatus: getHistoryStatus(),
+    historyStatus: query ? getHistoryStatus({...history, isFetching}, isOnline) : 'complete',
     loadMore: () => void (pages ? history.fetchNextPage() : history.refetch()),
   };
 }

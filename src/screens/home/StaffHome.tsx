@@ -24,7 +24,7 @@ export function StaffHome(): ReactElement {
     <Screen
       title="Home"
       onRefresh={refresh}
-      floatingButton={isPermitted('orders.edit') && <NewOrderButtons />}>
+      footer={isPermitted('orders.edit') && <NewOrderButtons />}>
       <HomeHeading />
       <DeletionNotice />
       {isPermitted('data.import') && <IncomingOrdersSection />}

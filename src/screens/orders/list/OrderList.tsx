@@ -5,12 +5,12 @@ import {List, SectionHeader, Stack} from '../../../components';
 import {getBusinessDay, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
-import type {HistoryStatus} from '../../../features/orders/useOrderList';
+import type {HistoryStatus} from '../../../features/historyStatus';
 import {formatRelativeDay} from '../../../formatting';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
+import {HistoryFooter} from '../../components/HistoryFooter';
 import {OrderCard} from '../components/OrderCard';
-import {HistoryFooter} from './HistoryFooter';
 
 interface OrderListProps {
   orders: Order[];
@@ -65,7 +65,9 @@ export function OrderList({
       onEndReached={historyStatus === 'more' ? onLoadMore : undefined}
       keyboardDismissMode="on-drag"
       contentContainerStyle={styles.content}
-      ListFooterComponent={<HistoryFooter status={historyStatus} onLoadMore={onLoadMore} />}
+      ListFooterComponent={
+        <HistoryFooter subject="orders" status={historyStatus} onLoadMore={onLoadMore} />
+      }
     />
   );
 }

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {EmptyState, ErrorState, SkeletonList} from '../../../components';
-import type {HistoryStatus} from '../../../features/orders/useOrderList';
+import type {HistoryStatus} from '../../../features/historyStatus';
 import {useAppSelector} from '../../../store';
 import {selectCurrentRole} from '../../../sync';
 import {spacing} from '../../../theme';
