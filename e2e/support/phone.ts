@@ -1,8 +1,8 @@
 import {expect, type FileChooser, type Locator, type Page} from '@playwright/test';
 import type {DevicePermission, PermissionStatus} from '../../src/platform';
+import {OUT_OF_VIEW_TIMEOUT_MS} from '../../src/scanning/readDeduplicator';
 
-/** The app counts a code again only after the camera has not seen it for a second. */
-const RESCAN_DELAY_MS = 1100;
+const RESCAN_DELAY_MS = OUT_OF_VIEW_TIMEOUT_MS + 100;
 
 /** One browser context that runs the app. `page.evaluate` reaches the fakes as `previewPlatform`. */
 export class Phone {
