@@ -78,7 +78,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     create index on incoming_orders (business_id, sequence_number)
       where unmatched_lines is not null;
 
-    create index on products (business_id, lower(name));
+    create index on products (lower(name), business_id);
 
     create table product_matches (
       business_id uuid not null references businesses on delete cascade,

@@ -132,7 +132,11 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
 
 /** Returns the user text for anything thrown, or for the `error` of a query or mutation. */
 export function getErrorText(error: unknown): string {
-  const {code, details = {}} = toApiError(error);
+  const {code, message, details = {}} = toApiError(error);
+  // The server words an import file's problem, since it quotes the file.
+  if (details.problem) {
+    return message;
+  }
   const text = TEXTS_BY_CODE[code as keyof typeof TEXTS_BY_CODE] ?? DEFAULT_TEXT;
   return typeof text === 'string' ? text : text(details);
 }

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 
-import {Button, ConfirmSheet, Row} from '../../../components';
+import {Button, Row} from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {
   useReplaceChannelSecretMutation,
@@ -8,6 +8,7 @@ import {
   type ChannelConnection,
 } from '../../../services/generatedApi';
 import {useErrorToast} from '../../../sync/hooks';
+import {RequestSheet} from '../../settings/components/RequestSheet';
 import {KIND_APPEARANCE} from '../labels';
 import {CredentialsSheet} from './CredentialsSheet';
 
@@ -27,14 +28,8 @@ export function ConnectionActions({
     useReplaceChannelSecretMutation();
   const [pendingAction, setPendingAction] = useState<'revoke' | 'replace'>();
   const secretName = KIND_APPEARANCE[kind].secretLabel.toLowerCase();
-  const sheetProps = {disabledReason: offlineReason, onClose: () => setPendingAction(undefined)};
-
-  function finishAction(): void {
-    setPendingAction(undefined);
-    onChanged();
-  }
-  const confirmRevoke = () => revoke({id}).unwrap().then(finishAction, showError);
-  const confirmReplace = () => replaceSecret({id}).unwrap().then(finishAction, showError);
+  const closeSheet = () => setPendingAction(undefined);
+  const requestNewSecret = () => replaceSecret({id}).unwrap().then(onChanged);
 
   return (
     <>
@@ -43,7 +38,7 @@ export function ConnectionActions({
           label="Reconnect"
           icon="link-variant"
           disabledReason={offlineReason}
-          onPress={confirmReplace}
+          onPress={() => requestNewSecret().catch(showError)}
         />
       ) : (
         <Row>
@@ -56,23 +51,25 @@ export function ConnectionActions({
           />
         </Row>
       )}
-      <ConfirmSheet
-        {...sheetProps}
-        isOpen={pendingAction === 'revoke'}
-        title="Revoke this connection?"
-        message={`Orders from ${name} stop arriving at once. Those you already have stay.`}
-        confirmLabel="Revoke connection"
-        isDestructive
-        onConfirm={confirmRevoke}
-      />
-      <ConfirmSheet
-        {...sheetProps}
-        isOpen={pendingAction === 'replace'}
-        title={`Replace the ${secretName}?`}
-        message={`The current one stops working, and no orders arrive until ${name} has the new one.`}
-        confirmLabel={`Replace ${secretName}`}
-        onConfirm={confirmReplace}
-      />
+      {pendingAction === 'revoke' && (
+        <RequestSheet
+          title="Revoke this connection?"
+          message={`Orders from ${name} stop arriving at once. Those you already have stay.`}
+          confirmLabel="Revoke connection"
+          isDestructive
+          sendRequest={() => revoke({id}).unwrap().then(onChanged)}
+          onClose={closeSheet}
+        />
+      )}
+      {pendingAction === 'replace' && !credentials && (
+        <RequestSheet
+          title={`Replace the ${secretName}?`}
+          message={`The current one stops working, and no orders arrive until ${name} has the new one.`}
+          confirmLabel={`Replace ${secretName}`}
+          sendRequest={requestNewSecret}
+          onClose={closeSheet}
+        />
+      )}
       {credentials && <CredentialsSheet credentials={credentials} onClose={forgetCredentials} />}
     </>
   );

@@ -1,10 +1,10 @@
-import {FormikProvider, useFormik} from 'formik';
+import {FormikProvider} from 'formik';
 import Joi from 'joi';
 import type {ReactElement} from 'react';
 
 import {
+  Banner,
   Button,
-  createValidator,
   FormTextField,
   IconTile,
   RadioRow,
@@ -13,12 +13,12 @@ import {
 } from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../domain';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useRequestForm} from '../../../features/account/useRequestForm';
 import {
   useCreateChannelConnectionMutation,
   type ChannelConnectionKind,
   type ChannelCredentials,
 } from '../../../services/generatedApi';
-import {useErrorToast} from '../../../sync/hooks';
 import {KIND_APPEARANCE} from '../labels';
 
 const KINDS: ChannelConnectionKind[] = ['woocommerce', 'api'];
@@ -34,13 +34,12 @@ interface NewConnectionSheetProps {
 }
 
 export function NewConnectionSheet({onCreated, onClose}: NewConnectionSheetProps): ReactElement {
-  const showError = useErrorToast();
   const offlineReason = useOfflineReason();
   const [createConnection] = useCreateChannelConnectionMutation();
-  const form = useFormik<{kind: ChannelConnectionKind; name: string}>({
+  const form = useRequestForm<{kind: ChannelConnectionKind; name: string}>({
     initialValues: {kind: 'woocommerce', name: ''},
-    validate: createValidator(schema),
-    onSubmit: body => createConnection({body}).unwrap().then(onCreated, showError),
+    schema,
+    sendRequest: body => createConnection({body}).unwrap().then(onCreated),
   });
 
   return (
@@ -77,6 +76,7 @@ export function NewConnectionSheet({onCreated, onClose}: NewConnectionSheetProps
           maxLength={MAX_NAME_LENGTH}
           returnKeyType="done"
         />
+        {form.status && <Banner tone="danger" message={form.status} />}
       </Sheet>
     </FormikProvider>
   );

@@ -1,27 +1,16 @@
-import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
+import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {
-  Button,
-  EmptyState,
-  GroupedRow,
-  List,
-  ProductTile,
-  RadioRow,
-  SearchField,
-  Sheet,
-  Stack,
-  Text,
-} from '../../../components';
-import {useFormatter} from '../../../features/business/useFormatter';
-import {suggestProducts} from '../../../features/channels/suggestProducts';
+import {Button, ProductTile, RadioRow, Sheet, Text} from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
-import {searchProducts} from '../../../features/orders/form/productSuggestions';
+import {useFormatter} from '../../../features/business/useFormatter';
+import {suggestProductIds} from '../../../features/channels/suggestProductIds';
 import {joinDetails} from '../../../formatting';
 import type {UnmatchedProduct} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
 import {selectProducts} from '../../../sync';
 import {spacing} from '../../../theme';
+import {ProductSearchList} from '../../components/ProductSearchList';
 import type {MatchActions} from './useMatchActions';
 
 interface MatchSheetProps {
@@ -32,11 +21,18 @@ interface MatchSheetProps {
 
 /** A match is remembered for every later order, so it takes a selection and a confirmation. */
 export function MatchSheet({unmatched, actions, onClose}: MatchSheetProps): ReactElement {
+  const {match_key, name, sku, price_cents} = unmatched;
+  const {formatMoney} = useFormatter();
   const offlineReason = useOfflineReason();
+  const products = useAppSelector(selectProducts);
+  const suggestedIds = useMemo(
+    () => suggestProductIds(products, `${sku ?? ''} ${name}`),
+    [products, sku, name],
+  );
   const [productId, setProductId] = useState<string>();
 
   async function confirmMatch(): Promise<void> {
-    if (productId && (await actions.matchProduct(unmatched.match_key, productId))) {
+    if (productId && (await actions.matchProduct(match_key, productId))) {
       onClose();
     }
   }
@@ -54,69 +50,25 @@ export function MatchSheet({unmatched, actions, onClose}: MatchSheetProps): Reac
           onPress={confirmMatch}
         />
       }>
-      <ProductChoices unmatched={unmatched} productId={productId} onSelect={setProductId} />
+      <Text color="muted" numberOfLines={2} style={styles.description}>
+        {joinDetails(name, formatMoney(price_cents))}
+      </Text>
+      <ProductSearchList
+        suggestedIds={suggestedIds}
+        renderRow={product => (
+          <RadioRow
+            title={product.name}
+            subtitle={joinDetails(product.sku, formatMoney(product.price_cents))}
+            leading={<ProductTile name={product.name} />}
+            isChecked={product.id === productId}
+            onPress={() => setProductId(product.id)}
+          />
+        )}
+      />
     </Sheet>
   );
 }
 
-interface ProductChoicesProps {
-  unmatched: UnmatchedProduct;
-  productId: string | undefined;
-  onSelect: (productId: string) => void;
-}
-
-function ProductChoices({
-  unmatched: {name, sku, price_cents},
-  productId,
-  onSelect,
-}: ProductChoicesProps): ReactElement {
-  const {formatMoney} = useFormatter();
-  const products = useAppSelector(selectProducts);
-  const [query, setQuery] = useState('');
-  const appliedQuery = useDeferredValue(query);
-  const choices = useMemo(
-    () =>
-      appliedQuery
-        ? searchProducts(products, appliedQuery)
-        : suggestProducts(products, `${sku ?? ''} ${name}`),
-    [products, appliedQuery, name, sku],
-  );
-  return (
-    <>
-      <Stack gap="sm" style={styles.search}>
-        <Text color="muted" numberOfLines={2}>
-          {joinDetails(name, formatMoney(price_cents))}
-        </Text>
-        <SearchField placeholder="Search your catalogue" value={query} onChangeText={setQuery} />
-      </Stack>
-      <List
-        data={choices}
-        keyExtractor={product => product.id}
-        contentContainerStyle={styles.list}
-        renderItem={({item, index}) => (
-          <GroupedRow isFirst={index === 0} isLast={index === choices.length - 1}>
-            <RadioRow
-              title={item.name}
-              subtitle={joinDetails(item.sku, formatMoney(item.price_cents))}
-              leading={<ProductTile name={item.name} />}
-              isChecked={item.id === productId}
-              onPress={() => onSelect(item.id)}
-            />
-          </GroupedRow>
-        )}
-        ListEmptyComponent={
-          <EmptyState
-            icon="text-search"
-            title="No matching products"
-            message="Close this and choose Create new instead."
-          />
-        }
-      />
-    </>
-  );
-}
-
 const styles = StyleSheet.create({
-  search: {paddingHorizontal: spacing.lg, paddingBottom: spacing.md},
-  list: {paddingTop: 0},
+  description: {paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
 });

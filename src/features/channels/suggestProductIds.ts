@@ -2,10 +2,10 @@ import {normalizeSearchText, type Product} from '../../domain';
 import {searchProducts} from '../orders/form/productSuggestions';
 
 const MAX_WORD_COUNT = 8;
-const SUGGESTION_COUNT = 5;
+const SUGGESTION_COUNT = 3;
 
-/** Returns the unarchived products, led by those that share the most text with `description`. */
-export function suggestProducts(products: Product[], description: string): Product[] {
+/** Returns the ids of the products that share the most text with `description`. */
+export function suggestProductIds(products: Product[], description: string): string[] {
   const words = normalizeSearchText(description)
     .split(/[\s,:()/]+/)
     .filter(word => word.length > 1)
@@ -16,9 +16,8 @@ export function suggestProducts(products: Product[], description: string): Produ
       scores.set(product, (scores.get(product) ?? 0) + word.length);
     }
   }
-  const suggestions = [...scores]
+  return [...scores]
     .sort(([, leftScore], [, rightScore]) => rightScore - leftScore)
     .slice(0, SUGGESTION_COUNT)
-    .map(([product]) => product);
-  return [...new Set([...suggestions, ...searchProducts(products, '')])];
+    .map(([product]) => product.id);
 }
