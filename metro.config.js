@@ -3,8 +3,12 @@ const {getDefaultConfig, mergeConfig} = require('@react-native/metro-config');
 /** @type {import('@react-native/metro-config').MetroConfig} */
 const config = {
   resolver: {
-    // The app imports server/src/domain, which uses no package.
-    blockList: [/[/\\]server[/\\](node_modules|dist)[/\\]/],
+    blockList: [
+      // The app imports server/src/domain, which uses no package.
+      /[/\\]server[/\\](node_modules|dist)([/\\]|$)/,
+      // Metro's watcher crashes when Vite or Playwright removes a directory that it has just seen.
+      /[/\\](\.cache|test-results)([/\\]|$)/,
+    ],
   },
 };
 

@@ -1,7 +1,5 @@
 import {createApiClient} from './apiClient';
-
-const POLL_INTERVAL_MS = 50;
-const MAIL_TIMEOUT_MS = 15_000;
+import {waitForValue} from './polling';
 
 export interface ReceivedMail {
   subject: string;
@@ -28,18 +26,12 @@ interface StoredMail {
 export function createMailInbox(inboxUrl: string): MailInbox {
   const {sendRequest} = createApiClient(inboxUrl);
 
-  async function waitForMail(recipient: string, textPattern: RegExp): Promise<StoredMail> {
+  function waitForMail(recipient: string, textPattern: RegExp): Promise<StoredMail> {
     const params = {'to.address': recipient, sort: 'desc'};
-    const deadline = Date.now() + MAIL_TIMEOUT_MS;
-    while (Date.now() < deadline) {
+    return waitForValue(`mail to ${recipient} that matches ${textPattern}`, async () => {
       const mails = await sendRequest<StoredMail[]>({url: '/api/email', params});
-      const mail = mails.find(({text}) => textPattern.test(text));
-      if (mail) {
-        return mail;
-      }
-      await new Promise<void>(resolve => setTimeout(resolve, POLL_INTERVAL_MS));
-    }
-    throw new Error(`No mail to ${recipient} matched ${textPattern} in ${MAIL_TIMEOUT_MS} ms`);
+      return mails.find(({text}) => textPattern.test(text));
+    });
   }
 
   return {

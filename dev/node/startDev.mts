@@ -1,7 +1,7 @@
 import {concurrently} from 'concurrently';
 import {createServer} from 'vite';
 import {createDatabaseIfMissing, getLocalDatabaseUrl} from '../../server/scripts/localDatabase.ts';
-import {exitWithError} from '../../server/src/commandLine.ts';
+import {describeError, exitWithError} from '../../server/src/commandLine.ts';
 import {migrateDatabase} from '../../server/src/database/migrator.ts';
 import {DEMO_ACCOUNTS, DEMO_PASSWORD} from '../demo/demoAccounts';
 import {PREVIEW_BASE_PATH} from '../previewPlatform';
@@ -18,39 +18,42 @@ try {
   await createDatabaseIfMissing(databaseUrl);
   await migrateDatabase(databaseUrl);
   await startInbox(DEV_PORTS);
-  await addDemoDataIfEmpty(serverEnvironment);
   const previewServer = await createServer(createViteConfig(DEV_PORTS, true));
   await previewServer.listen();
 } catch (error) {
   exitWithError(error);
 }
 
-const {result} = concurrently(
-  [
-    {
-      name: 'server',
-      command: 'tsx watch --clear-screen=false src/main.ts',
-      cwd: 'server',
-      env: serverEnvironment,
-    },
-    {
-      name: 'metro',
-      command: `react-native start --host ${LOOPBACK_HOST} --port ${METRO_PORT} --no-interactive`,
-    },
-  ],
-  {killOthersOn: ['failure']},
+const {commands, result} = concurrently([
+  {
+    name: 'server',
+    command: 'tsx watch --clear-screen=false src/main.ts',
+    cwd: 'server',
+    env: serverEnvironment,
+  },
+  {
+    name: 'metro',
+    command: `react-native start --host ${LOOPBACK_HOST} --port ${METRO_PORT} --no-interactive`,
+  },
+]);
+
+// The preview and the inbox run in this process, which ends when both commands have ended.
+result.then(
+  () => process.exit(),
+  () => process.exit(1),
 );
 
-console.log(`
+try {
+  await addDemoDataIfEmpty(databaseUrl);
+  console.log(`
   Preview     ${buildLocalUrl(DEV_PORTS.preview)}${PREVIEW_BASE_PATH}
   Server      ${buildLocalUrl(DEV_PORTS.server)}
   Mail inbox  ${buildLocalUrl(DEV_PORTS.inbox)}
   Metro       ${buildLocalUrl(METRO_PORT)}
   Demo login  ${DEMO_ACCOUNTS.admin.email} / ${DEMO_PASSWORD}
 `);
-
-// The preview and the inbox run in this process, and end with it.
-await result.then(
-  () => process.exit(0),
-  () => process.exit(1),
-);
+} catch (error) {
+  console.error(describeError(error));
+  process.exitCode = 1;
+  commands.forEach(command => command.kill());
+}
