@@ -1,9 +1,5 @@
 import {createApiClient} from '../dev/api/apiClient';
-import type {
-  ChannelCredentials,
-  ChannelOrder,
-  SendChannelOrderApiResponse,
-} from '../src/services/generatedApi';
+import type {ChannelCredentials, SendChannelOrderApiResponse} from '../src/services/generatedApi';
 import {services, type Phone, type TestBusiness} from './support';
 
 export async function chooseFile(
@@ -30,7 +26,7 @@ export function connectStore(
 
 export function sendStoreOrder(
   apiKey: string,
-  fields: Partial<ChannelOrder> = {},
+  fields: object = {},
 ): Promise<SendChannelOrderApiResponse> {
   return createApiClient(services.serverUrl, apiKey).post('/channel-orders', {
     external_id: '5012',

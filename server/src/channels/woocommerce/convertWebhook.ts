@@ -139,5 +139,10 @@ export function convertWebhook(
   if (state === 'open' && content.lines.length === 0) {
     throw new DomainError('validation_failed', 'line_items must have at least 1 item');
   }
-  return {external_id: String(order.id), state, modified_at: order.date_modified_gmt, content};
+  return {
+    external_id: String(order.id),
+    state,
+    modified_at: order.date_modified_gmt ?? order.date_created_gmt ?? null,
+    content,
+  };
 }

@@ -48,7 +48,7 @@ export const wooCommerceOrderSchema = wooCommerceIdSchema.extend({
   status: code,
   currency: code,
   date_created_gmt: gmtTimestamp.nullish(),
-  date_modified_gmt: gmtTimestamp,
+  date_modified_gmt: gmtTimestamp.nullish(),
   date_paid_gmt: z.string().nullish(),
   total: amount,
   total_tax: amount,

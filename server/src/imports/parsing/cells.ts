@@ -11,6 +11,8 @@ export interface SheetRow {
 }
 
 const SPREADSHEET_PRECISION = 15;
+// Most cells are plain ASCII, which needs none of the slower normalisation.
+const IRREGULAR_TEXT_PATTERN = /[^ -~]|^[ ']| $| {2}/;
 
 export function formatCell(cell: Cell): string {
   if (typeof cell === 'number') {
@@ -21,6 +23,9 @@ export function formatCell(cell: Cell): string {
     // A workbook's date has no time zone; the reader returns its wall-clock time as UTC.
     return Number.isNaN(cell.getTime()) ? String(cell) : cell.toISOString().slice(0, -1);
   }
+  if (!IRREGULAR_TEXT_PATTERN.test(cell)) {
+    return cell;
+  }
   // An export puts an apostrophe before text that a spreadsheet would evaluate as a formula.
   return normalizeMultilineText(cell).replace(/^'(?='*[=+\-@])/, '');
 }
@@ -30,9 +35,11 @@ export function isTotalLabel(text: string): boolean {
   return /^(grand |sub ?)?totals?:?$/i.test(text);
 }
 
-export function buildSheetRows(grid: Cell[][]): SheetRow[] {
+export function buildSheetRows(grid: Cell[][], firstRowNumber = 1): SheetRow[] {
   return grid.flatMap((cells, index) => {
     const lastIndex = cells.findLastIndex(cell => typeof cell !== 'string' || cell.trim() !== '');
-    return lastIndex < 0 ? [] : [{rowNumber: index + 1, cells: cells.slice(0, lastIndex + 1)}];
+    return lastIndex < 0
+      ? []
+      : [{rowNumber: firstRowNumber + index, cells: cells.slice(0, lastIndex + 1)}];
   });
 }

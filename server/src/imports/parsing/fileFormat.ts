@@ -1,7 +1,7 @@
 import {formatCell} from './cells.ts';
 import type {ImportField, ImportSource} from './columnAliases.ts';
 import type {ColumnMapping} from './columnMapping.ts';
-import {DATE_ORDERS, parseDateTime, type DateOrder} from './dates.ts';
+import {createUtcConverter, DATE_ORDERS, parseDateTime, type DateOrder} from './dates.ts';
 import {ImportFileError, quoteValue} from './errors.ts';
 import {createValueParser, type ValueParser} from './notation.ts';
 import {
@@ -25,7 +25,7 @@ export interface FileFormat {
   source: ImportSource;
   columnIndexes: Map<string, number>;
   currency: string;
-  timeZone: string;
+  convertToUtc: (dateTime: string) => string;
   isForeignSign: (sign: string) => boolean;
   parseNumber: ValueParser;
   parseDate: ValueParser;
@@ -83,7 +83,7 @@ export function createFileFormat(
     source,
     columnIndexes,
     currency: options.currency,
-    timeZone: options.time_zone,
+    convertToUtc: createUtcConverter(options.time_zone),
     isForeignSign: createForeignSignTest(options.currency),
     parseNumber: createValueParser({
       notations: DECIMAL_SEPARATORS,

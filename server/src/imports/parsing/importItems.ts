@@ -16,19 +16,16 @@ const MAX_LABEL_LENGTH = 200;
 /** Runs `readValue`, which can add to `warnings`, and turns an ImportRowError into a skipped item. */
 export function readItem<Value>(
   rowNumber: number,
-  label: string,
+  name: string,
   readValue: (warnings: string[]) => Value,
 ): ImportItem<Value> {
-  const origin = {
-    row_number: rowNumber,
-    label: truncateText(label, MAX_LABEL_LENGTH) || `Row ${rowNumber}`,
-  };
+  const label = truncateText(name, MAX_LABEL_LENGTH) || `Row ${rowNumber}`;
   const warnings: string[] = [];
   try {
-    return {...origin, value: readValue(warnings), warnings};
+    return {row_number: rowNumber, label, value: readValue(warnings), warnings};
   } catch (error) {
     if (error instanceof ImportRowError) {
-      return {...origin, value: null, skip_reason: error.message};
+      return {row_number: rowNumber, label, value: null, skip_reason: error.message};
     }
     throw error;
   }

@@ -40,12 +40,19 @@ export function createValueParser<Notation>(options: NotationOptions<Notation>):
     return [...new Set(notations.flatMap(notation => options.parse(text, notation) ?? []))];
   }
 
-  return text => {
+  function parseValue(text: string): string[] {
     const values = parseInNotations(text, options.notations);
     if (values.length <= 1) {
       return values;
     }
     fileNotations ??= inferNotations(options);
     return parseInNotations(text, fileNotations);
+  }
+
+  const valuesByText = new Map<string, string[]>();
+  return text => {
+    const values = valuesByText.get(text) ?? parseValue(text);
+    valuesByText.set(text, values);
+    return values;
   };
 }

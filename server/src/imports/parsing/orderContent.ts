@@ -116,7 +116,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
   });
   return {
     external_number: readOrderNumber(row),
-    created_at: row.readDateTime('created_at')?.toUTC().toISO() ?? null,
+    created_at: row.readTimestamp('created_at') ?? null,
     fields: {
       channel,
       customer_name:
@@ -127,7 +127,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
       address: validateText(address, 'address'),
       note: validateText([...notes, ...listOrderWarnings(row)].join('\n'), 'note'),
       fulfilment_method: readFulfilmentMethod(row, channel),
-      due_date: row.readDateTime('due_date')?.toISODate() ?? null,
+      due_date: row.readDay('due_date') ?? null,
       delivery_fee_cents: readOrderAmount(rows, 'delivery_fee') ?? 0,
       discount_cents: readOrderAmount(rows, 'discount') ?? 0,
       tax_cents: readOrderAmount(rows, 'tax') ?? 0,

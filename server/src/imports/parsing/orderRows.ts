@@ -50,7 +50,7 @@ function groupRows(rows: OrderRow[]): OrderRows[] {
  * without one, the customer. An order without a number is identified by its lines.
  */
 function buildExternalId(row: OrderRow, {external_number, fields, lines}: IncomingContent): string {
-  const day = row.readDateTime('created_at')?.toISODate();
+  const day = row.readDay('created_at');
   const identity = external_number
     ? [external_number, day ?? fields.customer_name]
     : [day, fields.customer_name, fields.due_date, lines];

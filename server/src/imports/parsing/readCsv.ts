@@ -6,6 +6,7 @@ import {ImportFileError} from './errors.ts';
 import {findBestHeader, HEADER_SEARCH_ROW_COUNT} from './findHeader.ts';
 
 const DELIMITERS = [',', ';', '\t', '|'];
+const SAMPLE_LENGTH = 100_000;
 
 function decodeText(bytes: Uint8Array): string {
   if (!isUtf8(bytes)) {
@@ -32,19 +33,30 @@ function removePaddingBeforeQuotes(text: string, delimiter: string): string {
   return text.replace(new RegExp(`(^|[${delimiter}]) *("[^"]*(?:""[^"]*)*")`, 'gm'), '$1$2');
 }
 
-export function readCsv(bytes: Uint8Array, kind: ImportKind): SheetRow[] {
+/** Stops after `maxRowCount` rows that are not empty. */
+export function readCsv(bytes: Uint8Array, kind: ImportKind, maxRowCount: number): SheetRow[] {
   const text = decodeText(bytes);
-  const delimiter = detectDelimiter(text, kind);
-  const {data, errors} = Papa.parse<string[]>(removePaddingBeforeQuotes(text, delimiter), {
+  const delimiter = detectDelimiter(text.slice(0, SAMPLE_LENGTH), kind);
+  const rows: SheetRow[] = [];
+  let rowNumber = 0;
+  Papa.parse<string[]>(removePaddingBeforeQuotes(text, delimiter), {
     delimiter,
     newline: '\n',
+    // Fast mode splits the whole file before the first step.
+    fastMode: false,
+    step({data, errors}, parser) {
+      rowNumber += 1;
+      if (errors.length > 0) {
+        throw new ImportFileError(
+          'unreadable_file',
+          `Row ${rowNumber} has a quotation mark that is not closed properly. Correct it, or save the file again from your spreadsheet.`,
+        );
+      }
+      rows.push(...buildSheetRows([data], rowNumber));
+      if (rows.length === maxRowCount) {
+        parser.abort();
+      }
+    },
   });
-  const [quoteError] = errors;
-  if (quoteError) {
-    throw new ImportFileError(
-      'unreadable_file',
-      `Row ${(quoteError.row ?? 0) + 1} has a quotation mark that is not closed properly. Correct it, or save the file again from your spreadsheet.`,
-    );
-  }
-  return buildSheetRows(data);
+  return rows;
 }

@@ -3,7 +3,7 @@ import {normalizeText} from '../../channels/intake/text.ts';
 import {formatCell, type SheetRow} from './cells.ts';
 import type {ImportKind} from './columnAliases.ts';
 import {formatCount, ImportFileError} from './errors.ts';
-import {findBestHeader, MAX_COLUMN_COUNT} from './findHeader.ts';
+import {findBestHeader, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT} from './findHeader.ts';
 import {readCsv} from './readCsv.ts';
 import {isWorkbook, readWorkbook} from './readWorkbook.ts';
 
@@ -30,7 +30,7 @@ function assertWithinLimit(count: number, limit: number, unit: 'rows' | 'columns
   if (count > limit) {
     throw new ImportFileError(
       'unreadable_file',
-      `This file has ${formatCount(count)} ${unit}, and the limit is ${formatCount(limit)}. Split it into smaller files.`,
+      `This file has too many ${unit}: the limit is ${formatCount(limit)}. Split it into smaller files.`,
     );
   }
 }
@@ -38,7 +38,9 @@ function assertWithinLimit(count: number, limit: number, unit: 'rows' | 'columns
 /** Reads a CSV or XLSX file and drops its empty rows and whatever stands above the header. */
 export async function readTable(bytes: Uint8Array, kind: ImportKind): Promise<Table> {
   const isDelimited = !isWorkbook(bytes);
-  const sheets = isDelimited ? [readCsv(bytes, kind)] : await readWorkbook(bytes);
+  const sheets = isDelimited
+    ? [readCsv(bytes, kind, HEADER_SEARCH_ROW_COUNT + MAX_IMPORT_ROW_COUNT + 1)]
+    : await readWorkbook(bytes);
   const {sheetIndex = 0, rowIndex = 0} = findBestHeader(sheets, kind) ?? {};
   const [headerRow, ...rows] = sheets[sheetIndex]?.slice(rowIndex) ?? [];
   if (!headerRow || rows.length === 0) {

@@ -1,4 +1,3 @@
-import {DateTime} from 'luxon';
 import {
   MAX_AMOUNT_CENTS,
   MAX_CODE_LENGTH,
@@ -126,24 +125,33 @@ export class RowReader<Field extends ImportField> {
     return cents;
   }
 
-  /** A time without an offset is in the business's time zone; one with an offset keeps it. */
-  readDateTime(field: Field): DateTime<true> | undefined {
+  /** Returns the day as the file has it, as YYYY-MM-DD. */
+  readDay(field: Field): string | undefined {
+    return this.readDateTime(field)?.slice(0, 10);
+  }
+
+  /** A time without an offset is in the business's time zone. */
+  readTimestamp(field: Field): string | undefined {
+    const dateTime = this.readDateTime(field);
+    return dateTime && this.format.convertToUtc(dateTime);
+  }
+
+  private readDateTime(field: Field): string | undefined {
     const text = this.readText(field);
     if (text === undefined) {
       return undefined;
     }
-    const [value = '', otherValue] = this.format.parseDate(text);
+    const [value, otherValue] = this.format.parseDate(text);
+    if (value === undefined) {
+      throw this.createError(field, 'is not a date. Write it like 2027-01-31');
+    }
     if (otherValue) {
       throw new ImportFileError(
         'ambiguous_date',
         `${this.describeCell(field)} could have the day or the month first. Choose which this file uses.`,
       );
     }
-    const dateTime = DateTime.fromISO(value, {zone: this.format.timeZone, setZone: true});
-    if (!dateTime.isValid) {
-      throw this.createError(field, 'is not a date. Write it like 2027-01-31');
-    }
-    return dateTime;
+    return value;
   }
 
   private getCell(field: Field): Cell {
