@@ -37,6 +37,7 @@ export function IconButton({
   return (
     <Touchable
       aria-label={label}
+      accessibilityHint={badgeCount > 0 ? `${badgeCount} chosen` : undefined}
       disabled={isDisabled}
       onPress={() => onPress()}
       style={[styles.button, styles[variant], isDisabled && styles.disabled]}>
@@ -67,9 +68,10 @@ const useStyles = createStyles(({colors, tones}) => ({
   disabled: {opacity: 0.35},
   badge: {
     position: 'absolute',
-    top: -spacing.xs,
-    right: -spacing.xs,
+    top: -spacing.xxs,
+    right: -spacing.xxs,
     minWidth: 20,
+    paddingHorizontal: spacing.xs,
     height: 20,
     alignItems: 'center',
     justifyContent: 'center',

@@ -35,7 +35,7 @@ export function Chip({
       style={styles.target}>
       <View style={[styles.chip, isSelected && styles.selected]}>
         {icon && <Icon name={icon} size={16} color={color} />}
-        <Text variant="captionStrong" color={color} numberOfLines={1}>
+        <Text variant="captionStrong" color={color} numberOfLines={1} style={styles.label}>
           {count === undefined ? label : `${label} ${formatNumber(count)}`}
         </Text>
       </View>
@@ -43,8 +43,15 @@ export function Chip({
   );
 }
 
+/** Lays out chips on as many lines as they need. Their touch targets supply the vertical gap. */
+export function ChipGroup({style, ...viewProps}: ViewProps): ReactElement {
+  return <View {...viewProps} style={[useStyles().group, style]} />;
+}
+
 const useStyles = createStyles(({colors}) => ({
-  target: {justifyContent: 'center'},
+  group: {flexDirection: 'row', flexWrap: 'wrap', columnGap: spacing.sm, rowGap: spacing.xxs},
+  label: {flexShrink: 1},
+  target: {flexShrink: 1, justifyContent: 'center'},
   chip: {
     flexDirection: 'row',
     alignItems: 'center',

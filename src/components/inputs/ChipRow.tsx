@@ -1,8 +1,7 @@
 import {useEffect, useRef, useState, type ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
-import {Row} from '../layout/Stack';
-import {Chip} from './Chip';
+import {Chip, ChipGroup} from './Chip';
 import type {Option} from './option';
 
 /** The width that stays visible before the selected chip when the row scrolls to it. */
@@ -35,7 +34,7 @@ export function ChipRow<Value>({
   }, [selectedOffset]);
 
   const chips = (
-    <Row role="radiogroup" aria-label={label} wrap={wrap} style={styles.chips}>
+    <ChipGroup role="radiogroup" aria-label={label} style={!wrap && styles.singleLine}>
       {options.map(({value: optionValue, ...option}) => (
         <Chip
           key={String(optionValue)}
@@ -48,7 +47,7 @@ export function ChipRow<Value>({
           }
         />
       ))}
-    </Row>
+    </ChipGroup>
   );
   if (wrap) {
     return chips;
@@ -67,7 +66,7 @@ export function ChipRow<Value>({
 }
 
 const styles = StyleSheet.create({
-  chips: {rowGap: spacing.xxs},
+  singleLine: {flexWrap: 'nowrap'},
   scroll: {flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg},
   content: {paddingHorizontal: spacing.lg},
 });

@@ -73,5 +73,5 @@ function OpenSheet({
 
 const styles = StyleSheet.create({
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-  footer: {paddingTop: spacing.xs, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
+  footer: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });

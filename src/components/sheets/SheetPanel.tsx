@@ -81,6 +81,8 @@ export function SheetPanel({id, content, isOpen, isTop, onRemove}: SheetPanelPro
               accessibilityLabel={null}
               animationConfigs={SLIDE_ANIMATION}
               enablePanDownToClose
+              enableOverDrag={false}
+              overDragResistanceFactor={0}
               enableContentPanningGesture={false}
               handleComponent={SheetHandle}
               backdropComponent={Backdrop}

@@ -1,6 +1,7 @@
 import {
   addDays,
   getDayStart,
+  getOrderSearchText,
   matchesOrderSearch,
   parseOrderSearch,
   type Order,
@@ -8,7 +9,7 @@ import {
   type OrderStatus,
   type UtcOffset,
 } from '../../domain';
-import {getCachedSearchText} from './orderSearchIndex';
+import {memoizeByRecord} from '../../sync';
 
 export interface OrderFilter {
   search?: string;
@@ -25,6 +26,8 @@ export interface BusinessCalendar {
   today: string;
   utcOffsets: UtcOffset[];
 }
+
+export const getCachedSearchText = memoizeByRecord<Order, string>(getOrderSearchText);
 
 export function isFilterEmpty(filter: OrderFilter): boolean {
   return !Object.values(filter).some(Boolean);

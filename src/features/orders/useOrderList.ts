@@ -1,14 +1,14 @@
 import {skipToken} from '@reduxjs/toolkit/query';
-import {useEffect, useMemo} from 'react';
+import {useMemo} from 'react';
 import type {Order} from '../../domain';
 import {useAppSelector} from '../../store';
 import {compareNewestFirst, selectIsOnline, selectOrders, selectOrderTable} from '../../sync';
 import {useFormatter} from '../business/useFormatter';
 import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
 import {useDebouncedValue} from '../useDebouncedValue';
-import {filterOrders, type OrderFilter} from './orderFilter';
+import {useSearchIndexing} from '../useSearchIndexing';
+import {filterOrders, getCachedSearchText, type OrderFilter} from './orderFilter';
 import {buildHistoryQuery, useOrderHistoryInfiniteQuery} from './orderHistory';
-import {startSearchIndexing} from './orderSearchIndex';
 
 interface OrderList {
   orders: Order[];
@@ -29,7 +29,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
   const history = useOrderHistoryInfiniteQuery(query ?? skipToken);
   const pages = history.currentData?.pages;
 
-  useEffect(() => startSearchIndexing(cachedOrders), [cachedOrders]);
+  useSearchIndexing(cachedOrders, getCachedSearchText);
 
   const orders = useMemo(() => {
     const olderOrders = (pages ?? [])

@@ -9,9 +9,9 @@ import {
 import {memoizeByRecord, selectOrders, selectProductTable} from '../../../sync';
 
 const RECENT_ORDER_COUNT = 50;
-const POPULAR_PRODUCT_COUNT = 6;
+const POPULAR_PRODUCT_COUNT = 4;
 
-const getSearchText = memoizeByRecord((product: Product) =>
+export const getProductSearchText = memoizeByRecord((product: Product) =>
   normalizeSearchText([product.name, product.sku, ...listBarcodes(product)].join(' ')),
 );
 
@@ -19,7 +19,8 @@ const getSearchText = memoizeByRecord((product: Product) =>
 export function searchProducts(products: Product[], query: string): Product[] {
   const words = normalizeSearchText(query).split(' ').filter(Boolean);
   return products.filter(
-    product => !product.is_archived && words.every(word => getSearchText(product).includes(word)),
+    product =>
+      !product.is_archived && words.every(word => getProductSearchText(product).includes(word)),
   );
 }
 

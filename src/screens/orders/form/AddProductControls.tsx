@@ -1,10 +1,15 @@
 import {useState, type ReactElement} from 'react';
-import {Chip, Icon, IconButton, Row, Text, Touchable} from '../../../components';
+import {Chip, ChipGroup, Icon, IconButton, Row, Text, Touchable} from '../../../components';
 import type {Product} from '../../../domain';
 import {addProductUnit} from '../../../features/orders/form/draftLines';
-import {selectPopularProducts} from '../../../features/orders/form/productSuggestions';
+import {
+  getProductSearchText,
+  selectPopularProducts,
+} from '../../../features/orders/form/productSuggestions';
+import {useSearchIndexing} from '../../../features/useSearchIndexing';
 import {useAppSelector} from '../../../store';
-import {createStyles, radius, spacing} from '../../../theme';
+import {selectProducts} from '../../../sync';
+import {createStyles, radius} from '../../../theme';
 import {ProductPickerSheet} from './ProductPickerSheet';
 import {ProductScannerSheet} from './ProductScannerSheet';
 import type {OrderEditorState} from './useOrderEditor';
@@ -16,6 +21,8 @@ export function AddProductControls({
   const styles = useStyles();
   const popularProducts = useAppSelector(selectPopularProducts);
   const [openSheet, setOpenSheet] = useState<'picker' | 'scanner' | null>(null);
+
+  useSearchIndexing(useAppSelector(selectProducts), getProductSearchText);
 
   const addProduct = (product: Product) => setLines(current => addProductUnit(current, product));
   const sheetProps = {lines, onAdd: addProduct, onClose: () => setOpenSheet(null)};
@@ -35,7 +42,7 @@ export function AddProductControls({
         />
       </Row>
       {lines.length === 0 && popularProducts.length > 0 && (
-        <Row wrap style={styles.suggestions}>
+        <ChipGroup>
           {popularProducts.map(product => (
             <Chip
               key={product.id}
@@ -45,7 +52,7 @@ export function AddProductControls({
               onPress={() => addProduct(product)}
             />
           ))}
-        </Row>
+        </ChipGroup>
       )}
       {openSheet === 'picker' && <ProductPickerSheet {...sheetProps} />}
       {openSheet === 'scanner' && <ProductScannerSheet {...sheetProps} />}
@@ -66,5 +73,4 @@ const useStyles = createStyles(({colors}) => ({
     borderColor: colors.border,
     backgroundColor: colors.surface,
   },
-  suggestions: {rowGap: spacing.xxs},
 }));

@@ -1,5 +1,13 @@
 import {FormikProvider} from 'formik';
-import {useCallback, useMemo, useState, type ReactElement, type ReactNode} from 'react';
+import {
+  useCallback,
+  useEffect,
+  useRef,
+  useMemo,
+  useState,
+  type ReactElement,
+  type ReactNode,
+} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner, FormScrollView, GroupedRow, List, SectionHeader, Stack} from '../../../components';
 import {canEditFulfilmentMethod, canEditLines, type Order} from '../../../domain';
@@ -17,6 +25,9 @@ import {ExtrasSection} from './ExtrasSection';
 import {LinePriceSheet} from './LinePriceSheet';
 import type {OrderEditorState} from './useOrderEditor';
 
+/** The height of the Items heading and the search row, which stay visible above the first line. */
+const ITEM_CONTROLS_HEIGHT = 108;
+
 interface OrderEditorProps {
   editor: OrderEditorState;
   /** The order being edited; undefined for a new one. */
@@ -30,6 +41,19 @@ export function OrderEditor({editor, savedOrder, banner}: OrderEditorProps): Rea
   const status = savedOrder?.status ?? 'new';
   const areLinesEditable = canEditLines(status);
   const requiredQtys = useMemo(() => computeRequiredQtys(lines, savedOrder), [lines, savedOrder]);
+
+  // A new line would otherwise appear below the customer's fields, out of view.
+  const previousLineCount = useRef(lines.length);
+  useEffect(() => {
+    if (lines.length > previousLineCount.current) {
+      void listRef.current?.scrollToIndex({
+        index: 0,
+        viewOffset: -ITEM_CONTROLS_HEIGHT,
+        animated: true,
+      });
+    }
+    previousLineCount.current = lines.length;
+  }, [lines.length, listRef]);
 
   const changeLine = useCallback(
     (line: DraftLine) => setLines(current => replaceLine(current, line)),

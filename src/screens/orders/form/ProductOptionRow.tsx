@@ -1,7 +1,6 @@
 import type {ReactElement} from 'react';
-import {IconButton, ListRow, ProductTile, Tag} from '../../../components';
+import {IconButton, ListRow, ProductTile} from '../../../components';
 import type {Product} from '../../../domain';
-import {formatNumber} from '../../../formatting';
 import {PriceAndStock} from './PriceAndStock';
 
 interface ProductOptionRowProps {
@@ -30,12 +29,13 @@ export function ProductOptionRow({
         />
       }
       leading={<ProductTile name={product.name} />}
-      trailing={orderedQty > 0 && <Tag label={`× ${formatNumber(orderedQty)}`} tone="primary" />}
+
       control={
         <IconButton
           icon="plus-circle-outline"
           label={`Add one ${product.name}`}
           color="link"
+          badgeCount={orderedQty}
           onPress={() => onAdd(product)}
         />
       }

@@ -7,14 +7,9 @@ import type {OrderSelection} from './useOrderSelection';
 
 /** Each action is a button that renders nothing for a role that cannot use it. */
 export function BulkActionBar({selection}: {selection: OrderSelection}): ReactElement {
-  const {orders, isAllSelected, toggleAll, stop} = selection;
+  const {orders, stop} = selection;
   return (
     <Row wrap>
-      <Button
-        label={isAllSelected ? 'Select none' : 'Select all'}
-        variant="link"
-        onPress={toggleAll}
-      />
       <PrintButton label="Print" orders={orders} initialType="label" />
       <PickListButton orders={orders} onDone={stop} />
       <BulkConfirmButton orders={orders} onDone={stop} />

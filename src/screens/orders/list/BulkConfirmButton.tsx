@@ -7,7 +7,7 @@ import {
   MAX_BULK_CONFIRM_COUNT,
   type BulkConfirmResult,
 } from '../../../features/orders/confirmOrders';
-import {formatCount} from '../../../formatting';
+import {formatCount, formatNumber} from '../../../formatting';
 import {useAppDispatch} from '../../../store';
 
 interface BulkConfirmButtonProps {
@@ -45,9 +45,8 @@ export function BulkConfirmButton({orders, onDone}: BulkConfirmButtonProps): Rea
   return (
     <>
       <Button
-        label={
-          newOrders.length > 0 ? `Confirm ${formatCount(newOrders.length, 'order')}` : 'Confirm'
-        }
+        label={newOrders.length > 0 ? `Confirm ${formatNumber(newOrders.length)}` : 'Confirm'}
+        accessibilityLabel={`Confirm ${formatCount(newOrders.length, 'order')}`}
         disabledReason={getDisabledReason(newOrders.length)}
         fill
         onPress={confirmSelection}

@@ -1,6 +1,8 @@
+import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {EmptyState, ErrorState, SkeletonList} from '../../../components';
+import {usePermission} from '../../../features/business/usePermission';
 import type {HistoryStatus} from '../../../features/historyStatus';
 import {useAppSelector} from '../../../store';
 import {selectCurrentRole} from '../../../sync';
@@ -30,6 +32,8 @@ function EmptyContent({
   onClearFilter,
   onCreateOrder,
 }: OrderListEmptyStateProps): ReactElement {
+  const navigation = useNavigation();
+  const canImport = usePermission('data.import');
   const isDriver = useAppSelector(selectCurrentRole) === 'driver';
   if (historyStatus === 'loading') {
     return <SkeletonList rowCount={4} />;
@@ -58,12 +62,14 @@ function EmptyContent({
     );
   }
   if (onCreateOrder) {
+    const openImport = () => navigation.navigate('Import', {kind: 'orders'});
     return (
       <EmptyState
         icon="receipt-text-plus-outline"
         title="No orders yet – create one"
         message="Orders from your shop, phone and website appear here for the whole team."
         action={{label: 'New order', icon: 'plus', onPress: onCreateOrder}}
+        secondaryAction={canImport ? {label: 'Import orders', onPress: openImport} : undefined}
       />
     );
   }

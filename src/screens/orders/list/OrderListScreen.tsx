@@ -43,13 +43,22 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>): 
         title: `${formatNumber(selection.orders.length)} selected`,
         leading: 'close' as const,
         onLeadingPress: selection.stop,
+        headerActions: (
+          <Button
+            label={selection.isAllSelected ? 'None' : 'All'}
+            accessibilityLabel={selection.isAllSelected ? 'Select none' : 'Select all'}
+            variant="onSolid"
+            size="small"
+            onPress={selection.toggleAll}
+          />
+        ),
         footer: <BulkActionBar selection={selection} />,
       }
     : {
         title: 'Orders',
         headerActions: canSelect && (
           <IconButton
-            icon="checkbox-multiple-marked-circle-outline"
+            icon="format-list-checks"
             label="Select orders"
             variant="onSolid"
             onPress={selection.start}
