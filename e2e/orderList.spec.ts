@@ -59,7 +59,7 @@ test('the Unpaid filter includes older orders', async ({business, openPhone}) =>
 });
 
 test('loads further pages of history while scrolling', async ({business, openPhone}) => {
-  const lines = [{product: await business.createProduct(), qty: 1}];
+  const lines = [{product: await business.createProduct({stock: 100}), qty: 1}];
   const oldestOrder = await business.createOrder({status: 'cancelled', lines, at: getPastDate(90)});
   await Promise.all(
     Array.from({length: 55}, () =>

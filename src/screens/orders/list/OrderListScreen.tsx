@@ -1,5 +1,5 @@
 import {useCallback, useDeferredValue, useEffect, useState, type ReactElement} from 'react';
-import {FloatingButton, IconButton, Screen} from '../../../components';
+import {Button, FloatingButton, IconButton, Screen} from '../../../components';
 import type {Order} from '../../../domain';
 import {usePermissionCheck} from '../../../features/business/usePermission';
 import {isFilterEmpty, type OrderFilter} from '../../../features/orders/orderFilter';
