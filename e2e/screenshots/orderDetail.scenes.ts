@@ -1,4 +1,4 @@
-import {openOrder, pressOrderMenuItem} from '../orderSteps';
+import {getOrderCard, openOrder, pressOrderMenuItem} from '../orderSteps';
 import {defineScenes, type SceneContext} from '../support';
 
 const SCENE = {role: 'admin', data: 'empty'} as const;
@@ -84,6 +84,30 @@ defineScenes('order-detail', [
     async steps({phone, business}) {
       await openOrder(phone, await business.createOrder({status: 'packed'}));
       await pressOrderMenuItem(phone, 'Cancel order');
+    },
+  },
+  {
+    ...SCENE,
+    name: 'all-lines',
+    async steps({phone, business}) {
+      const line = {product: await business.createProduct({stock: 1000}), qty: 1};
+      await openOrder(
+        phone,
+        await business.createOrder({lines: Array.from({length: 592}, () => line)}),
+      );
+      await phone.pressButton('Show all 592 lines');
+    },
+  },
+  {
+    ...SCENE,
+    name: 'load-failure',
+    async steps({phone, business}) {
+      const order = await business.createOrder({status: 'cancelled', at: new Date('2020-03-02')});
+      await phone.openTab('Orders');
+      await getOrderCard(phone, order).waitFor();
+      await phone.setOnline(false);
+      await getOrderCard(phone, order).click();
+      await phone.waitForText("This order didn't load");
     },
   },
   ...(['carrier', 'collection'] as const).map(method => ({

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {View} from 'react-native';
-import Animated, {FadeInUp} from 'react-native-reanimated';
+import {StyleSheet, View} from 'react-native';
+import Animated, {FadeIn} from 'react-native-reanimated';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, FLOATING_SHADOW, radius, spacing, type Tone} from '../../theme';
 import type {Action} from '../buttons/action';
@@ -8,6 +8,8 @@ import {Button} from '../buttons/Button';
 import {IconTile} from '../display/IconTile';
 import {Text} from '../Text';
 import {getToneIcon} from './getToneIcon';
+
+const ENTRANCE = FadeIn.duration(150);
 
 export interface ToastContent {
   message: string;
@@ -31,34 +33,36 @@ export function Toast({message, tone = 'success', action, onDismiss}: ToastProps
   };
 
   return (
-    <Animated.View
-      entering={FadeInUp.duration(180)}
-      style={[styles.position, {top: insets.top + spacing.xs}]}>
-      <View style={styles.toast}>
-        <View accessible role="status" style={styles.content}>
-          <IconTile icon={getToneIcon(tone)} tone={tone} size={32} />
-          <Text variant="bodyStrong" fill>
-            {message}
-          </Text>
-        </View>
-        {action && (
-          <Button label={action.label} variant="link" size="small" onPress={handleActionPress} />
-        )}
-      </View>
-    </Animated.View>
+    <View style={[styles.toast, {top: insets.top + spacing.xs}]}>
+      <Animated.View entering={ENTRANCE} style={[StyleSheet.absoluteFill, styles.background]} />
+      <Animated.View entering={ENTRANCE} accessible role="status" style={styles.content}>
+        <IconTile icon={getToneIcon(tone)} tone={tone} size={32} />
+        <Text variant="bodyStrong" fill>
+          {message}
+        </Text>
+      </Animated.View>
+      {action && (
+        <Button label={action.label} variant="link" size="small" onPress={handleActionPress} />
+      )}
+    </View>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
-  position: {position: 'absolute', left: spacing.sm, right: spacing.sm, pointerEvents: 'box-none'},
   toast: {
+    position: 'absolute',
+    left: spacing.sm,
+    right: spacing.sm,
     flexDirection: 'row',
     alignItems: 'center',
     paddingRight: spacing.md,
+    pointerEvents: 'box-none',
+  },
+  background: {
     borderRadius: radius.control,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,
-    pointerEvents: 'box-none',
+    pointerEvents: 'none',
   },
   content: {
     flex: 1,
