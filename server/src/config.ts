@@ -30,7 +30,10 @@ const environmentSchema = z.object({
   PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
   PUBLIC_URL: z.url({protocol: /^https?$/}).transform(url => url.replace(/\/+$/, '')),
   JWT_SECRET: z.string().min(32),
-  SMTP_URL: z.url({protocol: /^smtps?$/}),
+  // Nodemailer reads options from a query string, which could switch TLS off.
+  SMTP_URL: z
+    .url({protocol: /^smtps?$/})
+    .refine(url => !url.includes('?'), 'must have no query string'),
   MAIL_FROM: z.string().includes('@'),
   TLS_CERT_FILE: z.string().optional(),
   TLS_KEY_FILE: z.string().optional(),

@@ -6,6 +6,7 @@ import {DomainError} from '../domain/index.ts';
 import {createRouteHandler} from './createRouteHandler.ts';
 import type {Route} from './defineRoute.ts';
 import {createErrorHandler} from './errorHandler.ts';
+import {isForwardedCleartext} from './isForwardedCleartext.ts';
 import {createRequestLogger} from './requestLogger.ts';
 
 /** Smaller responses fit in a few packets, where compression costs more than it saves. */
@@ -21,7 +22,7 @@ export function createApp(context: ServerContext, routes: Route[]): Express {
     compression({threshold: COMPRESSION_THRESHOLD_BYTES}),
   );
   app.use((request, response, next) => {
-    if (context.config.TRUST_PROXY && !request.secure) {
+    if (isForwardedCleartext(context.config, request)) {
       throw new DomainError('validation_failed', 'Requests must use HTTPS');
     }
     response.set('Cache-Control', 'no-store');

@@ -23,17 +23,21 @@ export interface Mailer {
   flush(): Promise<void>;
 }
 
+/** A relay on loopback rarely has a certificate for that name, and its traffic stays on the host. */
+export function getSmtpTlsOptions(smtpUrl: string): {requireTLS: boolean; ignoreTLS: boolean} {
+  const isLoopback = isLoopbackHost(new URL(smtpUrl).hostname);
+  return {requireTLS: !isLoopback, ignoreTLS: isLoopback};
+}
+
 export function createMailer({
   config,
   keys,
   jobs,
   logger,
 }: Pick<ServerContext, 'config' | 'keys' | 'jobs' | 'logger'>): Mailer {
-  const isLoopback = isLoopbackHost(new URL(config.SMTP_URL).hostname);
   const transport = createTransport({
     url: config.SMTP_URL,
-    requireTLS: !isLoopback,
-    ignoreTLS: isLoopback,
+    ...getSmtpTlsOptions(config.SMTP_URL),
     connectionTimeout: SMTP_TIMEOUT_MS,
     greetingTimeout: SMTP_TIMEOUT_MS,
     socketTimeout: SMTP_TIMEOUT_MS,
