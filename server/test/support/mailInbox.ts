@@ -15,6 +15,8 @@ export interface ReceivedMail {
 
 export interface MailInbox {
   port: number;
+  /** While false, the listener refuses every connection. */
+  isAvailable: boolean;
   /** Messages that `takeMail` has not returned yet. */
   messages: ReceivedMail[];
   /** Waits for the oldest message to `recipient` and removes it from `messages`. */
@@ -23,11 +25,13 @@ export interface MailInbox {
 }
 
 /** Starts an SMTP listener on loopback. */
-export async function startMailInbox(port = 0): Promise<MailInbox> {
+export async function startMailInbox(): Promise<MailInbox> {
   const messages: ReceivedMail[] = [];
   const smtpServer = new SMTPServer({
     disabledCommands: ['AUTH', 'STARTTLS'],
     disableReverseLookup: true,
+    onConnect: (_session, callback) =>
+      callback(inbox.isAvailable ? undefined : new Error('Unavailable')),
     onData(stream, session, callback) {
       const recipients = session.envelope.rcptTo.map(({address}) => address);
       simpleParser(stream).then(({subject = '', text = '', html}) => {
@@ -36,7 +40,7 @@ export async function startMailInbox(port = 0): Promise<MailInbox> {
       }, callback);
     },
   });
-  await once(smtpServer.listen(port, '127.0.0.1'), 'listening');
+  await once(smtpServer.listen(0, '127.0.0.1'), 'listening');
 
   function removeMail(recipient: string): ReceivedMail {
     const message = messages.find(({recipients}) => recipients.includes(recipient));
@@ -47,11 +51,13 @@ export async function startMailInbox(port = 0): Promise<MailInbox> {
     return message;
   }
 
-  return {
+  const inbox: MailInbox = {
+    isAvailable: true,
     port: (smtpServer.server.address() as AddressInfo).port,
     messages,
     takeMail: recipient =>
       vi.waitFor(() => removeMail(recipient), {timeout: MAIL_TIMEOUT_MS, interval: 10}),
     stop: () => new Promise(resolve => smtpServer.close(() => resolve())),
   };
+  return inbox;
 }
