@@ -10,10 +10,14 @@ import {
 
 export const PASSWORD = 'correct horse battery';
 
-export async function signUp(server: TestServer, email = createUniqueEmail()): Promise<TestUser> {
+export async function signUp(
+  server: TestServer,
+  fields: {email?: string; device_id?: string} = {},
+): Promise<TestUser> {
+  const email = fields.email ?? createUniqueEmail();
   const response = await server.api
     .post('/auth/signup')
-    .send({email, password: PASSWORD, name: 'Shop owner'})
+    .send({email, password: PASSWORD, name: 'Shop owner', ...fields})
     .expect(200);
   const {access_token: accessToken, refresh_token: refreshToken} = response.body as Tokens;
   const userId = String(decodeJwt(accessToken).sub);
@@ -22,4 +26,8 @@ export async function signUp(server: TestServer, email = createUniqueEmail()): P
 
 export function requestRefresh(server: TestServer, refreshToken: string): Test {
   return server.api.post('/auth/refresh').send({refresh_token: refreshToken});
+}
+
+export function requestLogin(server: TestServer, email: string, password = PASSWORD): Test {
+  return server.api.post('/auth/login').send({email, password});
 }

@@ -1,5 +1,6 @@
 import {sql} from 'kysely';
 import {describe, expect, it} from 'vitest';
+import {pruneCredentialsJob} from '../../src/auth/pruneCredentialsJob.ts';
 import {createTestUser, setUpTestServer} from '../support/index.ts';
 import {requestRefresh} from './accountRequests.ts';
 
@@ -57,5 +58,17 @@ describe('POST /auth/refresh', () => {
     const response = await requestRefresh(server, user.refreshToken);
 
     expect(response.status).toBe(expectedStatus);
+  });
+});
+
+describe('pruneCredentialsJob', () => {
+  it('deletes only expired sessions', async () => {
+    const [idleUser, activeUser] = [await createTestUser(server), await createTestUser(server)];
+    await setIdleTime(idleUser.userId, '91 days');
+
+    await pruneCredentialsJob.run(server.context, {});
+
+    expect((await idleUser.api.get('/me')).status).toBe(401);
+    expect((await requestRefresh(server, activeUser.refreshToken)).status).toBe(200);
   });
 });

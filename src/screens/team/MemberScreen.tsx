@@ -41,8 +41,9 @@ export function MemberScreen({navigation, route}: ScreenProps<'Member'>): ReactE
       }>
       <Card>
         <ProfileSummary
-          name={isInvited ? member.email : member.name}
-          detail={isInvited ? 'Invited, not accepted yet' : member.email}
+          name={isInvited ? 'Invite not accepted yet' : member.name}
+          detail={member.email}
+          icon={isInvited ? 'email-outline' : undefined}
           role={member.role}
         />
       </Card>

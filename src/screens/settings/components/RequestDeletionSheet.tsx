@@ -1,5 +1,6 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {TextField, useToast, type SheetControlProps} from '../../../components';
+import {Button, TextField, useToast, type SheetControlProps} from '../../../components';
 import {useRequestDeletionMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
 import {RequestSheet} from './RequestSheet';
@@ -8,6 +9,7 @@ import {useDeletionDayFormatter} from './useDeletionDayFormatter';
 const CONFIRMATION_WORD = 'DELETE';
 
 export function RequestDeletionSheet({onClose}: SheetControlProps): ReactElement {
+  const navigation = useNavigation();
   const showToast = useToast();
   const refresh = useRefresh();
   const formatDeletionDay = useDeletionDayFormatter();
@@ -17,7 +19,7 @@ export function RequestDeletionSheet({onClose}: SheetControlProps): ReactElement
   return (
     <RequestSheet
       title="Delete this business?"
-      message={`Every order, product, customer and photo will be removed for good on ${deletionDay}, and your team will lose access. Until then you can export your data, or withdraw the request.`}
+      message={`Every order, product, customer and photo will be removed for good on ${deletionDay}, and your team will lose access. Until then you can withdraw the request.`}
       confirmLabel="Request deletion"
       isDestructive
       disabledReason={
@@ -31,6 +33,13 @@ export function RequestDeletionSheet({onClose}: SheetControlProps): ReactElement
         showToast(`Your data will be removed on ${deletionDay}`);
         await refresh();
       }}>
+      <Button
+        label="Export my data first"
+        icon="tray-arrow-up"
+        variant="secondary"
+        size="small"
+        onPress={() => navigation.navigate('Export')}
+      />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
         autoCapitalize="characters"

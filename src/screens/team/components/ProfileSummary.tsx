@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Avatar, Row, Stack, Text} from '../../../components';
+import {Avatar, IconTile, Row, Stack, Text, type IconName} from '../../../components';
 import type {Role} from '../../../domain';
 import {RoleTag} from './RoleTag';
 
@@ -7,12 +7,18 @@ interface ProfileSummaryProps {
   name: string;
   detail: string;
   role?: Role;
+  /** Replaces the initials. */
+  icon?: IconName;
 }
 
-export function ProfileSummary({name, detail, role}: ProfileSummaryProps): ReactElement {
+export function ProfileSummary({name, detail, role, icon}: ProfileSummaryProps): ReactElement {
   return (
     <Row gap="md">
-      <Avatar name={name} size={56} />
+      {icon ? (
+        <IconTile icon={icon} tone="neutral" size={56} isRound />
+      ) : (
+        <Avatar name={name} size={56} />
+      )}
       <Stack gap="xs" fill>
         <Text variant="subheading" numberOfLines={3}>
           {name}
