@@ -17,7 +17,8 @@ export function useScanResult(): ScanResultState {
   const showResult = useCallback(
     (nextResult: ScanResult) => {
       const {status, title, detail} = nextResult;
-      setResult(nextResult);
+      // A copy makes the frame flash again when the same object is shown twice.
+      setResult({...nextResult});
       playFeedback(status);
       AccessibilityInfo.announceForAccessibility(detail ? `${title}. ${detail}` : title);
     },
