@@ -1,3 +1,4 @@
+import {randomBytes} from 'node:crypto';
 import {NativeModules, Platform} from 'react-native';
 
 // Import this module before any adapter: the libraries look up their native module on import.
@@ -5,6 +6,7 @@ import {NativeModules, Platform} from 'react-native';
 const eventEmitterMethods = {addListener: jest.fn(), removeListeners: jest.fn()};
 
 export const nativeModules = {
+  BleManager: {},
   ImagePicker: {launchCamera: jest.fn(), launchImageLibrary: jest.fn()},
   RNAsyncStorage: {
     getKeys: jest.fn().mockResolvedValue([]),
@@ -18,6 +20,7 @@ export const nativeModules = {
     getCurrentState: jest.fn().mockResolvedValue({type: 'wifi', isConnected: true}),
   },
   RNDocumentPicker: {keepLocalCopy: jest.fn(), pick: jest.fn()},
+  RNGetRandomValues: {getRandomBase64: (size: number) => randomBytes(size).toString('base64')},
   RNHapticFeedback: {trigger: jest.fn()},
   RNKeychainManager: {
     getConstants: () => ({}),

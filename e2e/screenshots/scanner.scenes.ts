@@ -1,0 +1,48 @@
+import {defineScenes, expect} from '../support';
+import type {Phone} from '../support/phone';
+import type {Scene} from '../support/scenes';
+
+async function openScanner(phone: Phone): Promise<void> {
+  await phone.pressButton('New order');
+  await phone.pressButton('Scan products');
+  await phone.getButton('Turn torch on').waitFor();
+}
+
+function createScene(name: string, steps: Scene['steps']): Scene {
+  return {
+    name,
+    role: 'admin',
+    data: 'empty',
+    async steps(context) {
+      await openScanner(context.phone);
+      await steps(context);
+    },
+  };
+}
+
+defineScenes('scanner', [
+  createScene('accepted', async ({phone, business}) => {
+    const product = await business.createProduct({name: 'Wildflower honey 340 g'});
+    await phone.pressButton('Turn torch on');
+    await expect(async () => {
+      await phone.scanCode(product.barcode);
+      await expect(phone.getText(/^Added 1/)).toBeVisible({timeout: 500});
+    }).toPass();
+  }),
+  createScene('unknown-code', async ({phone}) => {
+    await phone.page.evaluate(() => previewPlatform.camera.holdInView('2000000000015'));
+    await phone.waitForText('Unknown code');
+  }),
+  createScene('manual-entry', async ({phone}) => {
+    await phone.pressButton('Type a code');
+    await phone.getField('Barcode or SKU').fill('5012345678900');
+  }),
+  createScene('permission-denied', async ({phone}) => {
+    await phone.setPermission('camera', 'blocked');
+    await phone.waitForText('Camera access is off');
+  }),
+  createScene('camera-failed', async ({phone}) => {
+    await phone.page.evaluate(() => previewPlatform.camera.failToStart());
+    await phone.waitForText("The camera didn't start");
+  }),
+]);
