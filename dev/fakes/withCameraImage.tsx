@@ -3,7 +3,7 @@ import {StyleSheet, Text, View} from 'react-native';
 import type {BarcodeCamera, BarcodeRead} from '../../src/platform';
 
 const LABEL_VISIBLE_MS = 900;
-const BAR_COUNT = 26;
+const BAR_COUNT = 24;
 
 /** Gives the fake camera an image: a bench and, while a code is in view, a label. */
 export function withCameraImage(Camera: BarcodeCamera): BarcodeCamera {

@@ -45,4 +45,14 @@ defineScenes('scanner', [
     await phone.page.evaluate(() => previewPlatform.camera.failToStart());
     await phone.waitForText("The camera didn't start");
   }),
+  {
+    name: 'full-screen-manual-entry',
+    role: 'admin',
+    data: 'empty',
+    async steps({phone}) {
+      await phone.openTab('Scan');
+      await phone.pressButton('Type a code');
+      await phone.pressButton('Look up');
+    },
+  },
 ]);

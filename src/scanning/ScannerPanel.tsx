@@ -48,6 +48,7 @@ export function ScannerPanel({
     onOpenSettings: () => permissions.openSettings(),
     onRetry: () => setHasCameraFailed(false),
   });
+  const isManual = notice !== null || isTyping;
   const ManualEntry = layout === 'fill' ? ManualEntryPage : ManualEntryStrip;
 
   const handleScan = (scan: Scan) => {
@@ -58,7 +59,7 @@ export function ScannerPanel({
 
   return (
     <Stack gap="none" fill={layout === 'fill'}>
-      {notice || isTyping ? (
+      {isManual ? (
         <ManualEntry
           label={entryLabel}
           notice={notice}
@@ -76,7 +77,7 @@ export function ScannerPanel({
         />
       )}
       {result && <ScanResultBanner result={result} />}
-      {!result && hint !== undefined && <ScanHintBanner hint={hint} />}
+      {!result && !isManual && hint !== undefined && <ScanHintBanner hint={hint} />}
       {isListening && (
         <HardwareScannerInput onCode={value => handleScan({value, source: 'hardware'})} />
       )}

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Banner, Button, IconButton, Row, Stack, TextField} from '../../components';
+import {Button, IconButton, Row, Stack, TextField} from '../../components';
 import {createStyles, spacing} from '../../theme';
+import {CompactCameraNotice} from './CompactCameraNotice';
 import {useManualEntry, type ManualEntryProps} from './useManualEntry';
 
 export function ManualEntryStrip(props: ManualEntryProps): ReactElement {
@@ -10,7 +11,7 @@ export function ManualEntryStrip(props: ManualEntryProps): ReactElement {
 
   return (
     <Stack style={styles.strip}>
-      {notice && <Banner {...notice} tone="warning" icon="camera-off-outline" />}
+      {notice && <CompactCameraNotice {...notice} />}
       <TextField
         {...fieldProps}
         trailing={

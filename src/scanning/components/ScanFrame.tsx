@@ -37,7 +37,7 @@ export function ScanFrame({result}: {result: ScanResult | null}): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  frame: {width: '58%', maxWidth: 320, height: '58%', maxHeight: 150, pointerEvents: 'none'},
+  frame: {width: '100%', maxWidth: 240, height: '58%', maxHeight: 150, pointerEvents: 'none'},
   outline: {
     position: 'absolute',
     width: '100%',

@@ -8,6 +8,7 @@ import {ViewfinderButton} from './ViewfinderButton';
 import {VIEWFINDER_COLORS} from './viewfinderColors';
 
 const STRIP_HEIGHT_RATIO = 0.25;
+const BUTTON_CLEARANCE = 68;
 
 interface ViewfinderProps extends CameraPreviewProps {
   layout: ScannerLayout;
@@ -45,6 +46,7 @@ const styles = StyleSheet.create({
   viewfinder: {
     alignItems: 'center',
     justifyContent: 'center',
+    paddingHorizontal: BUTTON_CLEARANCE,
     overflow: 'hidden',
     backgroundColor: VIEWFINDER_COLORS.background,
   },
