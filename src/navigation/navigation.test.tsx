@@ -1,5 +1,5 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
-import {pressButton} from '../testing/interactions';
+import {pressButton, waitForNavigators} from '../testing/interactions';
 import {renderScreen} from '../testing/renderScreen';
 import {navigateToTab} from './navigateToTab';
 
@@ -23,6 +23,7 @@ test('opens a screen from the drawer', async () => {
   await pressButton('Open menu');
 
   fireEvent.press(screen.getByLabelText('Printers', IN_DRAWER));
+  await act(waitForNavigators);
 
   expect(navigation.getCurrentRoute()?.name).toBe('Printers');
 });
