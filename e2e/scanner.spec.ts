@@ -14,6 +14,8 @@ test('counts every one of 100 hardware scans sent without a pause', async ({
   business,
   openPhone,
 }) => {
+  // 1,400 keystrokes fill the input's buffer, so the run includes a clear().
+  test.slow();
   const {barcode, phone} = await openOrderScanner({business, openPhone});
 
   await phone.page.keyboard.type(`${barcode}\n`.repeat(100));

@@ -1,9 +1,7 @@
+import './testing/nativeModules';
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Camera} from 'react-native-camera-kit';
 import {NativeCamera} from './NativeCamera';
-
-// The library loads its view with a dynamic import, which Jest cannot evaluate.
-jest.mock('react-native-camera-kit', () => ({Camera: 'CKCamera', CameraType: {Back: 'back'}}));
 
 function renderCamera() {
   const onRead = jest.fn();

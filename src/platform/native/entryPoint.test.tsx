@@ -5,7 +5,9 @@ import {act, render, screen} from '@testing-library/react-native';
 import {AppRegistry} from 'react-native';
 import {v4 as createUuid} from 'uuid';
 import {name as appName} from '../../../app.json';
-import {printContentLines} from '../../printing/testing/printToParser';
+import {encodeLayout} from '../../printing/encodeLayout';
+import {layoutDocument} from '../../printing/layout/layoutDocument';
+import {DEFAULT_PRINT_FORMAT} from '../../printing/printerConfig';
 import {queueChange} from '../../sync';
 import {buildProduct} from '../../testing';
 import {renderScreen} from '../../testing/renderScreen';
@@ -51,6 +53,10 @@ describe('without the globals that Hermes lacks', () => {
   });
 
   test('encodes a print job', () => {
-    expect(printContentLines([{type: 'text', text: 'Corner Café'}], 58)).toEqual(['Corner Café']);
+    const layout = layoutDocument([{type: 'text', text: 'Riverside Bakery'}], DEFAULT_PRINT_FORMAT);
+
+    const bytes = [...encodeLayout(layout)].flatMap(segment => [...segment]);
+
+    expect(String.fromCharCode(...bytes)).toContain('Riverside Bakery');
   });
 });

@@ -3,6 +3,9 @@ import {NativeModules, Platform} from 'react-native';
 
 // Import this module before any adapter: the libraries look up their native module on import.
 
+// Metro follows the package's `react-native` field to its source, and Jest does not.
+jest.mock('react-native-camera-kit', () => require('react-native-camera-kit/src'));
+
 const eventEmitterMethods = {addListener: jest.fn(), removeListeners: jest.fn()};
 
 export const nativeModules = {
@@ -14,6 +17,7 @@ export const nativeModules = {
     removeValues: jest.fn(),
     setValues: jest.fn(),
   },
+  RNCameraKitModule: {},
   RNCNetInfo: {
     ...eventEmitterMethods,
     configure: jest.fn(),
