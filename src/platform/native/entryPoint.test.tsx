@@ -19,6 +19,9 @@ jest.mock('react-native/Libraries/ReactNative/AppRegistry', () => ({
 // Metro follows the package's `browser` field. Jest would load the Node transports.
 jest.mock('socket.io-client', () => require('socket.io-client/dist/socket.io.js'));
 
+// Only the fake printer's parser uses this package, and it needs TextDecoder on import.
+jest.mock('iconv-lite', () => ({}));
+
 const componentProviders = new Map(
   jest.mocked(AppRegistry.registerComponent).mock.calls.map(([name, provider]) => [name, provider]),
 );
