@@ -1,6 +1,6 @@
 import type {OrderChannel} from '../../domain';
 import type {PickedFile} from '../../platform';
-import type {ImportJob, ImportPreview} from '../../services/generatedApi';
+import type {ImportJob, ImportPreview, ImportReport} from '../../services/generatedApi';
 import type {AppThunk} from '../../store';
 
 export type ImportKind = 'products' | 'orders';
@@ -61,6 +61,10 @@ export function fetchImportPreview(request: ImportRequest): AppThunk<Promise<Imp
 
 export function startImport(request: ImportRequest): AppThunk<Promise<ImportJob>> {
   return uploadFile(request, false);
+}
+
+export function countImportedItems({created, updated, waiting}: ImportReport['counts']): number {
+  return created + updated + waiting;
 }
 
 /** Gives `header` to one field, and takes it from any other. */

@@ -36,7 +36,7 @@ export function CredentialsSheet({
       footer={
         <Row>
           <Button
-            label="Share"
+            label="Share all"
             icon="share-variant-outline"
             variant="secondary"
             fill

@@ -19,6 +19,11 @@ export function DeliveryRow({delivery}: {delivery: ChannelDelivery}): ReactEleme
   const {formatDateTime} = useFormatter();
   const {external_number, order_id, detail, received_at} = delivery;
   const {label, icon, tone} = APPEARANCE[delivery.outcome];
+  const canOpen = order_id !== null || delivery.outcome === 'waiting';
+  const openOrder = () =>
+    order_id
+      ? navigation.navigate('OrderDetail', {orderId: order_id})
+      : navigation.navigate('OrdersToMatch');
   return (
     <ListRow
       leading={<IconTile icon={icon} tone={tone} size={32} />}
@@ -35,8 +40,8 @@ export function DeliveryRow({delivery}: {delivery: ChannelDelivery}): ReactEleme
           </Text>
         </>
       }
-      hasChevron={order_id !== null}
-      onPress={order_id ? () => navigation.navigate('OrderDetail', {orderId: order_id}) : undefined}
+      hasChevron={canOpen}
+      onPress={canOpen ? openOrder : undefined}
     />
   );
 }

@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 
 import {Banner, Button, Screen, useBackHandler} from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {countImportedItems} from '../../../features/imports/importRequests';
 import {formatCount} from '../../../formatting';
 import {ITEM_NOUNS} from '../labels';
 import {PreviewOptions} from './PreviewOptions';
@@ -20,7 +21,7 @@ export function PreviewStep({
   const {kind} = draft.request;
   const {report, notices} = draft.preview;
   const offlineReason = useOfflineReason();
-  const itemCount = report.counts.created + report.counts.updated + report.counts.waiting;
+  const itemCount = countImportedItems(report.counts);
   useBackHandler(true, onBack);
 
   return (

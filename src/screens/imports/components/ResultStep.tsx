@@ -2,7 +2,7 @@ import {StackActions, useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 
 import {Button, IconTile, Screen, Stack, Text, useAnnouncement} from '../../../components';
-import type {ImportKind} from '../../../features/imports/importRequests';
+import {countImportedItems, type ImportKind} from '../../../features/imports/importRequests';
 import {formatCount} from '../../../formatting';
 import {navigateToTab} from '../../../navigation/navigateToTab';
 import type {ImportReport} from '../../../services/generatedApi';
@@ -38,7 +38,7 @@ function describeResult({kind, report: {counts}, hasFailed}: ResultStepProps): s
   if (hasFailed) {
     return 'The server had a problem. What is listed here was saved, and trying again adds nothing twice.';
   }
-  const summary = `${formatCount(counts.created, ITEM_NOUNS[kind])} added.`;
+  const summary = `${formatCount(countImportedItems(counts), ITEM_NOUNS[kind])} imported.`;
   return counts.waiting > 0
     ? `${summary} ${formatCount(counts.waiting, 'needs', 'need')} a product matched first.`
     : summary;
