@@ -27,7 +27,15 @@ export const socketEventsSchema = z
 type SocketEvents = z.output<typeof socketEventsSchema>;
 type EmittedEvents = {[Name in keyof SocketEvents]: (payload: SocketEvents[Name]) => void};
 
-export type SocketServer = Server<DefaultEventsMap, EmittedEvents, DefaultEventsMap, MemberAuth>;
+export type Broadcast = {
+  [Name in keyof SocketEvents]: [rooms: string[], name: Name, payload: SocketEvents[Name]];
+}[keyof SocketEvents];
+
+interface InterServerEvents {
+  broadcasts(broadcasts: Broadcast[]): void;
+}
+
+export type SocketServer = Server<DefaultEventsMap, EmittedEvents, InterServerEvents, MemberAuth>;
 
 export function getBusinessRoom(businessId: string): string {
   return `business:${businessId}`;

@@ -2,15 +2,18 @@ import type http from 'node:http';
 import {createAdapter} from '@socket.io/postgres-adapter';
 import {Server} from 'socket.io';
 import type {ServerContext} from '../context.ts';
+import {isForwardedCleartext} from '../http/isForwardedCleartext.ts';
+import {readAudit} from '../records/readRecords.ts';
 import {createAdapterPool} from './adapterPool.ts';
+import {buildBroadcasts} from './buildBroadcasts.ts';
 import type {ChangedRecords} from './ChangedRecords.ts';
 import {handleConnections} from './connections.ts';
-import {emitRecords} from './emitRecords.ts';
 import {
   getBusinessRoom,
   getDriversRoom,
   getMemberRoom,
   getSessionRoom,
+  type Broadcast,
   type SocketServer,
 } from './events.ts';
 
@@ -40,6 +43,8 @@ export function createRealtime(
   const adapterPool = createAdapterPool(context.config.DATABASE_URL);
   const io: SocketServer = new Server({
     serveClient: false,
+    allowRequest: (request, callback) =>
+      callback(null, !isForwardedCleartext(context.config, request)),
     maxHttpBufferSize: MAX_CLIENT_MESSAGE_BYTES,
     adapter: createAdapter(adapterPool, {
       payloadThreshold: NOTIFY_THRESHOLD_BYTES,
@@ -47,9 +52,34 @@ export function createRealtime(
     }),
   });
   handleConnections(io, context);
+  io.on('broadcasts', emitLocally);
+
+  function emitLocally(broadcasts: Broadcast[]): void {
+    for (const [rooms, name, payload] of broadcasts) {
+      io.local.to(rooms).emit(name, payload);
+    }
+  }
+
+  // One message to the other processes for all events, as each message costs a NOTIFY.
+  function emitEverywhere(broadcasts: Broadcast[]): void {
+    if (broadcasts.length > 0) {
+      emitLocally(broadcasts);
+      io.serverSideEmit('broadcasts', broadcasts);
+    }
+  }
+
+  async function publishAudit(businessId: string, auditId: string): Promise<void> {
+    const audit = await readAudit(context.database, businessId, auditId);
+    emitEverywhere([[[getBusinessRoom(businessId)], 'audit:updated', audit]]);
+  }
 
   return {
-    publishRecords: records => void emitRecords(io, context.database, records).catch(logError),
+    publishRecords(records) {
+      emitEverywhere(buildBroadcasts(records));
+      for (const auditId of records.auditIds) {
+        publishAudit(records.businessId, auditId).catch(logError);
+      }
+    },
     disconnectMember: memberId => io.in(getMemberRoom(memberId)).disconnectSockets(true),
     disconnectSession: sessionId => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
     disconnectBusiness: businessId =>
@@ -57,6 +87,8 @@ export function createRealtime(
     attachTo: httpServer => void io.attach(httpServer),
     async stop() {
       await io.close();
+      // The pool serves queries in order, so this one ends after every queued NOTIFY.
+      await adapterPool.query('select').catch(logError);
       await adapterPool.end();
     },
   };
