@@ -1,3 +1,4 @@
+import {expect} from '@playwright/test';
 import type {FakePrinterState} from '../dev/fakes/printer/FakePrinterTransport';
 import {getPrintedBarcodes, getPrintedLines} from '../dev/fakes/printer/printoutContent';
 import type {Phone} from './support/phone';
@@ -43,4 +44,6 @@ export async function openPrintSheet(phone: Phone, customerName: string): Promis
   await phone.openTab('Orders');
   await phone.getButton(new RegExp(customerName)).first().click();
   await phone.pressButton('Print');
+  // Clicking while the sheet slides in would make Playwright scroll the sheet's clipped container.
+  await expect(phone.getButton(/^Print (label|receipt)$/)).toBeInViewport({ratio: 1});
 }

@@ -1,7 +1,7 @@
 import {act, screen} from '@testing-library/react-native';
 import {Button} from '../components';
 import {signOut} from '../features/session';
-import {pressButton} from './testing/pressButton';
+import {pressButton} from '../testing/interactions';
 import {renderWithProviders} from '../testing/renderScreen';
 import {setPrintLabelWhenPacked} from './printerSettingsSlice';
 import {createPrinterTestStore} from './testing/createPrinterTestStore';

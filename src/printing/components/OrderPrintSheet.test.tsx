@@ -1,6 +1,6 @@
 import {fireEvent, screen, within} from '@testing-library/react-native';
 import type {Order} from '../../domain';
-import {pressButton} from '../testing/pressButton';
+import {pressButton} from '../../testing/interactions';
 import {renderScreen} from '../../testing/renderScreen';
 import {createPrinterTestStore, type PrinterTestOptions} from '../testing/createPrinterTestStore';
 import {renderSheet} from '../testing/renderSheet';

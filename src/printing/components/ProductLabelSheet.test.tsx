@@ -1,7 +1,7 @@
 import {fireEvent, screen} from '@testing-library/react-native';
 import {getPrintedBarcodes} from '../../../dev/fakes/printer/printoutContent';
 import {buildProduct} from '../../testing/factories';
-import {pressButton} from '../testing/pressButton';
+import {pressButton} from '../../testing/interactions';
 import {renderSheet} from '../testing/renderSheet';
 import {ProductLabelSheet} from './ProductLabelSheet';
 

@@ -77,6 +77,11 @@ export class PrintQueue {
     this.jobs.setValue([]);
   }
 
+  dispose(): void {
+    this.discardAllJobs();
+    this.connection.disconnect();
+  }
+
   private findJob(jobId: number): PrintJob | undefined {
     return this.getJobs().find(job => job.id === jobId);
   }

@@ -26,6 +26,9 @@ export function PrintQueueProvider({children}: {children: ReactNode}): ReactElem
     }
   }, [isSessionActive, queue]);
 
+  // Android can destroy the activity while the process, and its socket, live on.
+  useEffect(() => () => queue.dispose(), [queue]);
+
   return <PrintQueueContext value={queue}>{children}</PrintQueueContext>;
 }
 

@@ -46,6 +46,14 @@ export class PrinterConnection {
     this.scheduleIdleDisconnect();
   }
 
+  disconnect(): void {
+    this.cancelIdleDisconnect();
+    if (this.connectedDeviceId) {
+      this.disconnection = this.transport.disconnect(this.connectedDeviceId);
+      this.connectedDeviceId = null;
+    }
+  }
+
   private async open(deviceId: string, preamble: Uint8Array): Promise<void> {
     if (this.connectedDeviceId === deviceId) {
       try {
@@ -84,13 +92,5 @@ export class PrinterConnection {
   private cancelIdleDisconnect(): void {
     clearTimeout(this.idleTimer);
     this.unsubscribeFromAppState?.();
-  }
-
-  private disconnect(): void {
-    this.cancelIdleDisconnect();
-    if (this.connectedDeviceId) {
-      this.disconnection = this.transport.disconnect(this.connectedDeviceId);
-      this.connectedDeviceId = null;
-    }
   }
 }

@@ -6,7 +6,7 @@ import {
   type PrinterTestOptions,
 } from '../../printing/testing/createPrinterTestStore';
 import {getPrintedTexts} from '../../printing/testing/testPrinter';
-import {pressButton} from '../../printing/testing/pressButton';
+import {pressButton} from '../../testing/interactions';
 import {renderScreen} from '../../testing/renderScreen';
 
 async function renderPrinters(options: PrinterTestOptions = {}) {

@@ -66,7 +66,9 @@ export function usePrinterDiscovery(shouldScanWhenReady: boolean): PrinterDiscov
     if (shouldScanWhenReady) {
       void scanDevices();
     }
-    return () => void platform.printer.cancelDiscovery();
+    return () => {
+      void platform.printer.cancelDiscovery();
+    };
   }, [bluetoothStatus, platform, scanDevices, shouldScanWhenReady]);
 
   const nearbyDevices = discoveredDevices.filter(

@@ -114,11 +114,20 @@ describe('discovery', () => {
     expect(await getRejectionCode(transport.discoverDevices(jest.fn()))).toBe('discovery_failed');
   });
 
-  it('ends when the activity pauses', async () => {
+  it('fails at once when the activity pauses', async () => {
     nativeModule.startDiscovery.mockReturnValue(createPendingPromise());
     const discovery = transport.discoverDevices(jest.fn());
 
     jest.mocked(AppState.addEventListener).mock.lastCall?.[1]('background');
+
+    await expect(discovery).rejects.toMatchObject({code: 'discovery_failed'});
+  });
+
+  it('resolves at once when cancelled', async () => {
+    nativeModule.startDiscovery.mockReturnValue(createPendingPromise());
+    const discovery = transport.discoverDevices(jest.fn());
+
+    await transport.cancelDiscovery();
 
     await expect(discovery).resolves.toBeUndefined();
   });

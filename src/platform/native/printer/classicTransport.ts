@@ -1,4 +1,4 @@
-import {AppState} from 'react-native';
+import {AppState, type NativeEventSubscription} from 'react-native';
 import BluetoothClassic, {
   type BluetoothDevice,
   type StandardOptions,
@@ -102,21 +102,22 @@ export function createClassicTransport(): PrinterTransport {
   }
 
   async function discoverDevices(onDevice: (device: PrinterDevice) => void): Promise<void> {
+    let subscription: NativeEventSubscription | undefined;
     const discovery = new Promise<BluetoothDevice[]>((resolve, reject) => {
       resolveDiscovery = resolve;
       BluetoothClassic.startDiscovery().then(resolve, reject);
-    });
-    // startDiscovery never settles once the activity has paused.
-    const subscription = AppState.addEventListener('change', async appState => {
-      if (appState !== 'active') {
-        await cancelDiscovery();
-      }
+      // startDiscovery never settles once the activity has paused.
+      subscription = AppState.addEventListener('change', appState => {
+        if (appState !== 'active') {
+          reject(new Error('the activity paused during discovery'));
+        }
+      });
     });
     try {
       const devices = await awaitNativeCall(discovery, DISCOVERY_TIMEOUT_MS, 'discovery_failed');
       toPrinterDevices(devices).forEach(device => onDevice(device));
     } finally {
-      subscription.remove();
+      subscription?.remove();
     }
   }
 

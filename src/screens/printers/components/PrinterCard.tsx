@@ -26,7 +26,7 @@ export function PrinterCard({printer}: {printer: PrinterConfig}): ReactElement {
   const dispatch = useAppDispatch();
   return (
     <Card gap="lg">
-      <Row>
+      <Row gap="md">
         <IconTile icon="printer-pos-outline" tone="success" size={48} />
         <Stack gap="xxs" fill>
           <Text variant="subheading">{printer.name}</Text>

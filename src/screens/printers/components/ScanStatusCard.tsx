@@ -24,7 +24,7 @@ export function ScanStatusCard({scanStatus, hasOtherDevices}: ScanStatusCardProp
   if (isScanning || scanStatus === 'idle') {
     return (
       <Card>
-        <Row>
+        <Row gap="md">
           {isScanning && <ActivityIndicator aria-hidden color={colors.link} />}
           <Text color="muted" fill>
             {isScanning
