@@ -19,15 +19,15 @@ export function PrintJobStatus({job, onRetry, onDiscard}: PrintJobStatusProps): 
       <Row gap="lg">
         <Stack gap="sm" fill>
           <Text variant="bodyStrong">{`Sending: ${title}`}</Text>
-          <ProgressBar
-            value={sentCount}
-            max={documents.length}
-            label={`${sentCount} of ${documents.length} sent`}
-          />
+          {documents.length > 1 && (
+            <ProgressBar
+              value={sentCount}
+              max={documents.length}
+              label={`${sentCount} of ${documents.length} sent`}
+            />
+          )}
         </Stack>
-        {documents.length > 1 && (
-          <Button label="Stop" variant="secondary" size="small" onPress={() => onDiscard(job)} />
-        )}
+        <Button label="Stop" variant="secondary" size="small" onPress={() => onDiscard(job)} />
       </Row>
     );
   }
