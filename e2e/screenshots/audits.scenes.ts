@@ -1,0 +1,97 @@
+import {applyAudit, createAudit} from '../stockroomSteps';
+import {defineScenes, type Phone, type Scene, type SceneContext} from '../support';
+import {createShelfProducts, type ShelfProducts} from './stockroomData';
+
+type AuditContext = SceneContext & ShelfProducts & {auditId: string};
+
+/** The steps start on the counting view of an audit with three counts. */
+function defineAuditScene(name: string, steps: (context: AuditContext) => Promise<void>): Scene {
+  return {
+    name,
+    role: 'warehouse',
+    data: 'empty',
+    async steps(context) {
+      const products = await createShelfProducts(context.business);
+      const auditId = await createAudit(context.business, [
+        [products.tea, 1216],
+        [products.coffee, 15],
+        [products.honey, 54],
+      ]);
+      await context.phone.waitForText('3 products counted');
+      await context.phone.pressButton('Continue counting');
+      await steps({...context, ...products, auditId});
+    },
+  };
+}
+
+async function showUncountedProducts(phone: Phone): Promise<void> {
+  await phone.pressButton('Review');
+  await phone.page.getByRole('radio', {name: /^Not counted/}).click();
+}
+
+defineScenes('audits', [
+  {
+    name: 'list-empty',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone}) {
+      await phone.openDrawerItem('Stock audits');
+      await phone.waitForText('No audits yet');
+    },
+  },
+  {
+    name: 'count-empty',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      await createShelfProducts(business);
+      await phone.openDrawerItem('Stock audits');
+      await phone.pressButton('Start audit');
+      await phone.waitForText('Nothing counted yet');
+    },
+  },
+  defineAuditScene('list', async ({phone, business, bread}) => {
+    for (const type of ['audit.discard', 'audit.apply'] as const) {
+      await business.sendChanges([{type, audit_id: await createAudit(business, [[bread, 8]])}]);
+    }
+    await phone.pressButton('Back');
+    await phone.openDrawerItem('Stock audits');
+    await phone.waitForText(/1 difference/);
+  }),
+  defineAuditScene('count', async ({phone, honey}) => {
+    await phone.scanCode(honey.barcode);
+    await phone.waitForText('55 counted');
+  }),
+  defineAuditScene('find-product', ({phone}) => phone.pressButton('Find product')),
+  defineAuditScene('recount', async ({phone}) => {
+    await phone.pressButton(/^Wildflower honey/);
+    await phone.page.getByRole('radio', {name: 'Recount'}).click();
+  }),
+  defineAuditScene('review', ({phone}) => phone.pressButton('Review')),
+  defineAuditScene('not-counted', ({phone}) => showUncountedProducts(phone)),
+  defineAuditScene('count-as-zero', async ({phone}) => {
+    await showUncountedProducts(phone);
+    await phone.pressButton('Count these as zero');
+  }),
+  defineAuditScene('confirm-apply', async ({phone}) => {
+    await phone.pressButton('Review');
+    await phone.pressButton('Apply 2 changes');
+  }),
+  defineAuditScene('applied-offline', async ({phone}) => {
+    await phone.setOnline(false);
+    await phone.pressButton('Review');
+    await phone.pressButton('Apply 2 changes');
+    await phone.pressButton('Apply audit');
+    await phone.waitForText('Applied on this phone');
+  }),
+  defineAuditScene('applied-with-skipped', async ({phone, business, tea}) => {
+    await business.sendChanges([
+      {type: 'stock.adjust', product_id: tea.id, delta: 12, reason: 'received'},
+    ]);
+    await applyAudit(phone);
+  }),
+  defineAuditScene('discarded', async ({phone, business, auditId}) => {
+    await business.sendChanges([{type: 'audit.discard', audit_id: auditId}]);
+    await phone.waitForText('Audit discarded');
+  }),
+]);

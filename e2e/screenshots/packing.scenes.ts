@@ -1,0 +1,144 @@
+import type {Order} from '../../src/domain';
+import {cancelOrder, openPacking, UNLINKED_BARCODE} from '../stockroomSteps';
+import {defineScenes, type Phone, type Scene, type SceneContext} from '../support';
+import {createShelfProducts, createStartedOrder, type ShelfProducts} from './stockroomData';
+
+type PackingContext = SceneContext & ShelfProducts & {order: Order};
+
+/** The steps start on Pack & verify for a half-packed order. */
+function definePackingScene(
+  name: string,
+  steps: (context: PackingContext) => Promise<void>,
+  options: Partial<Scene> = {},
+): Scene {
+  return {
+    name,
+    role: 'admin',
+    data: 'empty',
+    ...options,
+    async steps(context) {
+      const products = await createShelfProducts(context.business);
+      const order = await createStartedOrder(context.business, products);
+      await openPacking(context.phone, order);
+      await steps({...context, ...products, order});
+    },
+  };
+}
+
+async function startFullPickList(phone: Phone): Promise<void> {
+  await phone.pressButton('Pick list');
+  await phone.pressButton('Select all');
+  await phone.pressButton(/^Pick \d+ orders$/);
+}
+
+defineScenes('packing', [
+  definePackingScene('scan-accepted', async ({phone, honey}) => {
+    await phone.scanCode(honey.barcode);
+    await phone.waitForText('2 more to scan');
+  }),
+  definePackingScene('unknown-code', async ({phone}) => {
+    await phone.scanCode(UNLINKED_BARCODE);
+    await phone.waitForText('Unknown code');
+  }),
+  definePackingScene(
+    'not-on-order',
+    async ({phone, tea}) => {
+      await phone.scanCode(tea.barcode);
+      await phone.waitForText('Not on this order');
+    },
+    {role: 'warehouse'},
+  ),
+  definePackingScene('one-too-many-offline', async ({phone, coffee}) => {
+    await phone.setOnline(false);
+    await phone.scanCode(coffee.barcode);
+    await phone.waitForText('One too many');
+  }),
+  definePackingScene('camera-denied', ({phone}) => phone.waitForText('Camera access is off'), {
+    launchOptions: {deniedPermissions: ['camera']},
+  }),
+  definePackingScene('link-code', async ({phone}) => {
+    await phone.scanCode(UNLINKED_BARCODE);
+    await phone.pressButton('Link to product');
+    await phone.page.getByRole('radio', {name: /sourdough/}).click();
+  }),
+  definePackingScene('quantity', async ({phone, honey}) => {
+    await phone.scanCode(honey.barcode);
+    await phone.pressButton('Enter quantity');
+  }),
+  definePackingScene('scan-first', ({phone}) => phone.pressButton(/^Wildflower honey/)),
+  definePackingScene('override', async ({phone}) => {
+    await phone.pressButton('Override');
+    await phone.page.getByRole('radio', {name: /^Missing/}).click();
+  }),
+  definePackingScene('edited', async ({phone, business, order}) => {
+    await business.sendChanges([
+      {type: 'order.update', order_id: order.id, version: order.version, note: 'No gift wrap.'},
+    ]);
+    await phone.waitForText(/just edited/);
+  }),
+  definePackingScene('packed', async ({phone, business, honey, tea, bread}) => {
+    const lines = [{product: tea, qty: 4}];
+    await business.createOrder({status: 'confirmed', customer_name: 'Corner Café', lines});
+    await phone.pressButton(`Tick one ${bread.name}`);
+    await phone.scanCode(honey.barcode);
+    await phone.pressButton('Enter quantity');
+    await phone.pressButton('All 3 packed');
+    await phone.pressButton('Mark packed');
+    await phone.waitForText('Order packed');
+  }),
+  definePackingScene('packed-short', async ({phone}) => {
+    await phone.pressButton('Override');
+    await phone.page.getByRole('radio', {name: /^Missing/}).click();
+    await phone.getField('Reason').fill('Shelf is empty');
+    await phone.pressButton('Override and mark packed');
+    await phone.waitForText('Stock may be wrong');
+  }),
+  definePackingScene('unpack', async ({phone, business, order}) => {
+    await cancelOrder(business, order.id);
+    await phone.waitForText('Order cancelled');
+  }),
+  {
+    name: 'cancelled',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      const order = await business.createOrder({status: 'packing'});
+      await phone.pressButton('Continue packing');
+      await cancelOrder(business, order.id);
+      await phone.waitForText('Order cancelled');
+    },
+  },
+  {
+    name: 'home-to-unpack',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      const order = await createStartedOrder(business, await createShelfProducts(business));
+      await business.createOrder({status: 'confirmed', customer_name: 'Corner Café'});
+      await cancelOrder(business, order.id);
+      await phone.waitForText(/^To unpack/);
+    },
+  },
+  {
+    name: 'pick-list-empty',
+    role: 'warehouse',
+    data: 'empty',
+    steps: ({phone}) => phone.openDrawerItem('Pick list'),
+  },
+  {
+    name: 'pick-list-orders',
+    role: 'warehouse',
+    async steps({phone}) {
+      await phone.pressButton('Pick list');
+      await phone.page.getByRole('checkbox').first().click();
+    },
+  },
+  {
+    name: 'pick-list',
+    role: 'warehouse',
+    async steps({phone}) {
+      await startFullPickList(phone);
+      await phone.page.getByRole('checkbox').first().click();
+    },
+  },
+]);
