@@ -40,7 +40,7 @@ export async function createAudit(
 
 /** Starts on the counting view. */
 export async function applyAudit(phone: Phone): Promise<void> {
-  await phone.pressButton('Review');
+  await phone.pressButton('Summary');
   await phone.pressButton(/^(Apply \d+ changes?|Finish audit)$/);
   await phone.pressButton('Apply audit');
   await phone.waitForText('Audit applied');

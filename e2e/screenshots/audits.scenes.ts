@@ -1,5 +1,5 @@
 import {applyAudit, createAudit} from '../stockroomSteps';
-import {defineScenes, type Phone, type Scene, type SceneContext} from '../support';
+import {defineScenes, expect, type Phone, type Scene, type SceneContext} from '../support';
 import {createShelfProducts, type ShelfProducts} from './stockroomData';
 
 type AuditContext = SceneContext & ShelfProducts & {auditId: string};
@@ -25,7 +25,7 @@ function defineAuditScene(name: string, steps: (context: AuditContext) => Promis
 }
 
 async function showUncountedProducts(phone: Phone): Promise<void> {
-  await phone.pressButton('Review');
+  await phone.pressButton('Summary');
   await phone.page.getByRole('radio', {name: /^Not counted/}).click();
 }
 
@@ -67,19 +67,19 @@ defineScenes('audits', [
     await phone.pressButton(/^Wildflower honey/);
     await phone.page.getByRole('radio', {name: 'Recount'}).click();
   }),
-  defineAuditScene('review', ({phone}) => phone.pressButton('Review')),
+  defineAuditScene('review', ({phone}) => phone.pressButton('Summary')),
   defineAuditScene('not-counted', ({phone}) => showUncountedProducts(phone)),
   defineAuditScene('count-as-zero', async ({phone}) => {
     await showUncountedProducts(phone);
     await phone.pressButton('Count these as zero');
   }),
   defineAuditScene('confirm-apply', async ({phone}) => {
-    await phone.pressButton('Review');
+    await phone.pressButton('Summary');
     await phone.pressButton('Apply 2 changes');
   }),
   defineAuditScene('applied-offline', async ({phone}) => {
     await phone.setOnline(false);
-    await phone.pressButton('Review');
+    await phone.pressButton('Summary');
     await phone.pressButton('Apply 2 changes');
     await phone.pressButton('Apply audit');
     await phone.waitForText('Applied on this phone');
@@ -89,6 +89,22 @@ defineScenes('audits', [
       {type: 'stock.adjust', product_id: tea.id, delta: 12, reason: 'received'},
     ]);
     await applyAudit(phone);
+  }),
+  defineAuditScene('failed-count', async ({phone, honey}) => {
+    await phone.page.route('**/changes', route => {
+      const {changes} = route.request().postDataJSON() as {changes: {id: string}[]};
+      const error = {code: 'not_found', message: 'product_id was not found'};
+      return route.fulfill({
+        json: {results: changes.map(({id}) => ({id, status: 'rejected', error}))},
+      });
+    });
+    await phone.scanCode(honey.barcode);
+    await phone.pressButton('Summary');
+    await expect(phone.getButton('Open Sync')).toBeVisible();
+  }),
+  defineAuditScene('confirm-discard', async ({phone}) => {
+    await phone.pressButton('Summary');
+    await phone.pressButton('Discard');
   }),
   defineAuditScene('discarded', async ({phone, business, auditId}) => {
     await business.sendChanges([{type: 'audit.discard', audit_id: auditId}]);

@@ -1,10 +1,11 @@
 import {createSelector} from '@reduxjs/toolkit';
-import type {Order, OrderLine} from '../../domain';
+import type {Member, Order, OrderLine} from '../../domain';
 import type {RootState} from '../../store';
 import {
   compareNewestFirst,
   createListSelector,
   selectCurrentMember,
+  selectMemberById,
   selectOrderById,
   selectOrderTable,
   selectProductTable,
@@ -30,6 +31,19 @@ export function selectOrderLine(
 
 export function selectOrderNote(state: RootState, orderId: string): string | null {
   return selectOrderById(state, orderId)?.note ?? null;
+}
+
+/** The member who started or finished packing the order, unless it is the signed-in member. */
+export function selectOtherPacker(
+  state: RootState,
+  orderId: string,
+  status: 'packing' | 'packed',
+): Member | undefined {
+  const order = selectOrderById(state, orderId);
+  const packerId = order && getPackerId(order, status);
+  return packerId === selectCurrentMember(state)?.id
+    ? undefined
+    : selectMemberById(state, packerId);
 }
 
 export const selectLinesByShelf = createSelector(

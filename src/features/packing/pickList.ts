@@ -1,5 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
-import {formatOrderNumber, sumByProduct, type Product} from '../../domain';
+import {formatOrderNumber, sumBy, sumByProduct, type Product} from '../../domain';
 import type {RootState} from '../../store';
 import {selectProductTable} from '../../sync';
 import {selectOrdersToPack} from '../home/homeSelectors';
@@ -48,6 +48,6 @@ export function selectIsPicked(state: RootState, {product, qty}: PickItem): bool
   return (state.pickList.pickedQtyByProductId[product.id] ?? 0) >= qty;
 }
 
-export function selectPickedItemCount(state: RootState): number {
-  return selectPickItems(state).filter(item => selectIsPicked(state, item)).length;
+export function selectPickedUnitCount(state: RootState): number {
+  return sumBy(selectPickItems(state), item => (selectIsPicked(state, item) ? item.qty : 0));
 }

@@ -7,18 +7,19 @@ import {
   createValidator,
   FormTextField,
   Row,
-  RowGroup,
   SegmentedControl,
   Sheet,
+  Text,
 } from '../../../components';
 import {MAX_STOCK_QTY} from '../../../domain';
 import {buildCountReset} from '../../../features/audits/auditActions';
 import {selectAuditCount} from '../../../features/audits/auditSelectors';
 import {buildTypedCount, COUNT_MODES, type CountMode} from '../../../features/audits/typedCount';
-import {formatNumber} from '../../../formatting';
-import {useAppStore} from '../../../store';
+import {formatShelf} from '../../../features/packing/shelfOrder';
+import {formatNumber, joinDetails} from '../../../formatting';
+import {useAppSelector, useAppStore} from '../../../store';
+import {selectProductById} from '../../../sync';
 import {useQueueChange} from '../../../sync/hooks';
-import {ShelfRow} from '../../components/ShelfRow';
 
 const MODE_OPTIONS = createOptions(COUNT_MODES, {edit: 'Edit', add: 'Add', recount: 'Recount'});
 
@@ -53,6 +54,7 @@ export function CountSheet({
 }: CountSheetProps): ReactElement {
   const store = useAppStore();
   const queueChange = useQueueChange();
+  const product = useAppSelector(state => selectProductById(state, productId));
   // Read once, so that units which another phone adds while the sheet is open are kept.
   const [count] = useState(() => selectAuditCount(store.getState(), auditId, productId));
   const [mode, setMode] = useState<CountMode>('edit');
@@ -85,7 +87,7 @@ export function CountSheet({
     <FormikProvider value={form}>
       <Sheet
         isOpen
-        title={count ? `${formatNumber(count.counted)} counted so far` : 'Enter count'}
+        title={product?.name ?? 'Enter count'}
         onClose={onClose}
         footer={
           <Row>
@@ -95,9 +97,13 @@ export function CountSheet({
             <Button label="Save count" fill onPress={form.submitForm} />
           </Row>
         }>
-        <RowGroup>
-          <ShelfRow productId={productId} />
-        </RowGroup>
+        <Text variant="caption" color="muted">
+          {joinDetails(
+            formatShelf(product),
+            product?.sku,
+            count && `${formatNumber(count.counted)} counted so far`,
+          )}
+        </Text>
         {count && (
           <SegmentedControl
             label="Kind of change"

@@ -42,7 +42,7 @@ export function CountView({
             variant="secondary"
             onPress={() => setIsSearching(true)}
           />
-          <Button label="Review" fill onPress={onReview} />
+          <Button label="Summary" fill onPress={onReview} />
         </Row>
       }>
       <CountScanner

@@ -9,7 +9,7 @@ const audit = buildAudit({counts: [buildAuditCount(coffee, {counted: 4})]});
 
 async function renderReview(options?: RenderOptions): Promise<RenderedApp> {
   const app = await renderAuditScreen(audit, options);
-  await pressButton('Review');
+  await pressButton('Summary');
   return app;
 }
 
@@ -24,7 +24,7 @@ it('includes the unscanned units of a confirmed order in expected', async () => 
   await renderAuditScreen(buildAudit(), {orders: [order]});
   await scanWithHardware(coffee.sku);
 
-  await pressButton('Review');
+  await pressButton('Summary');
 
   expect(screen.getByLabelText(/Expected 8/)).toBeOnTheScreen();
 });
@@ -44,7 +44,7 @@ it("disables Apply while one of this phone's counts has failed", async () => {
   server.answerChanges(() => ({status: 'rejected', code: 'not_found'}));
   await scanWithHardware(oats.sku);
 
-  await pressButton('Review');
+  await pressButton('Summary');
 
   expect(screen.getByRole('button', {name: 'Apply 1 change'})).toBeDisabled();
   expect(screen.getByRole('button', {name: 'Open Sync'})).toBeOnTheScreen();

@@ -24,7 +24,7 @@ export function ReviewView({auditId, onCountMore, onCountCleared}: ReviewViewPro
 
   return (
     <Screen
-      title="Review"
+      title="Summary"
       layout="fixed"
       onLeadingPress={onCountMore}
       headerActions={<DiscardButton auditId={auditId} />}

@@ -28,4 +28,6 @@ export function OutcomeHeading({icon, tone, title, message}: OutcomeHeadingProps
   );
 }
 
-const styles = StyleSheet.create({heading: {flexGrow: 1, paddingHorizontal: spacing.lg}});
+const styles = StyleSheet.create({
+  heading: {flexGrow: 1, paddingHorizontal: spacing.lg, paddingBottom: spacing.sm},
+});

@@ -1,11 +1,11 @@
 import type {ReactElement} from 'react';
-import {Row, Screen, useAnnouncement} from '../../../components';
+import {Banner, Row, Screen, useAnnouncement} from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
+import {useFormatter} from '../../../features/business/useFormatter';
 import {countUnits} from '../../../features/orders/orderStatistics';
-import {getPackerId} from '../../../features/packing/packingProgress';
+import {selectOtherPacker} from '../../../features/packing/packingSelectors';
 import {formatCount, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
-import {selectCurrentMember, selectMemberById} from '../../../sync';
 import {PrintButton} from '../../orders/components/PrintButton';
 import {MissingProductsCard} from './MissingProductsCard';
 import {NextOrderButton} from './NextOrderButton';
@@ -23,9 +23,9 @@ export function PackedView({
   missingProductIds,
   onCountStarted,
 }: PackedViewProps): ReactElement {
-  const member = useAppSelector(selectCurrentMember);
-  const packer = useAppSelector(state => selectMemberById(state, getPackerId(order, 'packed')));
-  const title = packer && packer.id !== member?.id ? `Packed by ${packer.name}` : 'Order packed';
+  const {formatMoney} = useFormatter();
+  const packer = useAppSelector(state => selectOtherPacker(state, order.id, 'packed'));
+  const title = packer ? `Packed by ${packer.name}` : 'Order packed';
   useAnnouncement(title);
 
   return (
@@ -52,6 +52,13 @@ export function PackedView({
       />
       {missingProductIds.length > 0 && (
         <MissingProductsCard productIds={missingProductIds} onCountStarted={onCountStarted} />
+      )}
+      {order.amount_due_cents < 0 && (
+        <Banner
+          tone="warning"
+          icon="cash-refund"
+          message={`A refund of ${formatMoney(-order.amount_due_cents)} is due to the customer.`}
+        />
       )}
       <NextOrderPreview />
     </Screen>

@@ -1,9 +1,17 @@
 import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {Button, GroupedRow, List, Row, Screen, SectionHeader} from '../../../components';
+import {
+  Button,
+  EmptyState,
+  GroupedRow,
+  List,
+  Row,
+  Screen,
+  SectionHeader,
+} from '../../../components';
 import {sumBy} from '../../../domain';
 import {
-  selectPickedItemCount,
+  selectPickedUnitCount,
   selectPickItems,
   selectPickListOrders,
   type PickItem,
@@ -32,7 +40,7 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
   const startPacking = useStartPacking();
   const orders = useAppSelector(selectPickListOrders);
   const items = useAppSelector(selectPickItems);
-  const pickedCount = useAppSelector(selectPickedItemCount);
+  const pickedCount = useAppSelector(selectPickedUnitCount);
   const firstOrder = orders.find(order => order.status === 'confirmed') ?? orders[0];
   const unitCount = sumBy(items, item => item.qty);
 
@@ -69,9 +77,12 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
         </Row>
       }>
       <ProgressHeader
-        title={joinDetails(formatCount(orders.length, 'order'), formatCount(unitCount, 'item'))}
+        title={joinDetails(
+          formatCount(orders.length, 'order'),
+          formatCount(items.length, 'product'),
+        )}
         value={pickedCount}
-        max={items.length}
+        max={unitCount}
         suffix="picked"
       />
       <List
@@ -79,6 +90,14 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
         keyExtractor={item => item.product.id}
         onRefresh={refresh}
         renderItem={renderItem}
+        ListEmptyComponent={
+          <EmptyState
+            icon="check-all"
+            tone="success"
+            title="Nothing left to pick"
+            message="Every item of these orders has been scanned."
+          />
+        }
         contentContainerStyle={styles.list}
       />
     </Screen>

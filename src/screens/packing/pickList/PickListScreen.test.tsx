@@ -55,7 +55,7 @@ it('omits the orders that were not chosen', async () => {
 
   await pressButton('Pick 1 order');
 
-  expect(screen.getByText('1 order · 3 items')).toBeOnTheScreen();
+  expect(screen.getByText('1 order · 1 product')).toBeOnTheScreen();
 });
 
 it('starts a new list without the ticks of the previous one', async () => {

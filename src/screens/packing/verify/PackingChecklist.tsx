@@ -1,12 +1,12 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {memo, useImperativeHandle, useRef, type Ref} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {shallowEqual} from 'react-redux';
-import {Banner, GroupedRow, List} from '../../../components';
-import {selectLinesByShelf, selectOrderNote} from '../../../features/packing/packingSelectors';
+import {GroupedRow, List} from '../../../components';
+import {selectLinesByShelf} from '../../../features/packing/packingSelectors';
 import {useAppSelector} from '../../../store';
 import {useRefresh} from '../../../sync/hooks';
-import {spacing} from '../../../theme';
+import {ChecklistNotices} from './ChecklistNotices';
 import {PackingLineRow} from './PackingLineRow';
 
 /** Where a scanned row comes to rest, from 0 (top) to 1, so that the next rows are in view. */
@@ -26,7 +26,6 @@ interface PackingChecklistProps {
 export const PackingChecklist = memo(({orderId, onEditLine, ref}: PackingChecklistProps) => {
   const refresh = useRefresh();
   const listRef = useRef<FlashListRef<string>>(null);
-  const note = useAppSelector(state => selectOrderNote(state, orderId));
   const lineIds = useAppSelector(
     state => selectLinesByShelf(state, orderId).map(line => line.id),
     shallowEqual,
@@ -52,19 +51,10 @@ export const PackingChecklist = memo(({orderId, onEditLine, ref}: PackingCheckli
           <PackingLineRow orderId={orderId} lineId={lineId} onEdit={onEditLine} />
         </GroupedRow>
       )}
-      ListHeaderComponent={
-        note ? (
-          <View style={styles.note}>
-            <Banner tone="warning" icon="note-text-outline" message={note} />
-          </View>
-        ) : null
-      }
+      ListHeaderComponent={<ChecklistNotices orderId={orderId} />}
       contentContainerStyle={styles.list}
     />
   );
 });
 
-const styles = StyleSheet.create({
-  list: {paddingTop: 0},
-  note: {paddingBottom: spacing.md},
-});
+const styles = StyleSheet.create({list: {paddingTop: 0}});

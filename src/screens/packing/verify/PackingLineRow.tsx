@@ -1,6 +1,5 @@
-import {memo, type ReactElement} from 'react';
-import Animated, {ZoomIn} from 'react-native-reanimated';
-import {IconButton, IconTile, Text} from '../../../components';
+import {memo} from 'react';
+import {IconButton, Text} from '../../../components';
 import {isLinePacked} from '../../../domain';
 import {buildPack} from '../../../features/packing/packingActions';
 import {canTickByHand} from '../../../features/packing/packingProgress';
@@ -11,6 +10,7 @@ import {useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
 import {useQueueChange} from '../../../sync/hooks';
 import {ShelfRow} from '../../components/ShelfRow';
+import {PackedTile} from './PackedTile';
 
 interface PackingLineRowProps {
   orderId: string;
@@ -50,7 +50,8 @@ export const PackingLineRow = memo(({orderId, lineId, onEdit}: PackingLineRowPro
       control={
         canTickByHand(product) && (
           <IconButton
-            icon="plus-circle"
+            icon="plus"
+            variant="outlined"
             label={`Tick one ${line.name}`}
             color="link"
             isDisabled={isPacked}
@@ -62,11 +63,3 @@ export const PackingLineRow = memo(({orderId, lineId, onEdit}: PackingLineRowPro
     />
   );
 });
-
-function PackedTile(): ReactElement {
-  return (
-    <Animated.View entering={ZoomIn.duration(180)}>
-      <IconTile icon="check-bold" tone="success" />
-    </Animated.View>
-  );
-}
