@@ -52,6 +52,6 @@ defineScenes('scan', [
   defineScanScene('order-offline', async ({phone}) => {
     await phone.setOnline(false);
     await phone.scanCode('ORD-1047');
-    await phone.waitForText("Order isn't on this phone");
+    await phone.waitForText('Not on this phone');
   }),
 ]);

@@ -25,7 +25,7 @@ export function LookupPanel({lookup, onLookUp, onClose}: LookupPanelProps): Reac
         <LookupHeading
           leading={<IconTile icon="magnify" size={48} />}
           title="Finding the order…"
-          detail={lookup.labelCode}
+          detail={lookup.orderNumber}
           onClose={onClose}
         />
       );
@@ -34,7 +34,7 @@ export function LookupPanel({lookup, onLookUp, onClose}: LookupPanelProps): Reac
         <LookupHeading
           leading={<IconTile icon="receipt-text-remove-outline" tone="danger" size={48} />}
           title="Order not found"
-          detail={`None of your orders has the label ${lookup.labelCode}.`}
+          detail={`Your business has no order ${lookup.orderNumber}.`}
           onClose={onClose}
         />
       );
@@ -43,10 +43,10 @@ export function LookupPanel({lookup, onLookUp, onClose}: LookupPanelProps): Reac
         <>
           <LookupHeading
             leading={<IconTile icon="cloud-off-outline" tone="warning" size={48} />}
-            title="Order isn't on this phone"
+            title="Not on this phone"
             detail={
               isConnectionError(lookup.error)
-                ? `Connect to look up ${lookup.labelCode}.`
+                ? `Connect to look up ${lookup.orderNumber}.`
                 : getErrorText(lookup.error)
             }
             onClose={onClose}

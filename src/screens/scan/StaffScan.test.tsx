@@ -68,7 +68,7 @@ describe('an order label', () => {
 
     await scanWithHardware('ORD-1047');
 
-    expect(screen.getByText('Connect to look up ORD-1047.')).toBeOnTheScreen();
+    expect(screen.getByText('Connect to look up #1047.')).toBeOnTheScreen();
   });
 });
 

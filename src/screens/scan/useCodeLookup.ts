@@ -9,8 +9,8 @@ import {selectProductByCode} from '../../sync';
 export type Lookup =
   | {kind: 'product'; productId: string}
   | {kind: 'unknown_code'; barcode: string}
-  | {kind: 'order_loading' | 'order_not_found'; labelCode: string}
-  | {kind: 'order_failed'; labelCode: string; error: unknown};
+  | {kind: 'order_loading' | 'order_not_found'; orderNumber: string}
+  | {kind: 'order_failed'; orderNumber: string; labelCode: string; error: unknown};
 
 interface CodeLookup {
   lookup: Lookup | null;
@@ -36,7 +36,8 @@ export function useCodeLookup(): CodeLookup {
   };
 
   const openOrder = async (label: OrderLabel, labelCode: string) => {
-    const loading: Lookup = {kind: 'order_loading', labelCode};
+    const orderNumber = `#${'number' in label ? label.number : label.reference}`;
+    const loading: Lookup = {kind: 'order_loading', orderNumber};
     showLookup(loading);
     const {order, error} = await dispatch(findOrderByLabel(label, labelCode));
     // A slow answer must not replace a later scan, or open an order over another screen.
@@ -49,9 +50,9 @@ export function useCodeLookup(): CodeLookup {
       showLookup(null, 'success');
       navigation.navigate('OrderDetail', {orderId: order.id});
     } else if (error) {
-      showLookup({kind: 'order_failed', labelCode, error}, 'error');
+      showLookup({kind: 'order_failed', orderNumber, labelCode, error}, 'error');
     } else {
-      showLookup({kind: 'order_not_found', labelCode}, 'error');
+      showLookup({kind: 'order_not_found', orderNumber}, 'error');
     }
   };
 

@@ -24,7 +24,7 @@ export function ToUnpackSection(): ReactElement | null {
             key={order.id}
             title={order.customer_name}
             subtitle={joinDetails(
-              `${formatOrderNumber(order)} cancelled`,
+              formatOrderNumber(order),
               `${formatCount(countPackedUnits(order.lines), 'item')} to put back`,
             )}
             leading={<IconTile icon="package-variant-remove" tone="warning" />}

@@ -7,13 +7,17 @@ import {useAppDispatch, useAppSelector} from '../../../store';
 
 const MAX_NAMED_ORDER_COUNT = 3;
 
-function describeOrders({orderQtys}: PickItem): string {
-  if (orderQtys.length > MAX_NAMED_ORDER_COUNT) {
-    return `For ${formatCount(orderQtys.length, 'order')}`;
+function describeItem({product, orderQtys}: PickItem): string {
+  if (orderQtys.length === 1) {
+    return joinDetails(product.sku, orderQtys[0]?.orderNumber);
   }
-  return joinDetails(
-    ...orderQtys.map(({orderNumber, qty}) => `${formatNumber(qty)}\u00A0for\u00A0${orderNumber}`),
+  if (orderQtys.length > MAX_NAMED_ORDER_COUNT) {
+    return joinDetails(product.sku, formatCount(orderQtys.length, 'order'));
+  }
+  const shares = orderQtys.map(
+    ({orderNumber, qty}) => `${formatNumber(qty)}\u00A0for\u00A0${orderNumber}`,
   );
+  return `${product.sku}\n${joinDetails(...shares)}`;
 }
 
 export const PickItemRow = memo(({item}: {item: PickItem}) => {
@@ -26,7 +30,7 @@ export const PickItemRow = memo(({item}: {item: PickItem}) => {
     <CheckboxRow
       title={product.name}
       titleColor={color}
-      subtitle={`${product.sku}\n${describeOrders(item)}`}
+      subtitle={describeItem(item)}
       leading={!isCompact && <ProductTile name={product.name} />}
       trailing={
         <Text variant="heading" color={color}>

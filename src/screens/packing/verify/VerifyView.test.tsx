@@ -1,6 +1,12 @@
 import {act, screen} from '@testing-library/react-native';
 import {scanWithHardware, sendHardwareKeys} from '../../../scanning/testing/hardwareScanner';
-import {buildOrderLine, buildProduct, flushPromises} from '../../../testing';
+import {
+  buildMember,
+  buildOrderLine,
+  buildProduct,
+  buildStatusEvent,
+  flushPromises,
+} from '../../../testing';
 import {fillField, pressButton, pressControl} from '../../../testing/interactions';
 import {createRenderSpy} from '../../components/testing/renderSpy';
 import {
@@ -28,6 +34,15 @@ describe('checklist', () => {
     await renderPackScreen(buildPackingOrder({note: 'Wrap the jars'}));
 
     expect(screen.getByText('Wrap the jars')).toBeOnTheScreen();
+  });
+
+  it('names another member who started the order', async () => {
+    const packer = buildMember({name: 'Second packer'});
+    const events = [buildStatusEvent({to_status: 'packing', member_id: packer.id})];
+
+    await renderPackScreen(buildPackingOrder({events}), {members: [packer]});
+
+    expect(screen.getByText(/^Started by Second packer/)).toBeOnTheScreen();
   });
 
   it('ticks a product without a barcode by hand', async () => {
