@@ -25,7 +25,6 @@ export const socketEventsSchema = z
   .meta({id: 'SocketEvents', description: 'The payload of each Socket.IO event, by event name'});
 
 type SocketEvents = z.output<typeof socketEventsSchema>;
-type EmittedEvents = {[Name in keyof SocketEvents]: (payload: SocketEvents[Name]) => void};
 
 export type Broadcast = {
   [Name in keyof SocketEvents]: [rooms: string[], name: Name, payload: SocketEvents[Name]];
@@ -35,7 +34,12 @@ interface InterServerEvents {
   broadcasts(broadcasts: Broadcast[]): void;
 }
 
-export type SocketServer = Server<DefaultEventsMap, EmittedEvents, InterServerEvents, MemberAuth>;
+export type SocketServer = Server<
+  DefaultEventsMap,
+  DefaultEventsMap,
+  InterServerEvents,
+  MemberAuth
+>;
 
 export function getBusinessRoom(businessId: string): string {
   return `business:${businessId}`;
