@@ -46,6 +46,7 @@ const TEXTS_BY_INVALID_FIELD: Record<string, string> = {
   payments: `An order can have up to ${MAX_ORDER_PAYMENT_COUNT} payments`,
   proofs: `An order can have up to ${MAX_ORDER_PROOF_COUNT} proofs of delivery`,
   reason: 'Give a reason',
+  time_zone: 'Choose your time zone',
   total_cents: 'The order total is too large',
 };
 

@@ -14,6 +14,15 @@ function selectDueBusinesses(database: Database) {
     );
 }
 
+/** pg-boss has no API that finds jobs by their data. */
+async function deleteJobsMentioning(database: Database, businessId: string): Promise<void> {
+  for (const tableName of ['pgboss.job', 'pgboss.archive']) {
+    await sql`delete from ${sql.table(tableName)} where strpos(data::text, ${businessId}) > 0`.execute(
+      database,
+    );
+  }
+}
+
 /** Returns false if the request was withdrawn before the row was locked. */
 function deleteBusinessIfDue(database: Database, businessId: string): Promise<boolean> {
   return database.transaction().execute(async transaction => {
@@ -32,6 +41,7 @@ function deleteBusinessIfDue(database: Database, businessId: string): Promise<bo
       .where('members.business_id', '=', businessId)
       .where('members.status', '=', 'active')
       .execute();
+    await deleteJobsMentioning(transaction, businessId);
     // Every table of a business, photos included, cascades from this row.
     await transaction.deleteFrom('businesses').where('id', '=', businessId).execute();
     return true;

@@ -46,8 +46,8 @@ interface RouteOptions {
   isRateLimited?: boolean;
   /** Size limit of the body or uploaded file. */
   maxBodyBytes?: number;
-  /** Reads a body of these content types into `content`. */
-  rawBody?: {contentTypes: string[]};
+  /** Reads a body of these content types into `content`. `schema` only documents it. */
+  rawBody?: {contentTypes: string[]; schema?: z.ZodType};
   /** Reads one multipart file into `content`. `body` validates the other form fields. */
   upload?: {fieldName: string};
 }

@@ -32,7 +32,9 @@ function describeRequestBody({body, rawBody, upload}: Route): ZodRequestBody | u
   if (rawBody) {
     return {
       required: true,
-      content: Object.fromEntries(rawBody.contentTypes.map(type => [type, {schema: binarySchema}])),
+      content: Object.fromEntries(
+        rawBody.contentTypes.map(type => [type, {schema: rawBody.schema ?? binarySchema}]),
+      ),
     };
   }
   return body && {required: true, content: {'application/json': {schema: body}}};

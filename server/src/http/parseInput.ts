@@ -16,5 +16,8 @@ export function parseInput<Schema extends z.ZodType>(
     .slice(0, MAX_REPORTED_ISSUE_COUNT)
     .map(issue => ({path: issue.path.join('.'), message: issue.message}));
   const descriptions = issues.map(({path, message}) => (path ? `${path}: ${message}` : message));
-  throw new DomainError('validation_failed', descriptions.join('; '), {issues});
+  throw new DomainError('validation_failed', descriptions.join('; '), {
+    field: issues[0]?.path,
+    issues,
+  });
 }

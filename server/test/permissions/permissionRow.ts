@@ -50,6 +50,8 @@ export interface PermissionRow {
   namesRecord?: boolean;
   /** The request names a record of a third business, so every allowed role expects `not_found`. */
   namesForeignRecord?: boolean;
+  /** A refusal is stored for the business to see, so its rows are expected to change. */
+  recordsRefusal?: boolean;
   /** Overrides the expected outcome for single callers. */
   exceptions?: Partial<Record<CallerName, Outcome>>;
   /** Creates the records that a valid request needs, and returns that request. */

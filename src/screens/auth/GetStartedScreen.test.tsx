@@ -35,6 +35,15 @@ test('opens the new business when only the response was lost', async () => {
   expect(selectSessionStatus(store.getState())).toBe('active');
 });
 
+test("asks for a time zone when the server refuses the phone's", async () => {
+  const {server} = await renderScreen('GetStarted', {session});
+  server.respondWithError('POST /business', 'validation_failed', {field: 'time_zone'});
+
+  await submitBusiness();
+
+  expect(await screen.findByRole('button', {name: /^Time zone/})).toBeEnabled();
+});
+
 test('starts at a pending invite', async () => {
   await renderScreen('GetStarted', {
     session,

@@ -106,6 +106,7 @@ export const rows: PermissionRow[] = [
   {
     subject: 'receiveWooCommerceWebhook',
     variant: 'unsigned',
+    recordsRefusal: true,
     allowed: 'anyone',
     exceptions: ALL_UNAUTHENTICATED,
     async arrange(fixture) {

@@ -5,8 +5,10 @@ import {Button} from '../../../components';
 import {enterBusiness} from '../../../features/account/enterBusiness';
 import {businessNameSchema, createRequiredSchema} from '../../../features/account/fieldSchemas';
 import {useRequestForm} from '../../../features/account/useRequestForm';
+import {toApiError} from '../../../services/apiError';
 import {useCreateBusinessMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
+import {TimeZoneField} from '../../settings/components/TimeZoneField';
 import {BusinessNameField, CurrencyField} from './BusinessFields';
 import {FormErrorBanner} from './FormErrorBanner';
 
@@ -15,21 +17,26 @@ const schema = Joi.object({
   currency: createRequiredSchema('Choose a currency'),
 });
 
+function getPhoneTimeZone(): string {
+  return new Intl.DateTimeFormat().resolvedOptions().timeZone;
+}
+
 export function CreateBusinessForm(): ReactElement {
   const dispatch = useAppDispatch();
-  const [createBusiness] = useCreateBusinessMutation();
+  const [createBusiness, {error}] = useCreateBusinessMutation();
+  const [phoneTimeZone] = useState(getPhoneTimeZone);
   const form = useRequestForm({
-    initialValues: {name: '', currency: ''},
+    initialValues: {name: '', currency: '', time_zone: phoneTimeZone},
     schema,
-    sendRequest(values) {
-      const body = {...values, time_zone: new Intl.DateTimeFormat().resolvedOptions().timeZone};
-      return dispatch(enterBusiness(createBusiness({body}).unwrap()));
-    },
+    sendRequest: body => dispatch(enterBusiness(createBusiness({body}).unwrap())),
   });
+  // A phone can report a bare offset, or a zone that is newer than the server's data.
+  const isTimeZoneRefused = toApiError(error).details?.field === 'time_zone';
   return (
     <FormikProvider value={form}>
       <BusinessNameField />
       <CurrencyField />
+      {isTimeZoneRefused && <TimeZoneField />}
       <FormErrorBanner />
       <Button label="Create business" onPress={form.submitForm} />
     </FormikProvider>
