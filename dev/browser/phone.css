@@ -45,6 +45,11 @@ body > div[style*='safe-area-inset'] {
   visibility: hidden;
 }
 
+/* A browser scrolls a clipping view to reveal a focused child, which displaces an opening sheet. */
+#root div[style*='overflow: hidden'] {
+  overflow: clip !important;
+}
+
 /* The filter draws the glyphs in black or white, whichever contrasts with the screen below. */
 .system-bar {
   position: fixed;
