@@ -2,11 +2,7 @@ import {baseApi as api} from './baseApi';
 const injectedRtkApi = api.injectEndpoints({
   endpoints: build => ({
     pushChanges: build.mutation<PushChangesApiResponse, PushChangesApiArg>({
-      query: queryArg => ({
-        url: `/changes`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/changes`, method: 'POST', body: queryArg.body}),
     }),
     transitionOrder: build.mutation<TransitionOrderApiResponse, TransitionOrderApiArg>({
       query: queryArg => ({
@@ -56,9 +52,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getOrder: build.query<GetOrderApiResponse, GetOrderApiArg>({
-      query: queryArg => ({
-        url: `/orders/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: queryArg => ({url: `/orders/${encodeURIComponent(String(queryArg.id))}`}),
     }),
     listStockMovements: build.query<ListStockMovementsApiResponse, ListStockMovementsApiArg>({
       query: queryArg => ({
@@ -79,28 +73,16 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     getAudit: build.query<GetAuditApiResponse, GetAuditApiArg>({
-      query: queryArg => ({
-        url: `/audits/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: queryArg => ({url: `/audits/${encodeURIComponent(String(queryArg.id))}`}),
     }),
     importProducts: build.mutation<ImportProductsApiResponse, ImportProductsApiArg>({
-      query: queryArg => ({
-        url: `/imports/products`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/imports/products`, method: 'POST', body: queryArg.body}),
     }),
     importOrders: build.mutation<ImportOrdersApiResponse, ImportOrdersApiArg>({
-      query: queryArg => ({
-        url: `/imports/orders`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/imports/orders`, method: 'POST', body: queryArg.body}),
     }),
     getImport: build.query<GetImportApiResponse, GetImportApiArg>({
-      query: queryArg => ({
-        url: `/imports/${encodeURIComponent(String(queryArg.id))}`,
-      }),
+      query: queryArg => ({url: `/imports/${encodeURIComponent(String(queryArg.id))}`}),
     }),
     listChannelConnections: build.query<
       ListChannelConnectionsApiResponse,
@@ -112,11 +94,7 @@ const injectedRtkApi = api.injectEndpoints({
       CreateChannelConnectionApiResponse,
       CreateChannelConnectionApiArg
     >({
-      query: queryArg => ({
-        url: `/channel-connections`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/channel-connections`, method: 'POST', body: queryArg.body}),
     }),
     replaceChannelSecret: build.mutation<
       ReplaceChannelSecretApiResponse,
@@ -137,11 +115,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     sendChannelOrder: build.mutation<SendChannelOrderApiResponse, SendChannelOrderApiArg>({
-      query: queryArg => ({
-        url: `/channel-orders`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/channel-orders`, method: 'POST', body: queryArg.body}),
     }),
     receiveWooCommerceWebhook: build.mutation<
       ReceiveWooCommerceWebhookApiResponse,
@@ -160,21 +134,13 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({url: `/orders-to-match/count`}),
     }),
     matchProduct: build.mutation<MatchProductApiResponse, MatchProductApiArg>({
-      query: queryArg => ({
-        url: `/orders-to-match/matches`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/orders-to-match/matches`, method: 'POST', body: queryArg.body}),
     }),
     createUnmatchedProducts: build.mutation<
       CreateUnmatchedProductsApiResponse,
       CreateUnmatchedProductsApiArg
     >({
-      query: queryArg => ({
-        url: `/orders-to-match/products`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/orders-to-match/products`, method: 'POST', body: queryArg.body}),
     }),
     discardWaitingOrder: build.mutation<DiscardWaitingOrderApiResponse, DiscardWaitingOrderApiArg>({
       query: queryArg => ({
@@ -203,60 +169,28 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({url: `/health`}),
     }),
     signUp: build.mutation<SignUpApiResponse, SignUpApiArg>({
-      query: queryArg => ({
-        url: `/auth/signup`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/signup`, method: 'POST', body: queryArg.body}),
     }),
     logIn: build.mutation<LogInApiResponse, LogInApiArg>({
-      query: queryArg => ({
-        url: `/auth/login`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/login`, method: 'POST', body: queryArg.body}),
     }),
     refreshTokens: build.mutation<RefreshTokensApiResponse, RefreshTokensApiArg>({
-      query: queryArg => ({
-        url: `/auth/refresh`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/refresh`, method: 'POST', body: queryArg.body}),
     }),
     logOut: build.mutation<LogOutApiResponse, LogOutApiArg>({
-      query: queryArg => ({
-        url: `/auth/logout`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/logout`, method: 'POST', body: queryArg.body}),
     }),
     sendMagicLink: build.mutation<SendMagicLinkApiResponse, SendMagicLinkApiArg>({
-      query: queryArg => ({
-        url: `/auth/magic`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/magic`, method: 'POST', body: queryArg.body}),
     }),
     verifyMagicLink: build.mutation<VerifyMagicLinkApiResponse, VerifyMagicLinkApiArg>({
-      query: queryArg => ({
-        url: `/auth/magic/verify`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/magic/verify`, method: 'POST', body: queryArg.body}),
     }),
     sendPasswordReset: build.mutation<SendPasswordResetApiResponse, SendPasswordResetApiArg>({
-      query: queryArg => ({
-        url: `/auth/reset`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/reset`, method: 'POST', body: queryArg.body}),
     }),
     resetPassword: build.mutation<ResetPasswordApiResponse, ResetPasswordApiArg>({
-      query: queryArg => ({
-        url: `/auth/reset/verify`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/auth/reset/verify`, method: 'POST', body: queryArg.body}),
     }),
     getLinkPage: build.query<GetLinkPageApiResponse, GetLinkPageApiArg>({
       query: queryArg => ({
@@ -270,18 +204,10 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({url: `/me`}),
     }),
     updateAccount: build.mutation<UpdateAccountApiResponse, UpdateAccountApiArg>({
-      query: queryArg => ({
-        url: `/me`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/me`, method: 'PATCH', body: queryArg.body}),
     }),
     changePassword: build.mutation<ChangePasswordApiResponse, ChangePasswordApiArg>({
-      query: queryArg => ({
-        url: `/me/password`,
-        method: 'PUT',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/me/password`, method: 'PUT', body: queryArg.body}),
     }),
     sendEmailConfirmation: build.mutation<
       SendEmailConfirmationApiResponse,
@@ -290,35 +216,19 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({url: `/me/confirmation`, method: 'POST'}),
     }),
     confirmEmail: build.mutation<ConfirmEmailApiResponse, ConfirmEmailApiArg>({
-      query: queryArg => ({
-        url: `/me/confirmation/verify`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/me/confirmation/verify`, method: 'POST', body: queryArg.body}),
     }),
     logOutEverywhere: build.mutation<LogOutEverywhereApiResponse, LogOutEverywhereApiArg>({
       query: () => ({url: `/me/sessions`, method: 'DELETE'}),
     }),
     deleteAccount: build.mutation<DeleteAccountApiResponse, DeleteAccountApiArg>({
-      query: queryArg => ({
-        url: `/me/deletion`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/me/deletion`, method: 'POST', body: queryArg.body}),
     }),
     createBusiness: build.mutation<CreateBusinessApiResponse, CreateBusinessApiArg>({
-      query: queryArg => ({
-        url: `/business`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/business`, method: 'POST', body: queryArg.body}),
     }),
     updateBusiness: build.mutation<UpdateBusinessApiResponse, UpdateBusinessApiArg>({
-      query: queryArg => ({
-        url: `/business`,
-        method: 'PATCH',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/business`, method: 'PATCH', body: queryArg.body}),
     }),
     requestDeletion: build.mutation<RequestDeletionApiResponse, RequestDeletionApiArg>({
       query: () => ({url: `/business/deletion`, method: 'POST'}),
@@ -330,11 +240,7 @@ const injectedRtkApi = api.injectEndpoints({
       query: () => ({url: `/time-zones`}),
     }),
     sendInvite: build.mutation<SendInviteApiResponse, SendInviteApiArg>({
-      query: queryArg => ({
-        url: `/invites`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/invites`, method: 'POST', body: queryArg.body}),
     }),
     revokeInvite: build.mutation<RevokeInviteApiResponse, RevokeInviteApiArg>({
       query: queryArg => ({
@@ -351,11 +257,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     acceptInvite: build.mutation<AcceptInviteApiResponse, AcceptInviteApiArg>({
-      query: queryArg => ({
-        url: `/invites/accept`,
-        method: 'POST',
-        body: queryArg.body,
-      }),
+      query: queryArg => ({url: `/invites/accept`, method: 'POST', body: queryArg.body}),
     }),
     changeMemberRole: build.mutation<ChangeMemberRoleApiResponse, ChangeMemberRoleApiArg>({
       query: queryArg => ({
