@@ -1,5 +1,5 @@
 import './browser/phone.css';
-import './browser/textInputState';
+import './browser/textInputFocus';
 
 import {createRoot} from 'react-dom/client';
 import {App} from '../src/App';

@@ -1,6 +1,6 @@
 import which from 'which';
 
-const COMMAND_NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
+const COMMAND_NAMES = ['chromium-headless-shell', 'chromium', 'chromium-browser', 'google-chrome'];
 
 export function findChromiumPath(): string {
   const executablePath =

@@ -7,3 +7,8 @@ function currentlyFocusedInput(): Element | null {
 
 // react-native-web lacks this function, which the hardware scanner input calls.
 Object.assign(TextInput.State, {currentlyFocusedInput});
+
+// On a phone, focusing that input does not scroll the sheet that holds it.
+HTMLTextAreaElement.prototype.focus = function focusWithoutScrolling() {
+  HTMLElement.prototype.focus.call(this, {preventScroll: true});
+};
