@@ -15,6 +15,7 @@ import type {Route} from './http/defineRoute.ts';
 import {linkRoutes} from './mail/linkRoutes.ts';
 import {importRoutes} from './imports/routes.ts';
 import {orderRoutes} from './orders/routes.ts';
+import {photoRoutes} from './photos/routes.ts';
 import {productRoutes} from './products/routes.ts';
 import {socketEventsSchema} from './realtime/events.ts';
 import {syncRoutes} from './sync/routes.ts';
@@ -27,6 +28,7 @@ export const routes: Route[] = [
   ...syncRoutes,
   ...orderRoutes,
   ...productRoutes,
+  ...photoRoutes,
   ...auditRoutes,
   ...importRoutes,
   ...channelRoutes,

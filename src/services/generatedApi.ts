@@ -63,6 +63,21 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    uploadPhoto: build.mutation<UploadPhotoApiResponse, UploadPhotoApiArg>({
+      query: queryArg => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'PUT',
+        body: queryArg.photoContent,
+      }),
+    }),
+    getPhoto: build.query<GetPhotoApiResponse, GetPhotoApiArg>({
+      query: queryArg => ({
+        url: `/photos/${encodeURIComponent(String(queryArg.id))}`,
+        params: {
+          size: queryArg.size,
+        },
+      }),
+    }),
     listAudits: build.query<ListAuditsApiResponse, ListAuditsApiArg>({
       query: queryArg => ({
         url: `/audits`,
@@ -371,6 +386,16 @@ export type ListStockMovementsApiArg = {
   /** next_cursor of the previous page */
   cursor?: string;
   limit?: number;
+};
+export type UploadPhotoApiResponse = unknown;
+export type UploadPhotoApiArg = {
+  id: string;
+  photoContent: PhotoContent;
+};
+export type GetPhotoApiResponse = /** status 200 OK */ PhotoContent;
+export type GetPhotoApiArg = {
+  id: string;
+  size?: 'thumbnail' | 'full';
 };
 export type ListAuditsApiResponse = /** status 200 OK */ {
   audits: AuditSummary[];
@@ -1090,6 +1115,9 @@ export type StockMovement = {
   member_id: string | null;
   at: string;
 };
+export type PhotoContent = {
+  base64: string;
+};
 export type AuditSummary = {
   id: string;
   status: 'open' | 'applied' | 'discarded';
@@ -1299,6 +1327,9 @@ export const {
   useLazyGetOrderQuery,
   useListStockMovementsQuery,
   useLazyListStockMovementsQuery,
+  useUploadPhotoMutation,
+  useGetPhotoQuery,
+  useLazyGetPhotoQuery,
   useListAuditsQuery,
   useLazyListAuditsQuery,
   useGetAuditQuery,

@@ -27,6 +27,7 @@ export const MAX_AMOUNT_CENTS = 999_999_999_999;
 export const MAX_BATCH_CHANGE_COUNT = 500;
 export const MAX_BATCH_BYTES = 5 * BYTES_PER_MB;
 export const MAX_PHOTO_BYTES = 10 * BYTES_PER_MB;
+export const MAX_PHOTO_PIXEL_COUNT = 25_000_000;
 export const MAX_IMPORT_BYTES = 20 * BYTES_PER_MB;
 export const MAX_IMPORT_ROW_COUNT = 50_000;
 

@@ -20,6 +20,8 @@ const ROLES_BY_PERMISSION = {
   'products.read': ['admin', 'manager', 'sales', 'warehouse'],
   'products.manage': ['admin', 'manager'],
   'products.link_barcode': ['admin', 'manager', 'warehouse'],
+  /** For a product or a proof of delivery. */
+  'photos.upload': ['admin', 'manager', 'driver'],
   'stock.adjust': ['admin', 'manager', 'warehouse'],
   'audits.run': ['admin', 'manager', 'warehouse'],
   'data.import': ['admin', 'manager'],

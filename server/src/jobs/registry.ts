@@ -4,6 +4,7 @@ import {deliveryMaintenanceJob} from '../channels/deliveryMaintenanceJob.ts';
 import {deleteOldImportsJob} from '../imports/deleteOldImportsJob.ts';
 import {importJob} from '../imports/importJob.ts';
 import {retryMailJob} from '../mail/retryMailJob.ts';
+import {deleteUnusedPhotosJob} from '../photos/deleteUnusedPhotosJob.ts';
 import type {JobDefinition} from './defineJob.ts';
 
 export const jobDefinitions: JobDefinition[] = [
@@ -13,4 +14,5 @@ export const jobDefinitions: JobDefinition[] = [
   pruneCredentialsJob,
   deleteBusinessesJob,
   retryMailJob,
+  deleteUnusedPhotosJob,
 ];

@@ -4,6 +4,7 @@ import {describe, expect, it} from 'vitest';
 import {deleteBusinessesJob} from '../../src/business/deleteBusinessesJob.ts';
 import {connectStore} from '../channels/channelRequests.ts';
 import {importFile} from '../imports/importRequests.ts';
+import {uploadPhoto} from '../photos/photoRequests.ts';
 import {readBusinessRows} from '../support/businessRows.ts';
 import {
   commitChange,
@@ -51,6 +52,7 @@ async function createTradingBusiness(): Promise<TestBusiness> {
   for (const payload of payloads) {
     await commitChange(business.admin, payload);
   }
+  await uploadPhoto(business.admin);
   await inviteByMail(server, business, createUniqueEmail());
   await importFile(business, 'products', 'name,sku,price\nJam,JAM-1,2.50\n');
   await (await connectStore(server, business, 'api')).sendOrder().expect(200);
