@@ -1,6 +1,6 @@
 import {FormikProvider} from 'formik';
 import Joi from 'joi';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {Button} from '../../../components';
 import {enterBusiness} from '../../../features/account/enterBusiness';
 import {businessNameSchema, createRequiredSchema} from '../../../features/account/fieldSchemas';
