@@ -61,6 +61,16 @@ test('editing a confirmed order from 3 to 5 takes 2 more from stock', async ({
   await expect.poll(() => getStock(business, product.id)).toBe(5);
 });
 
+test('the form scrolls to its items when one is added', async ({business, openPhone}) => {
+  const product = await business.createProduct();
+  const phone = await openPhone('admin');
+  await phone.pressButton('New order');
+
+  await addProduct(phone, product.name);
+
+  await expect(phone.getText('Note, due date and fees')).toBeInViewport({ratio: 1});
+});
+
 test('a draft survives a restart', async ({business, openPhone}) => {
   const product = await business.createProduct();
   const phone = await openPhone('admin');

@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {getOrderCard, openOrder, pressOrderMenuItem} from '../orderSteps';
 import {defineScenes, type SceneContext} from '../support';
 
@@ -102,7 +103,11 @@ defineScenes('order-detail', [
     ...SCENE,
     name: 'load-failure',
     async steps({phone, business}) {
-      const order = await business.createOrder({status: 'cancelled', at: new Date('2020-03-02')});
+      // A connected phone caches every order that is created, so the history is simulated.
+      const order = {...(await business.createOrder()), id: randomUUID(), number: 999};
+      await phone.page.route(/\/orders\?/, route =>
+        route.fulfill({json: {orders: [order], next_cursor: null}}),
+      );
       await phone.openTab('Orders');
       await getOrderCard(phone, order).waitFor();
       await phone.setOnline(false);

@@ -27,6 +27,10 @@ const SCREENS_BY_STATUS: Record<ReturnType<typeof selectSessionStatus>, ScreenEn
   active: [{name: 'Main', component: MainNavigator}, ...MEMBER_SCREENS],
 };
 
+function renderPermissionGate(permission: ScreenEntry['permission'], screen: ReactElement) {
+  return <PermissionGate permission={permission}>{screen}</PermissionGate>;
+}
+
 export function RootNavigator(): ReactElement | null {
   const status = useAppSelector(selectSessionStatus);
   const screens = SCREENS_BY_STATUS[status];
@@ -42,9 +46,7 @@ export function RootNavigator(): ReactElement | null {
             name={name}
             navigationKey={status}
             component={component as ComponentType}
-            layout={({children}) => (
-              <PermissionGate permission={permission}>{children}</PermissionGate>
-            )}
+            layout={({children}) => renderPermissionGate(permission, children)}
           />
         ))}
       </Stack.Navigator>

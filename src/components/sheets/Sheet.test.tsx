@@ -90,7 +90,9 @@ describe('on Android', () => {
     const addListener = jest.spyOn(BackHandler, 'addEventListener');
     await pressButton('Open Filters');
 
-    act(() => void addListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0}));
+    act(() => {
+      addListener.mock.lastCall?.[1]({type: 'hardwareBackPress', timeStamp: 0});
+    });
 
     expect(screen.queryByText('Filters')).toBeNull();
   });

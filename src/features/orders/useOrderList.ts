@@ -45,7 +45,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
   return {
     orders,
     historyStatus: query ? getHistoryStatus({...history, isFetching}, isOnline) : 'complete',
-    loadMore: () => void (pages ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => (pages ? history.fetchNextPage() : history.refetch()),
   };
 }
 

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Button, Row} from '../../../components';
+import {Row} from '../../../components';
 import {PickListButton} from '../../packing/entryPoints/PickListButton';
 import {PrintButton} from '../components/PrintButton';
 import {BulkConfirmButton} from './BulkConfirmButton';

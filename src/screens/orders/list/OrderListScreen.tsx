@@ -1,5 +1,5 @@
 import {useCallback, useDeferredValue, useEffect, useState, type ReactElement} from 'react';
-import {Button, FloatingButton, IconButton, Screen} from '../../../components';
+import {FloatingButton, IconButton, Screen} from '../../../components';
 import type {Order} from '../../../domain';
 import {usePermissionCheck} from '../../../features/business/usePermission';
 import {isFilterEmpty, type OrderFilter} from '../../../features/orders/orderFilter';
@@ -44,11 +44,15 @@ export function OrderListScreen({navigation, route}: TabScreenProps<'Orders'>): 
         leading: 'close' as const,
         onLeadingPress: selection.stop,
         headerActions: (
-          <Button
-            label={selection.isAllSelected ? 'None' : 'All'}
-            accessibilityLabel={selection.isAllSelected ? 'Select none' : 'Select all'}
+          <IconButton
+            icon={
+              selection.isAllSelected
+                ? 'checkbox-multiple-marked'
+                : 'checkbox-multiple-marked-outline'
+            }
+            label={selection.isAllSelected ? 'Select none' : 'Select all'}
             variant="onSolid"
-            size="small"
+
             onPress={selection.toggleAll}
           />
         ),
