@@ -85,6 +85,7 @@ export function Screen({
           <KeyboardAwareScrollView
             bottomOffset={footerOverlap + spacing.xxl}
             extraKeyboardSpace={footerOverlap}
+            tabIndex={0}
             keyboardShouldPersistTaps="handled"
             refreshControl={refreshControl}
             contentContainerStyle={[styles.content, {paddingBottom: endPadding}]}>

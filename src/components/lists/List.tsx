@@ -24,6 +24,7 @@ export function List<Item>({
   const refreshControl = useRefreshControl(onRefresh);
   return (
     <FlashList
+      tabIndex={0}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={NO_SCROLL_ANCHORING}
       refreshControl={refreshControl}

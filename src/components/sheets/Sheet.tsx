@@ -49,6 +49,7 @@ function OpenSheet({
         <FormikContext value={form}>
           {layout === 'scroll' ? (
             <ScrollView
+              tabIndex={0}
               keyboardShouldPersistTaps="handled"
               alwaysBounceVertical={false}
               contentContainerStyle={styles.content}>

@@ -1,13 +1,5 @@
 import {FormikProvider} from 'formik';
-import {
-  useCallback,
-  useEffect,
-  useRef,
-  useMemo,
-  useState,
-  type ReactElement,
-  type ReactNode,
-} from 'react';
+import {useCallback, useRef, useMemo, useState, type ReactElement, type ReactNode} from 'react';
 import {StyleSheet} from 'react-native';
 import {Banner, FormScrollView, GroupedRow, List, SectionHeader, Stack} from '../../../components';
 import {canEditFulfilmentMethod, canEditLines, type Order} from '../../../domain';
@@ -44,16 +36,14 @@ export function OrderEditor({editor, savedOrder, banner}: OrderEditorProps): Rea
 
   // A new line would otherwise appear below the customer's fields, out of view.
   const previousLineCount = useRef(lines.length);
-  useEffect(() => {
-    if (lines.length > previousLineCount.current) {
-      void listRef.current?.scrollToIndex({
-        index: 0,
-        viewOffset: -ITEM_CONTROLS_HEIGHT,
-        animated: true,
-      });
+  const revealAddedLines = () => {
+    const list = listRef.current;
+    if (list && lines.length > previousLineCount.current) {
+      const offset = list.getFirstItemOffset() - ITEM_CONTROLS_HEIGHT;
+      list.scrollToOffset({offset, animated: true});
     }
     previousLineCount.current = lines.length;
-  }, [lines.length, listRef]);
+  };
 
   const changeLine = useCallback(
     (line: DraftLine) => setLines(current => replaceLine(current, line)),
@@ -71,6 +61,7 @@ export function OrderEditor({editor, savedOrder, banner}: OrderEditorProps): Rea
         data={areLinesEditable ? lines : []}
         keyExtractor={line => line.id}
         renderScrollComponent={FormScrollView}
+        onContentSizeChange={revealAddedLines}
         ListHeaderComponent={
           <Stack style={lines.length > 0 && areLinesEditable && styles.header}>
             {banner}
