@@ -4,6 +4,7 @@ import {auditRoutes} from './audits/routes.ts';
 import {mailSignInRoutes} from './auth/mailSignInRoutes.ts';
 import {sessionRoutes} from './auth/sessionRoutes.ts';
 import {businessRoutes} from './business/routes.ts';
+import {cashRoutes} from './cash/routes.ts';
 import {batchRoute} from './changes/batchRoute.ts';
 import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
@@ -21,6 +22,7 @@ import {socketEventsSchema} from './realtime/events.ts';
 import {syncRoutes} from './sync/routes.ts';
 import {inviteRoutes} from './team/inviteRoutes.ts';
 import {memberRoutes} from './team/memberRoutes.ts';
+import {trackingRoutes} from './tracking/routes.ts';
 
 export const routes: Route[] = [
   batchRoute,
@@ -30,6 +32,8 @@ export const routes: Route[] = [
   ...productRoutes,
   ...photoRoutes,
   ...auditRoutes,
+  ...cashRoutes,
+  ...trackingRoutes,
   ...importRoutes,
   ...channelRoutes,
   ...exportRoutes,

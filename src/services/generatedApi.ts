@@ -90,6 +90,29 @@ const injectedRtkApi = api.injectEndpoints({
     getAudit: build.query<GetAuditApiResponse, GetAuditApiArg>({
       query: queryArg => ({url: `/audits/${encodeURIComponent(String(queryArg.id))}`}),
     }),
+    listCashHandIns: build.query<ListCashHandInsApiResponse, ListCashHandInsApiArg>({
+      query: queryArg => ({
+        url: `/cash-hand-ins`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+        },
+      }),
+    }),
+    createTrackingLink: build.mutation<CreateTrackingLinkApiResponse, CreateTrackingLinkApiArg>({
+      query: queryArg => ({
+        url: `/orders/${encodeURIComponent(String(queryArg.id))}/tracking-link`,
+        method: 'POST',
+      }),
+    }),
+    getTrackingPage: build.query<GetTrackingPageApiResponse, GetTrackingPageApiArg>({
+      query: queryArg => ({
+        url: `/track`,
+        params: {
+          token: queryArg.token,
+        },
+      }),
+    }),
     importProducts: build.mutation<ImportProductsApiResponse, ImportProductsApiArg>({
       query: queryArg => ({url: `/imports/products`, method: 'POST', body: queryArg.body}),
     }),
@@ -411,6 +434,25 @@ export type GetAuditApiResponse = /** status 200 OK */ {
 };
 export type GetAuditApiArg = {
   id: string;
+};
+export type ListCashHandInsApiResponse = /** status 200 OK */ {
+  hand_ins: CashHandIn[];
+  next_cursor: string | null;
+};
+export type ListCashHandInsApiArg = {
+  /** next_cursor of the previous page */
+  cursor?: string;
+  limit?: number;
+};
+export type CreateTrackingLinkApiResponse = /** status 200 OK */ {
+  url: string;
+};
+export type CreateTrackingLinkApiArg = {
+  id: string;
+};
+export type GetTrackingPageApiResponse = /** status 200 OK */ string;
+export type GetTrackingPageApiArg = {
+  token?: string;
 };
 export type ImportProductsApiResponse =
   /** status 200 OK */ ImportPreview | /** status 202 Accepted */ ImportJob;
@@ -1127,6 +1169,16 @@ export type AuditSummary = {
   product_count: number;
   difference_count: number;
 };
+export type CashHandIn = {
+  id: string;
+  driver_member_id: string;
+  expected_cents: number;
+  received_cents: number;
+  note: string | null;
+  /** The member who received the cash */
+  member_id: string | null;
+  at: string;
+};
 export type ImportField =
   | 'name'
   | 'sku'
@@ -1334,6 +1386,11 @@ export const {
   useLazyListAuditsQuery,
   useGetAuditQuery,
   useLazyGetAuditQuery,
+  useListCashHandInsQuery,
+  useLazyListCashHandInsQuery,
+  useCreateTrackingLinkMutation,
+  useGetTrackingPageQuery,
+  useLazyGetTrackingPageQuery,
   useImportProductsMutation,
   useImportOrdersMutation,
   useGetImportQuery,

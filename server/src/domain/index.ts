@@ -12,6 +12,7 @@ export * from './permissions.ts';
 export * from './photos.ts';
 export * from './statusFlow.ts';
 export * from './stock.ts';
+export * from './tracking.ts';
 export * from './changes/applyEffects.ts';
 export * from './changes/decideChange.ts';
 export * from './changes/payloads.ts';

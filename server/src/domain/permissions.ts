@@ -16,6 +16,8 @@ const ROLES_BY_PERMISSION = {
   'orders.deliver': ['admin', 'manager', 'driver'],
   'payments.record': ['admin', 'manager', 'sales'],
   'payments.refund': ['admin', 'manager'],
+  /** A driver reads only their own cash. */
+  'cash.read': ['admin', 'manager', 'driver'],
   'cash.receive': ['admin', 'manager'],
   'products.read': ['admin', 'manager', 'sales', 'warehouse'],
   'products.manage': ['admin', 'manager'],

@@ -53,6 +53,7 @@ async function createTradingBusiness(): Promise<TestBusiness> {
     await commitChange(business.admin, payload);
   }
   await uploadPhoto(business.admin);
+  await business.admin.api.post(`/orders/${order_id}/tracking-link`).expect(200);
   await inviteByMail(server, business, createUniqueEmail());
   await importFile(business, 'products', 'name,sku,price\nJam,JAM-1,2.50\n');
   await (await connectStore(server, business, 'api')).sendOrder().expect(200);
