@@ -5,6 +5,7 @@ import type {NavigationProviderProps} from './navigation/NavigationProvider';
 import {PlatformProvider, type DevicePlatform} from './platform';
 import {PrintQueueProvider} from './printing';
 import {AccountLinkListener} from './screens/auth/AccountLinkListener';
+import {AssignmentAlert} from './screens/driver/AssignmentAlert';
 import {ErrorBoundary, SyncGate, SyncNotices} from './screens/sync';
 import {useAppSelector, type AppStore} from './store';
 import {ThemeProvider} from './theme';
@@ -30,6 +31,7 @@ export function AppProviders({
               <ErrorBoundary>
                 <SyncGate>{children}</SyncGate>
                 <SyncNotices />
+                <AssignmentAlert />
                 <AccountLinkListener />
               </ErrorBoundary>
             </UiProviders>

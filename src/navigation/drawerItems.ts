@@ -11,6 +11,7 @@ export interface DrawerItem {
 export const DRAWER_ITEMS: DrawerItem[] = [
   {label: 'Pick list', icon: 'format-list-checks', screen: 'PickList'},
   {label: 'Stock audits', icon: 'clipboard-check-outline', screen: 'Audits'},
+  {label: 'Cash in hand', icon: 'cash', screen: 'Cash'},
   {label: 'Sales channels', icon: 'storefront-outline', screen: 'SalesChannels'},
   {label: 'Import', icon: 'tray-arrow-down', screen: 'Import'},
   {label: 'Export', icon: 'tray-arrow-up', screen: 'Export'},

@@ -46,6 +46,8 @@ export type RootStackParamList = {
   PickList: undefined;
   Audits: undefined;
   Audit: {auditId: string; productIdsToCount?: string[]};
+  ReturnToStock: {orderId: string};
+  Cash: undefined;
   Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };

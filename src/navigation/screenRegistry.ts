@@ -20,7 +20,9 @@ import {OrderFormScreen} from '../screens/orders/form/OrderFormScreen';
 import {SaleCompleteScreen} from '../screens/orders/sale/SaleCompleteScreen';
 import {PackScreen} from '../screens/packing/PackScreen';
 import {PickListScreen} from '../screens/packing/pickList/PickListScreen';
+import {CashScreen} from '../screens/payments/cash/CashScreen';
 import {PrintersScreen} from '../screens/printers/PrintersScreen';
+import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
@@ -80,6 +82,8 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'PickList', component: PickListScreen, permission: 'orders.pack'},
   {name: 'Audits', component: AuditListScreen, permission: 'audits.run'},
   {name: 'Audit', component: AuditScreen, permission: 'audits.run'},
+  {name: 'ReturnToStock', component: ReturnScreen, permission: 'orders.return'},
+  {name: 'Cash', component: CashScreen, permission: 'cash.read'},
   {name: 'Team', component: TeamScreen, permission: 'team.manage'},
   {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
   {name: 'Member', component: MemberScreen, permission: 'team.manage'},

@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../components';
 import type {Permission} from '../domain';
+import {DispatchScreen} from '../screens/dispatch/DispatchScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {OrderListScreen} from '../screens/orders/list/OrderListScreen';
 import {ScanScreen} from '../screens/scan/ScanScreen';
@@ -27,4 +28,11 @@ export const TABS: TabEntry[] = [
     activeIcon: 'receipt-text',
   },
   {name: 'Scan', component: ScanScreen, icon: 'barcode-scan', activeIcon: 'barcode-scan'},
+  {
+    name: 'Dispatch',
+    component: DispatchScreen,
+    icon: 'truck-outline',
+    activeIcon: 'truck',
+    permission: 'orders.assign',
+  },
 ];

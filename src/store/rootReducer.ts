@@ -1,6 +1,7 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
 import {installationSlice, pendingLinkSlice} from '../features/account/accountSlices';
+import {stopSequenceSlice} from '../features/delivery/stopSequenceSlice';
 import {orderDraftsSlice} from '../features/orders/form/orderDraftsSlice';
 import {pickListSlice} from '../features/packing/pickListSlice';
 import {preferencesSlice} from '../features/preferences/preferencesSlice';
@@ -21,6 +22,7 @@ const settingsReducers = {
 const draftReducers = {
   orderDrafts: orderDraftsSlice.reducer,
   pickList: pickListSlice.reducer,
+  stopSequence: stopSequenceSlice.reducer,
 };
 
 /** Never stored. */

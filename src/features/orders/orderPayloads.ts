@@ -2,6 +2,7 @@ import {v4 as createUuid} from 'uuid';
 import {
   computeGrandTotal,
   computeLinesTotal,
+  type ChangePayload,
   type LineInput,
   type Order,
   type OrderFields,
@@ -42,11 +43,11 @@ export function buildConfirmedOrder(input: OrderInput): ChangeInput[] {
   return [...buildNewOrder(input), buildTransition(input.orderId, 'confirmed')];
 }
 
-function buildPayments(
+export function buildPayments(
   orderId: string,
   cents: number,
   method: PaymentMethod | null,
-): ChangeInput[] {
+): ChangePayload<'payment.record'>[] {
   return method && cents > 0
     ? [
         {

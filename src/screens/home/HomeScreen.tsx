@@ -1,6 +1,9 @@
 import type {ReactElement} from 'react';
+import {useAppSelector} from '../../store';
+import {selectCurrentRole} from '../../sync';
+import {DriverHome} from '../driver/home/DriverHome';
 import {StaffHome} from './StaffHome';
 
 export function HomeScreen(): ReactElement {
-  return <StaffHome />;
+  return useAppSelector(selectCurrentRole) === 'driver' ? <DriverHome /> : <StaffHome />;
 }

@@ -3,6 +3,9 @@ import {Screen} from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useRefresh} from '../../../sync/hooks';
+import {ProofSection} from '../../driver/proof/ProofSection';
+import {OverpaymentBanner} from '../../payments/OverpaymentBanner';
+import {PaymentsSection} from '../../payments/PaymentsSection';
 import {OrderLoader} from '../components/OrderLoader';
 import {OrderActionBar, OrderActionSheets} from './actions/OrderActionBar';
 import {useOrderActions} from './actions/useOrderActions';
@@ -28,8 +31,11 @@ function OrderDetail({order}: {order: Order}): ReactElement {
       onRefresh={refresh}
       footer={actions.length > 0 && <OrderActionBar order={order} actions={actions} />}>
       <OrderAlertBanner order={order} />
+      <OverpaymentBanner order={order} />
       <OrderSummaryCard order={order} />
       <OrderLinesCard order={order} />
+      <PaymentsSection order={order} />
+      <ProofSection order={order} />
       <OrderTimeline order={order} />
       <OrderActionSheets actions={actions} />
     </Screen>

@@ -1,5 +1,15 @@
 import type {Order} from '../../../../domain';
+import {useAssignAction} from '../../../dispatch/useAssignAction';
+import {useShareTrackingAction} from '../../../dispatch/useShareTrackingAction';
+import {
+  useDeliveredAction,
+  useDirectionsAction,
+  useFailedAction,
+  usePickUpAction,
+} from '../../../driver/deliveryActions';
 import {usePackAction} from '../../../packing/entryPoints/usePackAction';
+import {usePaymentAction, useRefundAction} from '../../../payments/paymentActions';
+import {useReturnAction} from '../../../returns/useReturnAction';
 import type {OrderAction} from './orderAction';
 import {useCancelAction} from './useCancelAction';
 import {useConfirmAction} from './useConfirmAction';
@@ -13,7 +23,16 @@ export function useOrderActions(order: Order): OrderAction[] {
     useConfirmAction(order),
     useHandOverAction(order),
     usePackAction(order),
+    useAssignAction(order),
+    usePickUpAction(order),
+    useDeliveredAction(order),
+    useFailedAction(order),
     usePrintAction(order),
+    useDirectionsAction(order),
+    usePaymentAction(order),
+    useRefundAction(order),
+    useReturnAction(order),
+    useShareTrackingAction(order),
     useEditAction(order),
     useCancelAction(order),
   ].filter(action => action !== null);

@@ -1,0 +1,65 @@
+import type {ReactElement} from 'react';
+import {Banner, Card, ConfirmSheet, Stack, Text} from '../../../components';
+import type {Member} from '../../../domain';
+import {formatParcelName} from '../../../features/dispatch/parcelLabels';
+import {formatCount} from '../../../formatting';
+import {getErrorText} from '../../../services/errorText';
+import {useAppSelector} from '../../../store';
+import {selectOrderById, type AssignmentResult} from '../../../sync';
+import {AddAddressButton} from './AddAddressButton';
+
+interface AssignFailuresSheetProps {
+  driver: Member;
+  assignedCount: number;
+  failures: AssignmentResult[];
+  onRetry: () => Promise<void>;
+  onClose: () => void;
+}
+
+export function AssignFailuresSheet({
+  driver,
+  assignedCount,
+  failures,
+  onRetry,
+  onClose,
+}: AssignFailuresSheetProps): ReactElement {
+  return (
+    <ConfirmSheet
+      isOpen
+      title={`${formatCount(failures.length, 'order')} not assigned`}
+      confirmLabel="Try again"
+      onConfirm={onRetry}
+      onClose={onClose}>
+      {assignedCount > 0 && (
+        <Banner
+          tone="success"
+          message={`${formatCount(assignedCount, 'order')} assigned to ${driver.name}`}
+        />
+      )}
+      {failures.map(failure => (
+        <FailureCard key={failure.orderId} {...failure} />
+      ))}
+    </ConfirmSheet>
+  );
+}
+
+function FailureCard({orderId, error}: AssignmentResult): ReactElement | null {
+  const order = useAppSelector(state => selectOrderById(state, orderId));
+  if (!order) {
+    return null;
+  }
+  const isResolved = error?.code === 'address_required' && Boolean(order.address);
+  return (
+    <Card>
+      <Stack gap="xxs">
+        <Text variant="bodyStrong" numberOfLines={2}>
+          {formatParcelName(order)}
+        </Text>
+        <Text variant="caption" color={isResolved ? 'success' : 'danger'}>
+          {isResolved ? 'Address added. Ready to try again.' : getErrorText(error)}
+        </Text>
+      </Stack>
+      {!order.address && <AddAddressButton order={order} label="Add address" />}
+    </Card>
+  );
+}

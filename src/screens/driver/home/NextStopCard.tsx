@@ -1,0 +1,90 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import Animated, {FadeInDown} from 'react-native-reanimated';
+import {
+  Banner,
+  Button,
+  Card,
+  PendingTag,
+  Row,
+  Stack,
+  StatusTag,
+  Text,
+  Touchable,
+  useIsCompactWidth,
+} from '../../../components';
+import {formatOrderNumber, type Order} from '../../../domain';
+import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
+import {countUnits} from '../../../features/orders/orderStatistics';
+import {formatCount, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectIsPending} from '../../../sync';
+import {AmountToCollect} from '../../payments/AmountToCollect';
+import {OutcomeButtons} from '../outcome/OutcomeButtons';
+import type {OpenOutcomeSheet} from '../outcome/useOutcomeSheet';
+
+const ENTRANCE = FadeInDown.duration(220);
+
+interface NextStopCardProps {
+  order: Order;
+  onOutcome: OpenOutcomeSheet;
+}
+
+export function NextStopCard({order, onOutcome}: NextStopCardProps): ReactElement {
+  const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
+  const {callCustomer, openDirections} = useCustomerLinks();
+  const isPending = useAppSelector(state => selectIsPending(state, order.id));
+  const {address, customer_phone, note} = order;
+
+  return (
+    <Animated.View entering={ENTRANCE}>
+      <Card testID="next-stop">
+        <Touchable onPress={() => navigation.navigate('OrderDetail', {orderId: order.id})}>
+          <Stack gap="xs">
+            <Row justify="space-between" wrap>
+              <Text variant="overline" color="muted">
+                {joinDetails(
+                  formatOrderNumber(order),
+                  formatCount(countUnits(order.lines), 'item'),
+                )}
+              </Text>
+              {isPending ? <PendingTag /> : <StatusTag status={order.status} />}
+            </Row>
+            <Text variant={isCompact ? 'heading' : 'title'} numberOfLines={4}>
+              {address}
+            </Text>
+            <Text color="muted" numberOfLines={2}>
+              {order.customer_name}
+            </Text>
+          </Stack>
+        </Touchable>
+        {note ? <Banner icon="note-text-outline" message={note} /> : null}
+        <AmountToCollect order={order} />
+        <Row>
+          {address ? (
+            <Button
+              label="Directions"
+              icon="navigation-variant-outline"
+              variant="secondary"
+              size="small"
+              fill
+              onPress={() => openDirections(address)}
+            />
+          ) : null}
+          {customer_phone ? (
+            <Button
+              label="Call"
+              icon="phone-outline"
+              variant="secondary"
+              size="small"
+              fill
+              onPress={() => callCustomer(customer_phone)}
+            />
+          ) : null}
+        </Row>
+        <OutcomeButtons order={order} onOutcome={onOutcome} />
+      </Card>
+    </Animated.View>
+  );
+}

@@ -1,0 +1,13 @@
+import type {ReactElement} from 'react';
+import {EmptyState} from '../../../components';
+
+export function NoStopsState({hasDelivered}: {hasDelivered: boolean}): ReactElement {
+  return (
+    <EmptyState
+      icon={hasDelivered ? 'check-all' : 'truck-outline'}
+      tone={hasDelivered ? 'success' : 'primary'}
+      title={hasDelivered ? 'All delivered' : 'No deliveries yet'}
+      message="Keep Packrun open, and it will alert you when an order is assigned to you."
+    />
+  );
+}
