@@ -10,6 +10,7 @@ import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
 import {channelOrderSchema} from './channels/channelOrderSchema.ts';
 import {channelRoutes} from './channels/routes.ts';
+import {customerRoutes} from './customers/routes.ts';
 import {exportRoutes} from './exports/routes.ts';
 import {healthRoutes} from './health/routes.ts';
 import type {Route} from './http/defineRoute.ts';
@@ -19,6 +20,7 @@ import {orderRoutes} from './orders/routes.ts';
 import {photoRoutes} from './photos/routes.ts';
 import {productRoutes} from './products/routes.ts';
 import {socketEventsSchema} from './realtime/events.ts';
+import {reportRoutes} from './reports/routes.ts';
 import {syncRoutes} from './sync/routes.ts';
 import {inviteRoutes} from './team/inviteRoutes.ts';
 import {memberRoutes} from './team/memberRoutes.ts';
@@ -32,8 +34,13 @@ export const routes: Route[] = [
   ...productRoutes,
   ...photoRoutes,
   ...auditRoutes,
+<<<<<<< Updated upstream
   ...cashRoutes,
   ...trackingRoutes,
+=======
+  ...customerRoutes,
+  ...reportRoutes,
+>>>>>>> Stashed changes
   ...importRoutes,
   ...channelRoutes,
   ...exportRoutes,

@@ -33,7 +33,7 @@ export function applyChange(
     at,
     effects,
     previousProducts,
-    previousDriverId: previousOrder?.driver_member_id ?? null,
+    previousOrder,
     records: records.applyEffects(effects, syncVersion),
   };
 }

@@ -15,13 +15,14 @@ import type {RowBatch} from './RowBatch.ts';
 import type {AppliedChange} from './types.ts';
 
 function addOrderRows(batch: RowBatch, order: Order, effect: OrderEffect): void {
-  const {lines, events: _events, payments: _payments, proofs: _proofs, ...columns} = order;
+  const {lines, events, payments: _payments, proofs: _proofs, ...columns} = order;
   const order_id = order.id;
   batch.upsertRow('orders', {
     ...columns,
     number: order.number ?? 0,
     customer_key: getCustomerKey(order),
     search_text: getOrderSearchText(order),
+    packed_at: events.find(event => event.to_status === 'packed')?.at ?? null,
   });
 
   const changedLineIds = new Set([
@@ -29,7 +30,7 @@ function addOrderRows(batch: RowBatch, order: Order, effect: OrderEffect): void 
     ...Object.keys({...effect.packed_deltas, ...effect.returned_deltas}),
   ]);
   for (const line of lines.filter(({id}) => changedLineIds.has(id))) {
-    batch.upsertRow('order_lines', {...line, order_id});
+    batch.upsertRow('order_lines', {...line, order_id, ordered_at: order.created_at});
   }
   for (const id of effect.removed_line_ids ?? []) {
     batch.deleteRow('order_lines', {order_id, id});
@@ -42,6 +43,14 @@ function addOrderRows(batch: RowBatch, order: Order, effect: OrderEffect): void 
   }
   if (effect.proof) {
     batch.insertRow('delivery_proofs', {...effect.proof, order_id});
+  }
+}
+
+/** Records the customer whom an edit took the order from, so that their totals are recomputed. */
+function addReplacedCustomerRow(batch: RowBatch, order: Order, previousOrder: Order): void {
+  const customer_key = getCustomerKey(previousOrder);
+  if (customer_key !== getCustomerKey(order)) {
+    batch.insertRow('replaced_customer_keys', {customer_key, sync_version: order.sync_version});
   }
 }
 
@@ -106,12 +115,15 @@ function addLedgerRows(
 }
 
 export function addChangeRows(batch: RowBatch, change: AppliedChange): void {
-  const {effects, records, previousProducts} = change;
+  const {effects, records, previousProducts, previousOrder} = change;
   for (const product of records.products) {
     addProductRows(batch, product, previousProducts.get(product.id));
   }
   if (records.order && effects.order) {
     addOrderRows(batch, records.order, effects.order);
+  }
+  if (records.order && previousOrder) {
+    addReplacedCustomerRow(batch, records.order, previousOrder);
   }
   if (records.audit && effects.audit) {
     addAuditRows(batch, records.audit, effects.audit);

@@ -3,6 +3,7 @@ import type {
   ChangePayload,
   ErrorCode,
   ErrorDetails,
+  Order,
   Product,
 } from '../domain/index.ts';
 import type {ResultRecords} from './RecordSet.ts';
@@ -33,6 +34,6 @@ export interface AppliedChange {
   records: ResultRecords;
   /** Each affected product before the change, by id. */
   previousProducts: Map<string, Product | undefined>;
-  /** The affected order's driver before the change. */
-  previousDriverId: string | null;
+  /** The affected order before the change. */
+  previousOrder: Order | undefined;
 }

@@ -3,6 +3,7 @@ import type {UtcOffset} from './records.ts';
 
 const MS_PER_MINUTE = 60_000;
 export const MS_PER_DAY = 86_400_000;
+export const DAYS_PER_WEEK = 7;
 
 function getOffsetMs(timestamp: string, offsets: UtcOffset[]): number {
   let index = offsets.length - 1;
@@ -37,4 +38,9 @@ export function getDayStart(day: string, offsets: UtcOffset[]): string {
 
 export function addDays(day: string, dayCount: number): string {
   return new Date(Date.parse(day) + dayCount * MS_PER_DAY).toISOString().slice(0, 10);
+}
+
+/** Counts both `firstDay` and `lastDay`. */
+export function countDays(firstDay: string, lastDay: string): number {
+  return (Date.parse(lastDay) - Date.parse(firstDay)) / MS_PER_DAY + 1;
 }

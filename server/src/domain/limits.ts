@@ -34,3 +34,7 @@ export const MAX_IMPORT_ROW_COUNT = 50_000;
 /** How long a closed order or audit stays in a phone's cache. */
 export const CLOSED_RECORD_RETENTION_DAYS = 7;
 export const DELETION_DELAY_DAYS = 7;
+
+export const MAX_REPORT_DAY_COUNT = 366;
+/** The recent days over which the reorder list measures a product's rate of sale. */
+export const SALES_RATE_DAY_COUNT = 28;

@@ -28,6 +28,7 @@ const ROLES_BY_PERMISSION = {
   'audits.run': ['admin', 'manager', 'warehouse'],
   'data.import': ['admin', 'manager'],
   'data.export': ['admin', 'manager'],
+  'customers.read': ['admin', 'manager', 'sales'],
   'reports.read': ['admin', 'manager'],
   'team.manage': ['admin'],
   /** The business profile and deletion. */

@@ -4,6 +4,9 @@ import type {Order} from './records.ts';
 
 type OrderState = Pick<Order, 'status' | 'channel' | 'fulfilment_method'>;
 
+/** An order in one of these statuses adds nothing to sales. */
+export const UNSOLD_STATUSES: OrderStatus[] = ['new', 'cancelled'];
+
 export interface Transition {
   from: OrderStatus[];
   to: OrderStatus;

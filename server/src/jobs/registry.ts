@@ -1,6 +1,7 @@
 import {pruneCredentialsJob} from '../auth/pruneCredentialsJob.ts';
 import {deleteBusinessesJob} from '../business/deleteBusinessesJob.ts';
 import {deliveryMaintenanceJob} from '../channels/deliveryMaintenanceJob.ts';
+import {refreshCustomersJob} from '../customers/refreshCustomersJob.ts';
 import {deleteOldImportsJob} from '../imports/deleteOldImportsJob.ts';
 import {importJob} from '../imports/importJob.ts';
 import {retryMailJob} from '../mail/retryMailJob.ts';
@@ -14,5 +15,6 @@ export const jobDefinitions: JobDefinition[] = [
   pruneCredentialsJob,
   deleteBusinessesJob,
   retryMailJob,
+  refreshCustomersJob,
   deleteUnusedPhotosJob,
 ];

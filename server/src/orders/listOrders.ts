@@ -1,13 +1,15 @@
-import {sql, type RawBuilder} from 'kysely';
+import {sql} from 'kysely';
 import {DateTime} from 'luxon';
 import {z} from 'zod';
 import type {MemberAuth} from '../auth/authenticate.ts';
 import type {Database} from '../database/database.ts';
+import {buildSubstringCondition, type Condition} from '../database/expressions.ts';
 import {
   hasPermission,
   isClosedStatus,
   MAX_NAME_LENGTH,
   parseOrderSearch,
+  UNSOLD_STATUSES,
   type Order,
 } from '../domain/index.ts';
 import {
@@ -19,10 +21,12 @@ import {
 } from '../http/schemas.ts';
 import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
 import {readBusiness} from '../records/readRecords.ts';
-import {orderChannelSchema, orderStatusSchema} from '../records/schemas.ts';
+import {orderChannelSchema, orderStatusSchema, paymentMethodSchema} from '../records/schemas.ts';
 import {selectOrders} from '../records/selectRecords.ts';
+import {ACTIVITY_TYPES, buildActivity} from './orderActivity.ts';
 
 const timeBoundSchema = z.union([dateSchema, timestampSchema]).optional();
+const flagSchema = z.stringbool().optional().meta({type: 'boolean'});
 
 export const orderListQuerySchema = pageQuerySchema.extend({
   search: createTextSchema(MAX_NAME_LENGTH)
@@ -36,26 +40,38 @@ export const orderListQuerySchema = pageQuerySchema.extend({
   created_to: timeBoundSchema.meta({
     description: "The first excluded instant, or the last day in the business's time zone",
   }),
-  unpaid: z.stringbool().optional().meta({type: 'boolean'}),
+  unpaid: flagSchema,
+  sold: flagSchema,
+  was_packed: flagSchema,
   driver_member_id: uuidSchema.optional(),
   product_id: uuidSchema.optional(),
   customer_key: longTextSchema.optional(),
+  activity: z
+    .enum(ACTIVITY_TYPES)
+    .optional()
+    .meta({description: 'What happened to the order. The activity_* parameters narrow it'}),
+  activity_from: timestampSchema.optional(),
+  activity_to: timestampSchema.optional().meta({description: 'The first excluded instant'}),
+  activity_member_id: z
+    .union([uuidSchema, z.literal('none')])
+    .optional()
+    .meta({description: '`none` stands for a sales channel'}),
+  activity_method: paymentMethodSchema.optional(),
 });
 
 type OrderListQuery = z.output<typeof orderListQuerySchema>;
-type Condition = RawBuilder<boolean>;
 
 const orderKeySchema = z.object({created_at: timestampSchema, number: z.int32()});
 
 function buildSearchCondition(search: string): Condition {
   const {text, labels} = parseOrderSearch(search);
-  const pattern = `%${text.replace(/[\\%_]/g, '\\$&')}%`;
+  const textCondition = buildSubstringCondition('search_text', text);
   const labelConditions = labels.map(label =>
     'number' in label
       ? sql`number = ${label.number}`
       : sql`id between ${label.reference.padEnd(32, '0')} and ${label.reference.padEnd(32, 'F')}`,
   );
-  return sql`(${sql.join([sql`search_text like ${pattern}`, ...labelConditions], sql` or `)})`;
+  return sql`(${sql.join([textCondition, ...labelConditions], sql` or `)})`;
 }
 
 async function buildTimeConditions(
@@ -81,6 +97,27 @@ async function buildTimeConditions(
   return conditions;
 }
 
+function buildActivityConditions(
+  database: Database,
+  businessId: string,
+  query: OrderListQuery,
+): Condition[] {
+  const {activity, activity_member_id: memberId, activity_method: method} = query;
+  if (!activity) {
+    return [];
+  }
+  const interval = {
+    starts_at: query.activity_from ?? '-infinity',
+    ends_at: query.activity_to ?? 'infinity',
+  };
+  const orderIds = database
+    .selectFrom(buildActivity(activity, businessId, interval))
+    .select('order_id')
+    // An undefined value adds no condition, and null becomes `is null`.
+    .where(builder => builder.and({member_id: memberId === 'none' ? null : memberId, method}));
+  return [sql`id in ${orderIds}`];
+}
+
 function buildFilterConditions(auth: MemberAuth, query: OrderListQuery): Condition[] {
   const {search, status, channel, unpaid, driver_member_id, product_id, customer_key} = query;
   const lastKey = parsePageCursor(orderKeySchema, query.cursor);
@@ -96,6 +133,8 @@ function buildFilterConditions(auth: MemberAuth, query: OrderListQuery): Conditi
     status && !isClosedStatus(status) && sql`closed_at is null`,
     channel && sql`channel = ${channel}`,
     unpaid && sql`amount_due_cents > 0`,
+    query.sold && sql`status not in (${sql.join(UNSOLD_STATUSES)})`,
+    query.was_packed && sql`packed_at is not null`,
     driver_member_id && sql`driver_member_id = ${driver_member_id}`,
     customer_key && sql`customer_key = ${customer_key}`,
     product_id &&
@@ -113,6 +152,7 @@ export async function listOrders(
 ): Promise<{orders: Order[]; next_cursor: string | null}> {
   const conditions = [
     ...buildFilterConditions(auth, query),
+    ...buildActivityConditions(database, auth.business_id, query),
     ...(await buildTimeConditions(database, auth.business_id, query)),
   ];
   const rows = await selectOrders(database)

@@ -21,12 +21,12 @@ export class ChangedRecords {
   addChange({
     effects,
     records: {order, products, member, audit},
-    previousDriverId,
+    previousOrder,
   }: AppliedChange): void {
     if (order) {
       this.orders.set(order.id, order);
       if (effects.order?.event?.to_status === 'assigned') {
-        this.previousDriverIds.set(order.id, previousDriverId);
+        this.previousDriverIds.set(order.id, previousOrder?.driver_member_id ?? null);
       }
     }
     for (const product of products) {

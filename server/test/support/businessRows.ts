@@ -3,6 +3,8 @@ import type {TestServer} from './testServer.ts';
 
 /** A refused change stores its result and takes a version, so neither counts as business data. */
 const CHANGE_RESULTS_TABLE = 'change_results';
+/** A scheduled job can write these at any time. */
+const DERIVED_TABLES = ['customer_lists', 'customers'];
 
 let businessTableNames: string[] | undefined;
 
@@ -20,7 +22,7 @@ export async function readBusinessRows(
   businessId: string,
 ): Promise<{table_name: string; data: object}[]> {
   const tableNames = (await listBusinessTableNames(server)).filter(
-    name => name !== CHANGE_RESULTS_TABLE,
+    name => name !== CHANGE_RESULTS_TABLE && !DERIVED_TABLES.includes(name),
   );
   const selections = tableNames.map(
     name =>
