@@ -34,13 +34,10 @@ export const routes: Route[] = [
   ...productRoutes,
   ...photoRoutes,
   ...auditRoutes,
-<<<<<<< Updated upstream
   ...cashRoutes,
   ...trackingRoutes,
-=======
   ...customerRoutes,
   ...reportRoutes,
->>>>>>> Stashed changes
   ...importRoutes,
   ...channelRoutes,
   ...exportRoutes,
