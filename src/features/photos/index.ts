@@ -1,4 +1,5 @@
 export {Photo} from './Photo';
 export {PhotoPickerSheet} from './PhotoPickerSheet';
 export {ProductPhoto} from './ProductPhoto';
+export {ThumbnailCacheUpdater} from './ThumbnailCacheUpdater';
 export {getImageUri} from './usePhoto';

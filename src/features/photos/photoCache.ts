@@ -43,22 +43,22 @@ export async function loadPhoto(
   return base64;
 }
 
-/** Downloads the thumbnails of `urls` that are not stored, and removes those that no product has. */
-export function updateThumbnailCache(urls: string[], signal: AbortSignal): AppThunk<Promise<void>> {
+/** Resolves to whether the thumbnail could be loaded. */
+export function prefetchThumbnail(url: string): AppThunk<Promise<boolean>> {
+  return (_dispatch, _getState, services) =>
+    loadPhoto(services, url, 'thumbnail').then(
+      () => true,
+      () => false,
+    );
+}
+
+/** Removes the stored thumbnails that no product has. */
+export function pruneThumbnails(): AppThunk<Promise<void>> {
   return async (_dispatch, getState, services) => {
     const {storage} = services.platform;
     const prefix = getKeyPrefix(requireSyncEngine(services).context);
-    const storedKeys = new Set(filterKeys(await storage.getAllKeys(), prefix));
+    const keys = filterKeys(await storage.getAllKeys(), prefix);
     const productUrls = new Set(selectProducts(getState()).map(product => product.photo_url));
-    await storage.removeMany(
-      [...storedKeys].filter(key => !productUrls.has(key.slice(prefix.length))),
-    );
-
-    for (const url of urls) {
-      if (!signal.aborted && !storedKeys.has(prefix + url)) {
-        // A photo that another phone has not uploaded yet must not hold up the rest.
-        await loadPhoto(services, url, 'thumbnail').catch(() => undefined);
-      }
-    }
+    await storage.removeMany(keys.filter(key => !productUrls.has(key.slice(prefix.length))));
   };
 }

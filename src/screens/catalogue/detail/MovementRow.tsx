@@ -1,0 +1,50 @@
+import {useNavigation} from '@react-navigation/native';
+import type {ReactElement} from 'react';
+import {IconTile, ListRow, Stack, Text} from '../../../components';
+import {useFormatter} from '../../../features/business/useFormatter';
+import type {ListedMovement} from '../../../features/catalogue/useStockMovements';
+import {formatDelta, formatNumber, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectMemberById} from '../../../sync';
+import {MOVEMENT_APPEARANCE} from '../../stock/movementAppearance';
+
+export function MovementRow({movement}: {movement: ListedMovement}): ReactElement {
+  const {delta, member_id, order_id, order_number, note, isPending} = movement;
+  const navigation = useNavigation();
+  const {formatDateTime} = useFormatter();
+  const author = useAppSelector(state =>
+    member_id ? (selectMemberById(state, member_id)?.name ?? 'Former member') : 'Sales channel',
+  );
+  const {label, icon, tone} = MOVEMENT_APPEARANCE[movement.reason];
+  const title = joinDetails(label, order_number !== null && `#${order_number}`);
+  const details = joinDetails(author, isPending ? 'Waiting to send' : formatDateTime(movement.at));
+  const subtitle = note ? `${note}\n${details}` : details;
+  const balance = `Stock ${formatNumber(movement.balance)}`;
+
+  return (
+    <ListRow
+      accessible
+      testID="stock-movement"
+      title={title}
+      subtitle={subtitle}
+      leading={
+        isPending ? (
+          <IconTile icon="cloud-upload-outline" tone="neutral" size={36} />
+        ) : (
+          <IconTile icon={icon} tone={tone} size={36} />
+        )
+      }
+      trailing={
+        <Stack gap="xxs" align="flex-end">
+          <Text variant="subheading" color={delta > 0 ? 'success' : 'text'}>
+            {formatDelta(delta)}
+          </Text>
+          <Text variant="small" color="muted">
+            {balance}
+          </Text>
+        </Stack>
+      }
+      onPress={order_id ? () => navigation.navigate('OrderDetail', {orderId: order_id}) : undefined}
+    />
+  );
+}

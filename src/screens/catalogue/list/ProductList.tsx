@@ -1,0 +1,51 @@
+import type {FlashListRef} from '@shopify/flash-list';
+import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {CardSeparator, List} from '../../../components';
+import type {Product} from '../../../domain';
+import {selectIsGridLayout} from '../../../features/catalogue/catalogueSettingsSlice';
+import {useAppSelector} from '../../../store';
+import {useRefresh} from '../../../sync/hooks';
+import {spacing} from '../../../theme';
+import type {ProductActions} from '../components/useProductActions';
+import {CARD_MARGIN, ProductCard} from './ProductCard';
+import {ProductRow} from './ProductRow';
+
+interface ProductListProps {
+  products: Product[];
+  actions: ProductActions;
+  /** The list scrolls to its top when this changes. */
+  filterKey: string;
+}
+
+export const ProductList = memo(({products, actions, filterKey}: ProductListProps) => {
+  const listRef = useRef<FlashListRef<Product>>(null);
+  const isGrid = useAppSelector(selectIsGridLayout);
+  const refresh = useRefresh();
+  const Item = isGrid ? ProductCard : ProductRow;
+  const columnCount = isGrid ? 2 : 1;
+
+  useEffect(() => {
+    listRef.current?.scrollToOffset({offset: 0, animated: false});
+  }, [filterKey]);
+
+  return (
+    <List
+      key={columnCount}
+      ref={listRef}
+      data={products}
+      numColumns={columnCount}
+      keyExtractor={product => product.id}
+      renderItem={({item}) => <Item product={item} actions={actions} />}
+      ItemSeparatorComponent={isGrid ? undefined : CardSeparator}
+      keyboardDismissMode="on-drag"
+      onRefresh={refresh}
+      contentContainerStyle={isGrid ? styles.grid : styles.list}
+    />
+  );
+});
+
+const styles = StyleSheet.create({
+  grid: {paddingTop: 0, paddingHorizontal: spacing.lg - CARD_MARGIN},
+  list: {paddingTop: CARD_MARGIN},
+});

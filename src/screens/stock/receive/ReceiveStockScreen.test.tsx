@@ -1,0 +1,67 @@
+import {act, screen} from '@testing-library/react-native';
+import {scanWithHardware} from '../../../scanning/testing/hardwareScanner';
+import {buildProduct, flushPromises} from '../../../testing';
+import {fillField, pressButton} from '../../../testing/interactions';
+import {renderScreen, type RenderedApp} from '../../../testing/renderScreen';
+
+const honey = buildProduct({name: 'Honey', sku: 'HON-1', stock: 10});
+const tea = buildProduct({name: 'Tea', sku: 'TEA-1', stock: 20});
+
+async function renderAfterScans(codes: string[]): Promise<RenderedApp> {
+  const app = await renderScreen('ReceiveStock', {products: [honey, tea], role: 'warehouse'});
+  for (const code of codes) {
+    await scanWithHardware(code);
+    await act(flushPromises);
+  }
+  return app;
+}
+
+it('saves one received movement for each product, and empties the draft', async () => {
+  const {listQueuedPayloads, store} = await renderAfterScans([honey.sku, tea.sku, honey.sku]);
+  await fillField('Quantity of Tea', '24');
+  await pressButton('Finish');
+  await fillField('Supplier or delivery note', 'Note 881');
+
+  await pressButton('Add to stock');
+
+  expect(listQueuedPayloads()).toMatchObject([
+    {product_id: honey.id, delta: 2, reason: 'received', note: 'Note 881'},
+    {product_id: tea.id, delta: 24, reason: 'received', note: 'Note 881'},
+  ]);
+  expect(store.getState().stockReceipt.lines).toEqual([]);
+});
+
+it('undoes the latest scan once', async () => {
+  await renderAfterScans([honey.sku, honey.sku]);
+
+  await pressButton('Undo');
+
+  expect(screen.getByText('Stock 10 → 11')).toBeOnTheScreen();
+  expect(screen.queryByText('Undo')).toBeNull();
+});
+
+it('adds nothing for an unknown code', async () => {
+  await renderAfterScans(['NO-SUCH-CODE']);
+
+  expect(screen.getByText('Unknown code')).toBeOnTheScreen();
+  expect(screen.getByRole('button', {name: 'Finish'})).toBeDisabled();
+});
+
+it('adds a product that is found by search', async () => {
+  await renderAfterScans([]);
+  await pressButton('Find product');
+
+  await pressButton(/Tea/);
+
+  expect(screen.getByText('Stock 20 → 21')).toBeOnTheScreen();
+});
+
+it('keeps the scans when they cannot be saved', async () => {
+  const {platform, store} = await renderAfterScans([honey.sku]);
+  await pressButton('Finish');
+  platform.storage.setFailure('write');
+
+  await pressButton('Add to stock');
+
+  expect(store.getState().stockReceipt.lines).toEqual([{productId: honey.id, qty: 1}]);
+});

@@ -1,0 +1,75 @@
+import {useState, type ReactElement} from 'react';
+import {Button, ConfirmSheet, Icon, Row, Screen, Sheet} from '../../../components';
+import {addReceivedUnit, clearStockReceipt} from '../../../features/catalogue/stockReceiptSlice';
+import {useAppDispatch, useAppSelector} from '../../../store';
+import {ProductSearchList} from '../../components/ProductSearchList';
+import {ShelfRow} from '../../components/ShelfRow';
+import {ReceivedList} from './ReceivedList';
+import {ReceiveScanner} from './ReceiveScanner';
+import {SaveReceiptSheet} from './SaveReceiptSheet';
+
+export function ReceiveStockScreen(): ReactElement {
+  const dispatch = useAppDispatch();
+  const hasLines = useAppSelector(state => state.stockReceipt.lines.length > 0);
+  const [openSheet, setOpenSheet] = useState<'search' | 'save' | 'clear'>();
+  const closeSheet = () => setOpenSheet(undefined);
+
+  const addProduct = (productId: string) => {
+    dispatch(addReceivedUnit(productId));
+    closeSheet();
+  };
+  const clearLines = () => {
+    dispatch(clearStockReceipt());
+    closeSheet();
+  };
+
+  return (
+    <Screen
+      title="Receive stock"
+      layout="fixed"
+      footer={
+        <Row>
+          <Button
+            label="Find product"
+            icon="magnify"
+            variant="secondary"
+            onPress={() => setOpenSheet('search')}
+          />
+          <Button
+            label="Finish"
+            fill
+            disabledReason={hasLines ? null : 'Add an item'}
+            onPress={() => setOpenSheet('save')}
+          />
+        </Row>
+      }>
+      <ReceiveScanner />
+      <ReceivedList onDiscard={() => setOpenSheet('clear')} />
+      <Sheet
+        isOpen={openSheet === 'search'}
+        title="Find product"
+        layout="fixed"
+        onClose={closeSheet}>
+        <ProductSearchList
+          renderRow={({id}) => (
+            <ShelfRow
+              productId={id}
+              trailing={<Icon name="plus-circle-outline" color="link" />}
+              onPress={() => addProduct(id)}
+            />
+          )}
+        />
+      </Sheet>
+      <SaveReceiptSheet isOpen={openSheet === 'save'} onClose={closeSheet} />
+      <ConfirmSheet
+        isOpen={openSheet === 'clear'}
+        title="Clear this delivery?"
+        message="What you scanned is removed from the list. Stock doesn't change."
+        confirmLabel="Clear delivery"
+        isDestructive
+        onConfirm={clearLines}
+        onClose={closeSheet}
+      />
+    </Screen>
+  );
+}

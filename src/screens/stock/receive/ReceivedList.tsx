@@ -1,0 +1,51 @@
+import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
+import {GroupedRow, IconTile, List, ListRow, RowGroup, SectionHeader} from '../../../components';
+import {sumBy} from '../../../domain';
+import {formatCount, joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {spacing} from '../../../theme';
+import {ReceivedLineRow} from './ReceivedLineRow';
+
+export function ReceivedList({onDiscard}: {onDiscard: () => void}): ReactElement {
+  const lines = useAppSelector(state => state.stockReceipt.lines);
+  const unitCount = sumBy(lines, line => line.qty);
+  const header =
+    lines.length > 0 ? (
+      <SectionHeader
+        title={joinDetails(formatCount(lines.length, 'product'), formatCount(unitCount, 'item'))}
+        action={{label: 'Clear', onPress: onDiscard}}
+      />
+    ) : (
+      <SectionHeader title="This delivery" />
+    );
+
+  return (
+    <List
+      data={lines}
+      keyExtractor={line => line.productId}
+      renderItem={({item, index}) => (
+        <GroupedRow isFirst={index === 0} isLast={index === lines.length - 1}>
+          <ReceivedLineRow {...item} />
+        </GroupedRow>
+      )}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListEmptyComponent={
+        <RowGroup>
+          <ListRow
+            title="Scan what arrived"
+            subtitle="Scan one of each and type the quantity, or scan them all. Stock changes when you finish."
+            leading={<IconTile icon="dolly" />}
+          />
+        </RowGroup>
+      }
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const styles = StyleSheet.create({
+  content: {paddingTop: spacing.sm},
+  header: {paddingBottom: spacing.md},
+});
