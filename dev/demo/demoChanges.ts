@@ -3,6 +3,7 @@ import type {MemberSession} from '../api/accounts';
 import type {PlannedChange} from '../api/changes';
 import type {DemoTeam} from './demoAccounts';
 import {listDemoOrderChanges} from './demoOrders';
+import {addDemoPhoto} from './demoPhotos';
 import {buildDemoProducts, type DemoProduct} from './demoProducts';
 import {getPastTime, listScheduledOrders} from './demoSchedule';
 
@@ -41,7 +42,9 @@ function buildCashHandIn(
 }
 
 export async function listDemoChanges(team: DemoTeam): Promise<PlannedChange[]> {
-  const products = buildDemoProducts();
+  const products = await Promise.all(
+    buildDemoProducts().map(product => addDemoPhoto(team.manager.api, product)),
+  );
   const orderChanges: PlannedChange[] = [];
   const soldOrderChanges: PlannedChange[] = [];
   for (const [index, order] of listScheduledOrders().entries()) {

@@ -10,6 +10,7 @@ export interface DrawerItem {
 /** In display order, after Home. A role sees the items whose screens it may open. */
 export const DRAWER_ITEMS: DrawerItem[] = [
   {label: 'Pick list', icon: 'format-list-checks', screen: 'PickList'},
+  {label: 'Receive stock', icon: 'dolly', screen: 'ReceiveStock'},
   {label: 'Stock audits', icon: 'clipboard-check-outline', screen: 'Audits'},
   {label: 'Cash in hand', icon: 'cash', screen: 'Cash'},
   {label: 'Sales channels', icon: 'storefront-outline', screen: 'SalesChannels'},

@@ -31,6 +31,10 @@ export type RootStackParamList = {
   OrderDetail: {orderId: string};
   OrderForm: {orderId?: string; prefill?: OrderPrefill} | undefined;
   SaleComplete: {orderId: string; changeCents: number};
+  ProductDetail: {productId: string};
+  ProductForm: {productId?: string; barcode?: string} | undefined;
+  StockAdjust: {productId: string};
+  ReceiveStock: undefined;
   Import: {kind: ImportKind} | undefined;
   Export: undefined;
   SalesChannels: undefined;

@@ -10,6 +10,8 @@ import {MagicCodeScreen} from '../screens/auth/MagicCodeScreen';
 import {ResetPasswordScreen} from '../screens/auth/ResetPasswordScreen';
 import {SignInScreen} from '../screens/auth/SignInScreen';
 import {SignUpScreen} from '../screens/auth/SignUpScreen';
+import {ProductDetailScreen} from '../screens/catalogue/detail/ProductDetailScreen';
+import {ProductFormScreen} from '../screens/catalogue/form/ProductFormScreen';
 import {OrdersToMatchScreen} from '../screens/channels/OrdersToMatchScreen';
 import {SalesChannelScreen} from '../screens/channels/SalesChannelScreen';
 import {SalesChannelsScreen} from '../screens/channels/SalesChannelsScreen';
@@ -26,6 +28,8 @@ import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
 import {SettingsScreen} from '../screens/settings/SettingsScreen';
+import {ReceiveStockScreen} from '../screens/stock/receive/ReceiveStockScreen';
+import {StockAdjustScreen} from '../screens/stock/StockAdjustScreen';
 import {SyncScreen} from '../screens/sync/SyncScreen';
 import {InviteMemberScreen} from '../screens/team/InviteMemberScreen';
 import {MemberScreen} from '../screens/team/MemberScreen';
@@ -73,6 +77,10 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'OrderDetail', component: OrderDetailScreen},
   {name: 'OrderForm', component: OrderFormScreen, permission: 'orders.edit'},
   {name: 'SaleComplete', component: SaleCompleteScreen},
+  {name: 'ProductDetail', component: ProductDetailScreen, permission: 'products.read'},
+  {name: 'ProductForm', component: ProductFormScreen, permission: 'products.manage'},
+  {name: 'StockAdjust', component: StockAdjustScreen, permission: 'stock.adjust'},
+  {name: 'ReceiveStock', component: ReceiveStockScreen, permission: 'stock.adjust'},
   {name: 'Import', component: ImportScreen, permission: 'data.import'},
   {name: 'Export', component: ExportScreen, permission: 'data.export'},
   {name: 'SalesChannels', component: SalesChannelsScreen, permission: 'channels.manage'},

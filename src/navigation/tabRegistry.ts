@@ -1,6 +1,7 @@
 import type {ComponentType} from 'react';
 import type {IconName} from '../components';
 import type {Permission} from '../domain';
+import {CatalogueScreen} from '../screens/catalogue/list/CatalogueScreen';
 import {DispatchScreen} from '../screens/dispatch/DispatchScreen';
 import {HomeScreen} from '../screens/home/HomeScreen';
 import {OrderListScreen} from '../screens/orders/list/OrderListScreen';
@@ -28,6 +29,13 @@ export const TABS: TabEntry[] = [
     activeIcon: 'receipt-text',
   },
   {name: 'Scan', component: ScanScreen, icon: 'barcode-scan', activeIcon: 'barcode-scan'},
+  {
+    name: 'Catalogue',
+    component: CatalogueScreen,
+    icon: 'tag-outline',
+    activeIcon: 'tag',
+    permission: 'products.read',
+  },
   {
     name: 'Dispatch',
     component: DispatchScreen,

@@ -1,6 +1,8 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
 import {installationSlice, pendingLinkSlice} from '../features/account/accountSlices';
+import {catalogueSettingsSlice} from '../features/catalogue/catalogueSettingsSlice';
+import {stockReceiptSlice} from '../features/catalogue/stockReceiptSlice';
 import {stopSequenceSlice} from '../features/delivery/stopSequenceSlice';
 import {orderDraftsSlice} from '../features/orders/form/orderDraftsSlice';
 import {pickListSlice} from '../features/packing/pickListSlice';
@@ -13,6 +15,7 @@ import {syncReducer} from '../sync/state/syncReducer';
 /** Persisted, and kept when the user signs out. */
 const settingsReducers = {
   preferences: preferencesSlice.reducer,
+  catalogueSettings: catalogueSettingsSlice.reducer,
   printerSettings: printerSettingsSlice.reducer,
   installation: installationSlice.reducer,
   lastSession: lastSessionSlice.reducer,
@@ -22,6 +25,7 @@ const settingsReducers = {
 const draftReducers = {
   orderDrafts: orderDraftsSlice.reducer,
   pickList: pickListSlice.reducer,
+  stockReceipt: stockReceiptSlice.reducer,
   stopSequence: stopSequenceSlice.reducer,
 };
 

@@ -1,5 +1,5 @@
 import {normalizeSearchText, type Product} from '../../domain';
-import {searchProducts} from '../orders/form/productSuggestions';
+import {searchProducts} from '../catalogue/productSearch';
 
 const MAX_WORD_COUNT = 8;
 const SUGGESTION_COUNT = 3;

@@ -1,18 +1,5 @@
-import {isLowStock, isPackableStatus, type Order} from '../../domain';
-import {
-  compareByName,
-  compareNewestFirst,
-  compareText,
-  createListSelector,
-  selectOrderTable,
-  selectProductTable,
-} from '../../sync';
-
-/** Lowest stock first. */
-export const selectLowStockProducts = createListSelector(selectProductTable, {
-  filter: isLowStock,
-  compare: (left, right) => left.stock - right.stock || compareByName(left, right),
-});
+import {isPackableStatus, type Order} from '../../domain';
+import {compareNewestFirst, compareText, createListSelector, selectOrderTable} from '../../sync';
 
 /** An order without a due date is due on the day that it was placed. */
 function getDueDay(order: Order): string {

@@ -2,7 +2,7 @@ import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 import {EmptyState, GroupedRow, List, SearchField} from '../../components';
 import type {Product} from '../../domain';
-import {searchProducts} from '../../features/orders/form/productSuggestions';
+import {searchProducts} from '../../features/catalogue/productSearch';
 import {useAppSelector} from '../../store';
 import {selectProducts} from '../../sync';
 import {spacing} from '../../theme';

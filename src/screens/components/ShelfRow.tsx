@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {ListRow, ProductTile, type ListRowProps} from '../../components';
+import {ListRow, type ListRowProps} from '../../components';
 import {formatShelf} from '../../features/packing/shelfOrder';
+import {ProductPhoto} from '../../features/photos';
 import {joinDetails} from '../../formatting';
 import {useAppSelector} from '../../store';
 import {selectProductById} from '../../sync';
@@ -18,7 +19,7 @@ export function ShelfRow({productId, ...rowProps}: ShelfRowProps): ReactElement 
       {...rowProps}
       title={title}
       subtitle={joinDetails(formatShelf(product), product?.sku)}
-      leading={rowProps.leading ?? <ProductTile name={title} />}
+      leading={rowProps.leading ?? <ProductPhoto productId={productId} name={title} />}
     />
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {Screen} from '../../components';
 import {usePermissionCheck} from '../../features/business/usePermission';
+import {ThumbnailCacheUpdater} from '../../features/photos';
 import {useAppSelector} from '../../store';
 import {selectCurrentRole} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
@@ -35,6 +36,7 @@ export function StaffHome(): ReactElement {
       <StatusCountsSection />
       <LowStockSection />
       {isPermitted('audits.run') && <OpenAuditSection />}
+      <ThumbnailCacheUpdater />
     </Screen>
   );
 }

@@ -1,7 +1,8 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, ProductTile, RadioRow, Sheet, Text} from '../../components';
+import {Button, RadioRow, Sheet, Text} from '../../components';
 import type {Product} from '../../domain';
+import {ProductPhoto} from '../../features/photos';
 import {joinDetails} from '../../formatting';
 import {useQueueChange} from '../../sync/hooks';
 import {spacing} from '../../theme';
@@ -53,7 +54,7 @@ export function LinkBarcodeSheet({
           <RadioRow
             title={product.name}
             subtitle={joinDetails(product.sku, !product.barcode && 'No barcode yet')}
-            leading={<ProductTile name={product.name} />}
+            leading={<ProductPhoto productId={product.id} name={product.name} />}
             isChecked={product.id === selectedProduct?.id}
             onPress={() => setSelectedProduct(product)}
           />

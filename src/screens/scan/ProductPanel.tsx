@@ -1,43 +1,29 @@
 import type {ReactElement} from 'react';
-import {Divider, ProductTile, Stack, Tag} from '../../components';
-import {isLowStock, isSellable, type Product} from '../../domain';
-import {useFormatter} from '../../features/business/useFormatter';
-import {formatNumber} from '../../formatting';
+import {Button, Divider, Row, Stack, Tag} from '../../components';
+import {isSellable} from '../../domain';
+import {ProductPhoto} from '../../features/photos';
 import {useAppSelector} from '../../store';
 import {selectProductById} from '../../sync';
-import {FigureRow, type Figure} from '../components/FigureRow';
+import {ProductFigures} from '../catalogue/components/ProductFigures';
+import {useProductActions} from '../catalogue/components/useProductActions';
 import {LookupHeading} from './LookupHeading';
-
-const NO_VALUE = '–';
 
 interface ProductPanelProps {
   productId: string;
   onClose: () => void;
 }
 
-function buildStockFigure(product: Product): Figure {
-  if (!product.is_stock_tracked) {
-    return {label: 'Not tracked', value: NO_VALUE};
-  }
-  const value = formatNumber(product.stock);
-  if (product.stock <= 0) {
-    return {label: 'None left', value, color: 'danger'};
-  }
-  return isLowStock(product)
-    ? {label: 'Low stock', value, color: 'warning'}
-    : {label: 'In stock', value, color: 'success'};
-}
-
 export function ProductPanel({productId, onClose}: ProductPanelProps): ReactElement | null {
-  const {formatMoney} = useFormatter();
+  const {actions, sheets} = useProductActions();
   const product = useAppSelector(state => selectProductById(state, productId));
   if (!product) {
     return null;
   }
+  const {restock, print} = actions.getMenuItems(product);
   return (
     <Stack>
       <LookupHeading
-        leading={<ProductTile name={product.name} size={48} />}
+        leading={<ProductPhoto productId={productId} name={product.name} size={48} />}
         title={product.name}
         detail={product.sku}
         tag={
@@ -48,14 +34,17 @@ export function ProductPanel({productId, onClose}: ProductPanelProps): ReactElem
         onClose={onClose}
       />
       <Divider />
-      <FigureRow
-        variant="heading"
-        figures={[
-          {label: 'Price', value: formatMoney(product.price_cents), color: 'link'},
-          buildStockFigure(product),
-          {label: 'Shelf', value: product.shelf_location ?? NO_VALUE},
-        ]}
-      />
+      <ProductFigures product={product} />
+      <Row>
+        <Button {...(restock ?? print)} variant="secondary" size="small" fill />
+        <Button
+          label="View product"
+          size="small"
+          fill
+          onPress={() => actions.openDetail(product)}
+        />
+      </Row>
+      {sheets}
     </Stack>
   );
 }

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Button, IconTile, Row, Stack, Text} from '../../components';
 import {MAX_CODE_LENGTH} from '../../domain';
@@ -33,6 +34,8 @@ export function UnknownCodePanel({barcode, onClose}: UnknownCodePanelProps): Rea
 }
 
 function UnknownCodeActions({barcode}: {barcode: string}): ReactElement {
+  const navigation = useNavigation();
+  const canCreate = usePermission('products.manage');
   const canLink = usePermission('products.link_barcode');
   const [isLinking, setIsLinking] = useState(false);
 
@@ -43,8 +46,17 @@ function UnknownCodeActions({barcode}: {barcode: string}): ReactElement {
     return <Text color="muted">A manager or warehouse staff can link it to a product.</Text>;
   }
   return (
-    <Row>
-      <Button label="Link to product" fill onPress={() => setIsLinking(true)} />
+    <Row wrap>
+      {canCreate && (
+        <Button
+          label="Create product"
+          variant="secondary"
+          size="small"
+          fill
+          onPress={() => navigation.navigate('ProductForm', {barcode})}
+        />
+      )}
+      <Button label="Link to product" size="small" fill onPress={() => setIsLinking(true)} />
       {isLinking && <LinkBarcodeSheet barcode={barcode} onClose={() => setIsLinking(false)} />}
     </Row>
   );

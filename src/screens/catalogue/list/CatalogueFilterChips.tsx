@@ -34,7 +34,7 @@ export const CatalogueFilterChips = memo(({filter, onChange}: CatalogueFilterChi
   const statusOptions = STATUS_OPTIONS.map((option, index) => ({
     ...option,
     count: counts[index],
-  })).filter(({value, count}) => count > 0 || value === 'all' || value === filter);
+  })).filter(({value, count}) => count !== 0 || value === 'all' || value === filter);
   const categoryOptions = categories
     .slice(0, MAX_CATEGORY_CHIP_COUNT)
     .map(category => ({value: getCategoryFilter(category), label: category}));

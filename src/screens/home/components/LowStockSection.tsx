@@ -1,7 +1,8 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow, ProductTile, RowGroup, SectionHeader, Tag} from '../../../components';
-import {selectLowStockProducts} from '../../../features/home/homeSelectors';
+import {ListRow, RowGroup, SectionHeader, Tag} from '../../../components';
+import {selectLowStockProducts} from '../../../features/catalogue/catalogueSelectors';
+import {ProductPhoto} from '../../../features/photos';
 import {formatNumber} from '../../../formatting';
 import {navigateToTab} from '../../../navigation/navigateToTab';
 import {useAppSelector} from '../../../store';
@@ -29,7 +30,7 @@ export function LowStockSection(): ReactElement | null {
             key={id}
             title={name}
             subtitle={sku}
-            leading={<ProductTile name={name} />}
+            leading={<ProductPhoto productId={id} name={name} />}
             trailing={
               stock > 0 ? (
                 <Tag label={`${formatNumber(stock)} left`} tone="warning" icon="alert-outline" />
@@ -37,7 +38,7 @@ export function LowStockSection(): ReactElement | null {
                 <Tag label="None left" tone="danger" icon="close-circle-outline" />
               )
             }
-            onPress={openLowStock}
+            onPress={() => navigation.navigate('ProductDetail', {productId: id})}
           />
         ))}
       </RowGroup>

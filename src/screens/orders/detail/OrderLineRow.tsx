@@ -1,8 +1,9 @@
 import type {ReactElement} from 'react';
-import {ListRow, ProductTile, Text} from '../../../components';
+import {ListRow, Text} from '../../../components';
 import type {OrderLine} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {getStockWarning} from '../../../features/orders/stockWarning';
+import {ProductPhoto} from '../../../features/photos';
 import {formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
@@ -27,7 +28,7 @@ export function OrderLineRow({line, requiredQty, showsPackedQty}: OrderLineRowPr
     <ListRow
       title={line.name}
       subtitle={<LineDetails text={details} warning={getStockWarning(product, requiredQty)} />}
-      leading={<ProductTile name={line.name} />}
+      leading={<ProductPhoto productId={line.product_id} name={line.name} />}
       trailing={<Text variant="bodyStrong">{formatMoney(line.qty * line.unit_price_cents)}</Text>}
     />
   );

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {IconButton, ListRow, ProductTile} from '../../../components';
+import {IconButton, ListRow} from '../../../components';
 import type {Product} from '../../../domain';
+import {ProductPhoto} from '../../../features/photos';
 import {PriceAndStock} from './PriceAndStock';
 
 interface ProductOptionRowProps {
@@ -28,7 +29,7 @@ export function ProductOptionRow({
           requiredQty={Math.max(orderedQty, 1)}
         />
       }
-      leading={<ProductTile name={product.name} />}
+      leading={<ProductPhoto productId={product.id} name={product.name} />}
 
       control={
         <IconButton

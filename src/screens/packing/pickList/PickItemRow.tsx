@@ -1,7 +1,8 @@
 import {memo} from 'react';
-import {CheckboxRow, ProductTile, Text, useIsCompactWidth} from '../../../components';
+import {CheckboxRow, Text, useIsCompactWidth} from '../../../components';
 import {selectIsPicked, type PickItem} from '../../../features/packing/pickList';
 import {setPickedQty} from '../../../features/packing/pickListSlice';
+import {ProductPhoto} from '../../../features/photos';
 import {formatCount, formatNumber, joinDetails} from '../../../formatting';
 import {useAppDispatch, useAppSelector} from '../../../store';
 
@@ -31,7 +32,7 @@ export const PickItemRow = memo(({item}: {item: PickItem}) => {
       title={product.name}
       titleColor={color}
       subtitle={describeItem(item)}
-      leading={!isCompact && <ProductTile name={product.name} />}
+      leading={!isCompact && <ProductPhoto productId={product.id} name={product.name} />}
       trailing={
         <Text variant="heading" color={color}>
           × {formatNumber(qty)}
