@@ -2,7 +2,7 @@ import type {Random} from './random';
 import type {Scheduler} from './scheduler';
 
 /** Longer than the request timeout, so that a request can arrive after its own retry. */
-export const MAX_DELAY_MS = 25_000;
+const MAX_DELAY_MS = 25_000;
 
 export type LinkMode = 'reliable' | 'flaky' | 'writes_failing';
 

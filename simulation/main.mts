@@ -58,6 +58,7 @@ async function createShop(): Promise<TestShop> {
       ROLES.map(role => [role, buildSession(role)]),
     ) as TestShop['members'],
     createSession: async role => getTokens(await createTestSession(testServer, business[role])),
+    replaceEpoch: () => server.context.pool.query('update database_epoch set id = default'),
     queryRows: async sql => (await server.context.pool.query(sql, [business.id])).rows,
   };
 }

@@ -2,6 +2,7 @@ import {createFakePlatform, type FakePlatform} from '../dev/fakes/createFakePlat
 import type {Role} from '../src/domain';
 import {createSwitchableTransport} from '../src/testing/switchableTransport';
 import {startAppProcess, type AppProcess} from './appProcess';
+import {watchDisplay} from './checks/watchDisplay';
 import {createFaultyFetch} from './faultyFetch';
 import {createFaultySocketOpener} from './faultySocket';
 import {recordChanges, type Journal} from './journal';
@@ -15,6 +16,8 @@ export interface Phone {
   platform: FakePlatform;
   link: Link;
   journal: Journal;
+  /** The orders that showed one change twice at some moment. */
+  doubledOrderIds: string[];
   clockSkewMs: number;
   app: AppProcess;
   restartApp(): void;
@@ -30,6 +33,7 @@ export function createPhone(
   platform.appInfo = {...platform.appInfo, defaultServerUrl: serverUrl};
   const link = createLink(scheduler, random);
   const journal: Journal = new Map();
+  const doubledOrderIds: string[] = [];
   const transport = createSwitchableTransport(platform.network, {
     fetch: createFaultyFetch(link),
     openSocket: createFaultySocketOpener(link),
@@ -43,6 +47,7 @@ export function createPhone(
   function startApp(): AppProcess {
     const app = startAppProcess({platform, transport, clock, random});
     recordChanges(app.store, journal);
+    watchDisplay(app.store, journal, id => doubledOrderIds.push(id));
     return app;
   }
 
@@ -51,6 +56,7 @@ export function createPhone(
     platform,
     link,
     journal,
+    doubledOrderIds,
     clockSkewMs: 0,
     app: startApp(),
     restartApp() {

@@ -111,6 +111,7 @@ const WEIGHTED_STEPS: [weight: number, step: Step][] = [
   [3, changeRole],
   [2, fillStorage],
   [1, revokeSession],
+  [1, ({phone, shop}) => phone.link.scheduler.pauseUntil(shop.replaceEpoch())],
   [1, ({phone}) => phone.app.store.dispatch(signOut())],
 ];
 

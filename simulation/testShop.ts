@@ -10,6 +10,8 @@ export interface TestShop {
   serverUrl: string;
   members: Record<Role, MemberSession>;
   createSession(member: Role): Promise<Tokens>;
+  /** Invalidates every cursor, as restoring a backup does. */
+  replaceEpoch(): Promise<unknown>;
   /** Runs SQL in which $1 is the business id. */
   queryRows<Row extends object>(sql: string): Promise<Row[]>;
 }

@@ -26,7 +26,12 @@ function sortById<Row extends {id: string}>(rows: Row[]): Row[] {
   return [...rows].sort((left, right) => compareText(left.id, right.id));
 }
 
-export function checkPhoneView({name, app}: Phone, serverView: SyncPage): void {
+export function checkPhoneView({name, app, doubledOrderIds}: Phone, serverView: SyncPage): void {
+  assert.equal(
+    doubledOrderIds.length,
+    0,
+    `the ${name} phone showed a change twice on ${doubledOrderIds[0]}`,
+  );
   const state = app.store.getState();
   const tables = {
     members: selectMembers,

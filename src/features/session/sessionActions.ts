@@ -28,6 +28,16 @@ function storeTokens(tokens: Tokens | null): AppThunk<Promise<void>> {
   };
 }
 
+function closeSession(status: 'signed_out' | 'expired'): AppThunk<Promise<void>> {
+  return (dispatch, _getState, {auth}) => {
+    auth.setTokens(null);
+    dispatch(sessionChanged({status}));
+    dispatch(stopSync());
+    dispatch(baseApi.util.resetApiState());
+    return dispatch(storeTokens(null));
+  };
+}
+
 function eraseUserData(shouldEraseUnsentWork = false): AppThunk<Promise<void>> {
   return async (dispatch, getState) => {
     const {ownerKey} = getState().lastSession;
@@ -95,17 +105,13 @@ export function signIn(tokens: Tokens): AppThunk<Promise<void>> {
 export function signOut({shouldEraseUnsentWork = false} = {}): AppThunk<Promise<void>> {
   return async (dispatch, _getState, {auth, sendRequest}) => {
     const tokens = auth.getTokens();
-    auth.setTokens(null);
+    const closing = dispatch(closeSession('signed_out'));
     if (tokens) {
       const body = {refresh_token: tokens.refresh_token};
       // Signing out must work offline. A session that is not revoked expires on the server.
       sendRequest({url: '/auth/logout', method: 'POST', body}).catch(() => undefined);
     }
-    dispatch(sessionChanged({status: 'signed_out'}));
-    await Promise.all([
-      dispatch(eraseUserData(shouldEraseUnsentWork)),
-      dispatch(storeTokens(null)),
-    ]);
+    await Promise.all([closing, dispatch(eraseUserData(shouldEraseUnsentWork))]);
   };
 }
 
@@ -140,10 +146,7 @@ export function handleAuthEvent(event: AuthEvent): AppThunk<Promise<void>> {
     if (event.type === 'tokens_refreshed') {
       await dispatch(applyRefreshedTokens(event.tokens));
     } else if (event.type === 'session_expired') {
-      auth.setTokens(null);
-      dispatch(sessionChanged({status: 'expired'}));
-      dispatch(stopSync());
-      await dispatch(storeTokens(null));
+      await dispatch(closeSession('expired'));
     } else if (selectSessionStatus(getState()) === 'active') {
       await dispatch(endAccess(event.reason));
       // Replaces the tokens that carry the membership. After a failure, the next start repeats this.

@@ -2,7 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {ActivityIndicator} from 'react-native';
 
 import {EmptyState} from '../../components';
-import {selectSessionStatus} from '../../features/session';
+import {selectSessionStatus, signOut} from '../../features/session';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {restartSync, selectBusiness, selectSyncStatus} from '../../sync';
 import {useTheme} from '../../theme';
@@ -26,8 +26,9 @@ function StorageFailureScreen(): ReactElement {
         icon="database-alert-outline"
         tone="danger"
         title="Can't read this phone's storage"
-        message="Nothing has been deleted. Free up some space or restart the phone, then try again."
+        message="Nothing has been deleted. Free up some space or restart the phone, then try again. Signing out keeps your unsent work."
         action={{label: 'Try again', icon: 'refresh', onPress: () => dispatch(restartSync())}}
+        secondaryAction={{label: 'Sign out', onPress: () => dispatch(signOut())}}
       />
     </StandaloneScreen>
   );

@@ -9,6 +9,7 @@ import {requireSyncEngine} from '../lifecycle';
 import {
   getOrderBase,
   selectHasUnconfirmedChanges,
+  selectIsPending,
   type OrderBase,
 } from '../selectors/queueSelectors';
 import {selectIsOnline} from '../selectors/statusSelectors';
@@ -36,7 +37,8 @@ async function assignOrder(
     depends_on_change_id,
     payload: {version, driver_member_id: driverMemberId},
   });
-  if (order) {
+  // The order may contain a pending change whose result has not arrived; the next pull merges it.
+  if (order && !selectIsPending(context.getState(), orderId)) {
     context.dispatch(recordsReceived({orders: [order]}));
   }
   return error;

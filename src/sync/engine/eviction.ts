@@ -22,11 +22,11 @@ export function listExpiredIds({sync}: StateWithSync, timeMs: number): string[] 
     .map(({id}) => id);
 }
 
-/** Lists the cached orders that are no longer this driver's. */
+/** Lists the open orders that are no longer this driver's. A closed order keeps its driver. */
 export function listUnassignedIds({sync}: StateWithSync, assignedOrderIds: string[]): string[] {
   const assignedIds = new Set(assignedOrderIds);
   return sync.records.orders
     .toArray()
-    .map(order => order.id)
-    .filter(id => !assignedIds.has(id));
+    .filter(({id, closed_at}) => closed_at === null && !assignedIds.has(id))
+    .map(({id}) => id);
 }
