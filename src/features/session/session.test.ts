@@ -2,6 +2,7 @@ import {generatedApi} from '../../services/generatedApi';
 import {selectOrders, selectUnsentCount, syncNow} from '../../sync';
 import {buildReceipt, queueAndFlush} from '../../sync/testing/changeInputs';
 import {
+  buildMember,
   buildOrder,
   buildProduct,
   buildTokens,
@@ -9,6 +10,7 @@ import {
   flushPromises,
   type TestStore,
 } from '../../testing';
+import {startPickList} from '../packing/pickListSlice';
 import {selectThemeMode, setThemeMode} from '../preferences';
 import {
   selectAccessEndReason,
@@ -128,6 +130,45 @@ describe('signing out', () => {
     await app.store.dispatch(signOut());
 
     expect(selectThemeMode((await app.restart()).store.getState())).toBe('dark');
+  });
+});
+
+describe('drafts', () => {
+  const otherMember = buildMember({role: 'warehouse'});
+
+  async function startAppWithDraft(): Promise<TestStore> {
+    const app = await createTestStore({members: [otherMember]});
+    app.store.dispatch(startPickList(['order-1']));
+    return app;
+  }
+
+  async function restartWithoutTokens(app: TestStore): Promise<TestStore> {
+    await app.platform.tokenStorage.clear();
+    return app.restart();
+  }
+
+  it('are erased at sign-out', async () => {
+    const {store} = await startAppWithDraft();
+
+    await store.dispatch(signOut());
+
+    expect(store.getState().pickList.orderIds).toEqual([]);
+  });
+
+  it('outlive an expired session of the same user', async () => {
+    const {store, member} = await restartWithoutTokens(await startAppWithDraft());
+
+    await store.dispatch(signIn(buildTokens(member)));
+
+    expect(store.getState().pickList.orderIds).toEqual(['order-1']);
+  });
+
+  it('are erased when another user signs in after an expired session', async () => {
+    const {store} = await restartWithoutTokens(await startAppWithDraft());
+
+    await store.dispatch(signIn(buildTokens(otherMember)));
+
+    expect(store.getState().pickList.orderIds).toEqual([]);
   });
 });
 

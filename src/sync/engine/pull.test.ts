@@ -185,6 +185,16 @@ describe('the cache window', () => {
     ]);
   });
 
+  it("keeps a driver's order from history through a pull", async () => {
+    const {store, server} = await createTestStore({role: 'driver'});
+    server.respond('GET /orders/:id', {order: {...oldOrder, driver_member_id: TEST_MEMBER_ID}});
+    await store.dispatch(loadOrder(oldOrder.id));
+
+    await store.dispatch(syncNow());
+
+    expect(selectOrders(store.getState())).toHaveLength(1);
+  });
+
   it('accepts a change to an order loaded from history', async () => {
     const app = await createTestStore({orders: [recentOrder]});
     app.server.respond('GET /orders/:id', {order: oldOrder});
