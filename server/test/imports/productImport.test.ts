@@ -1,6 +1,7 @@
-import {describe, expect, it} from 'vitest';
+import {describe, expect, it, vi} from 'vitest';
 import {MAX_IMPORT_BYTES} from '../../src/domain/index.ts';
 import {
+  commitChange,
   createProduct,
   createTestBusiness,
   getProduct,
@@ -149,6 +150,21 @@ describe('POST /imports/products', () => {
     const response = await uploadFile(business, 'products', Buffer.alloc(MAX_IMPORT_BYTES + 1));
 
     expect(response.status).toBe(413);
+  });
+});
+
+describe('importJob', () => {
+  it('applies no chunk again when it is retried', async () => {
+    const business = await createTestBusiness(server);
+    const {id} = await createProduct(business, {sku: 'TEA-1'});
+    const enqueue = vi.spyOn(server.context.jobs, 'enqueue');
+    await importFile(business, 'products', FILE, {update_stock: true});
+    await commitChange(business.admin, {type: 'stock.adjust', product_id: id, delta: 1, reason: 'received'});
+    const [job, data] = enqueue.mock.lastCall!;
+
+    await job.run(server.context, data);
+
+    expect((await getProduct(business, id)).stock).toBe(5);
   });
 });
 

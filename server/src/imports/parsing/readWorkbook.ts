@@ -26,7 +26,10 @@ function assertExpandedSize(bytes: Uint8Array): void {
 }
 
 function convertCell(value: unknown): Cell {
-  return typeof value === 'number' || value instanceof Date ? value : String(value ?? '');
+  if (typeof value === 'boolean') {
+ return String(value);
+ }
+ return typeof value === 'string' || typeof value === 'number' || value instanceof Date ? value : '';
 }
 
 /** Returns the rows of each sheet. */
