@@ -20,8 +20,8 @@ export type ParserResponse = {file: ChunkedFile} | {errorMessage: string};
 
 // This module's own extension: .js in a build, .ts when run from source.
 const PARSER_URL = new URL(`./parserProcess${extname(import.meta.url)}`, import.meta.url);
-// Below the app's request timeout, so that the user reads the reason.
-const PARSER_TIMEOUT_MS = 13_000;
+// Below the app's upload timeout, so that the user reads the reason.
+const PARSER_TIMEOUT_MS = 60_000;
 const PARSER_HEAP_MB = 1024;
 const limitConcurrency = pLimit(2);
 
