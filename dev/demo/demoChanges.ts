@@ -2,12 +2,14 @@ import {sumBy} from '../../src/domain';
 import type {MemberSession} from '../api/accounts';
 import type {PlannedChange} from '../api/changes';
 import type {DemoTeam} from './demoAccounts';
+import {listDemoAuditChanges} from './demoAudit';
 import {listDemoOrderChanges} from './demoOrders';
 import {addDemoPhoto} from './demoPhotos';
 import {buildDemoProducts, type DemoProduct} from './demoProducts';
 import {getPastTime, listScheduledOrders} from './demoSchedule';
 
 const HISTORY_DAYS = 14;
+const AUDIT_TIME_MINUTES = 40;
 const CLOSING_TIME_MINUTES = 9 * 60;
 
 /** Raises the opening stock by the units sold, so that the listed stock is what remains. */
@@ -60,8 +62,13 @@ export async function listDemoChanges(team: DemoTeam): Promise<PlannedChange[]> 
     payload: addSoldUnits(product, soldOrderChanges),
     at: getPastTime(HISTORY_DAYS),
   }));
+  const auditChanges = listDemoAuditChanges(
+    team.warehouse,
+    productChanges.map(change => change.payload),
+    getPastTime(HISTORY_DAYS, AUDIT_TIME_MINUTES),
+  );
   const cashHandIns = [team.driver, team.secondDriver].map(driver =>
     buildCashHandIn(team.manager, driver, orderChanges),
   );
-  return [...productChanges, ...orderChanges, ...cashHandIns];
+  return [...productChanges, ...auditChanges, ...orderChanges, ...cashHandIns];
 }

@@ -6,7 +6,7 @@ const LOW_STOCK_THRESHOLD = 5;
 
 type ProductRow = [name: string, sku: string, priceCents: number, stock: number, shelf: string];
 
-// `stock` is what remains after every demo order.
+// `stock` is what remains after every demo order, before the demo audit's variances.
 const ROWS_BY_CATEGORY: Record<string, ProductRow[]> = {
   'Coffee & tea': [
     ['Espresso beans 1 kg', 'COF-ESP-1K', 2400, 3, 'A1'],

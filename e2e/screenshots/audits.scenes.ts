@@ -50,6 +50,15 @@ defineScenes('audits', [
       await phone.waitForText('Nothing counted yet');
     },
   },
+  {
+    name: 'past-audit',
+    role: 'warehouse',
+    async steps({phone}) {
+      await phone.openDrawerItem('Stock audits');
+      await phone.pressButton(/3 differences/);
+      await phone.waitForText('Audit applied');
+    },
+  },
   defineAuditScene('list', async ({phone, business, bread}) => {
     for (const type of ['audit.discard', 'audit.apply'] as const) {
       await business.sendChanges([{type, audit_id: await createAudit(business, [[bread, 8]])}]);

@@ -1,6 +1,6 @@
 import type {Order} from '../../src/domain';
 import {cancelOrder, openPacking, UNLINKED_BARCODE} from '../stockroomSteps';
-import {defineScenes, type Phone, type Scene, type SceneContext} from '../support';
+import {defineScenes, expect, type Phone, type Scene, type SceneContext} from '../support';
 import {createShelfProducts, createStartedOrder, type ShelfProducts} from './stockroomData';
 
 type PackingContext = SceneContext & ShelfProducts & {order: Order};
@@ -97,6 +97,26 @@ defineScenes('packing', [
     await cancelOrder(business, order.id);
     await phone.waitForText('Order cancelled');
   }),
+  {
+    name: 'long-order',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      const {coffee, honey, bread} = await createShelfProducts(business);
+      const coffeeLines = Array.from({length: 40}, () => ({product: coffee, qty: 1}));
+      await business.sendChanges([
+        {type: 'stock.adjust', product_id: coffee.id, delta: 40, reason: 'received'},
+      ]);
+      await business.createOrder({
+        status: 'confirmed',
+        customer_name: 'The Harbourside Hotel, Spa and Conference Centre',
+        lines: [...coffeeLines, {product: honey, qty: 24}, {product: bread, qty: 6}],
+      });
+      await phone.pressButton('Start packing');
+      await phone.scanCode(honey.barcode);
+      await expect(phone.getButton(/^Wildflower honey · 1 of 24/)).toBeInViewport();
+    },
+  },
   {
     name: 'cancelled',
     role: 'warehouse',

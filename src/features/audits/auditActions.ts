@@ -4,7 +4,7 @@ import {listUncountedProducts} from './auditGroups';
 import {selectAuditCount, selectAuditCounts} from './auditSelectors';
 
 /** Bounds the work between two storage writes, so that a large catalogue does not block the UI. */
-const ZERO_COUNT_BATCH_SIZE = 100;
+const ZERO_COUNT_BATCH_SIZE = 50;
 
 export function buildCount(auditId: string, productId: string, delta: number): ChangeInput {
   return {type: 'audit.count', audit_id: auditId, product_id: productId, delta};

@@ -58,6 +58,6 @@ export function usePastAudits(): PastAudits {
   return {
     audits,
     historyStatus: getHistoryStatus(history, isOnline),
-    loadMore: () => void (pages ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => (pages ? history.fetchNextPage() : history.refetch()),
   };
 }
