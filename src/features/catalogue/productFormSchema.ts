@@ -24,7 +24,7 @@ interface SchemaOptions {
   getState: () => RootState;
 }
 
-function createIntegerSchema(min: number, max: number): Joi.NumberSchema {
+export function createIntegerSchema(min: number, max: number): Joi.NumberSchema {
   return Joi.number()
     .integer()
     .min(min)

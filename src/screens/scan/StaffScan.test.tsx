@@ -23,6 +23,18 @@ describe('a product', () => {
     expect(screen.getAllByText(/^(£7\.25|41|C1)$/)).toHaveLength(3);
   });
 
+  it('opens its detail screen', async () => {
+    const {navigation} = await renderScanTab({isOnline: false});
+    await scanWithHardware(product.sku);
+
+    await pressButton('View product');
+
+    expect(navigation.getCurrentRoute()).toMatchObject({
+      name: 'ProductDetail',
+      params: {productId: product.id},
+    });
+  });
+
   it('is tagged when archived', async () => {
     await renderScanTab({products: [{...product, is_archived: true}]});
 

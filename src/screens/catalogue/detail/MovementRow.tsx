@@ -8,7 +8,12 @@ import {useAppSelector} from '../../../store';
 import {selectMemberById} from '../../../sync';
 import {MOVEMENT_APPEARANCE} from '../../stock/movementAppearance';
 
-export function MovementRow({movement}: {movement: ListedMovement}): ReactElement {
+interface MovementRowProps {
+  movement: ListedMovement;
+  index: number;
+}
+
+export function MovementRow({movement, index}: MovementRowProps): ReactElement {
   const {delta, member_id, order_id, order_number, note, isPending} = movement;
   const navigation = useNavigation();
   const {formatDateTime} = useFormatter();
@@ -24,7 +29,7 @@ export function MovementRow({movement}: {movement: ListedMovement}): ReactElemen
   return (
     <ListRow
       accessible
-      testID="stock-movement"
+      testID={`stock-movement-${index}`}
       title={title}
       subtitle={subtitle}
       leading={

@@ -38,7 +38,7 @@ function renderDetail(options?: RenderOptions): Promise<RenderedApp> {
 it('lists a movement with its reason, author and balance', async () => {
   await renderDetail();
 
-  expect(await screen.findByTestId('stock-movement')).toHaveTextContent(
+  expect(await screen.findByTestId('stock-movement-0')).toHaveTextContent(
     /Sale · #41Counter staff · .*−3Stock 7$/,
   );
 });
@@ -52,7 +52,7 @@ it('lists unsent movements with a running balance while offline', async () => {
 
   await act(() => store.dispatch(queueChanges(adjustments)));
 
-  const [latestRow, earlierRow] = screen.getAllByTestId('stock-movement');
+  const [latestRow, earlierRow] = screen.getAllByTestId(/^stock-movement/);
   expect(latestRow).toHaveTextContent(/Damaged.*Waiting to send−2Stock 10$/);
   expect(earlierRow).toHaveTextContent(/Received.*\+5Stock 12$/);
 });

@@ -76,7 +76,7 @@ function ProductDetail({product}: {product: Product}): ReactElement {
         keyExtractor={movement => movement.id}
         renderItem={({item, index}) => (
           <GroupedRow isFirst={index === 0} isLast={index === movements.length - 1}>
-            <MovementRow movement={item} />
+            <MovementRow movement={item} index={index} />
           </GroupedRow>
         )}
         ListHeaderComponent={header}

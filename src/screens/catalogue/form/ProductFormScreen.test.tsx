@@ -1,5 +1,5 @@
 import {act, screen} from '@testing-library/react-native';
-import {selectProducts} from '../../../sync';
+import {selectOrders, selectProducts} from '../../../sync';
 import {buildProduct, flushPromises} from '../../../testing';
 import {fillField, pressButton, pressControl} from '../../../testing/interactions';
 import {renderScreen, type RenderedApp, type RenderOptions} from '../../../testing/renderScreen';
@@ -100,6 +100,27 @@ describe('a new product', () => {
 
     expect(app.listQueuedPayloads()).toMatchObject([{type: 'product.create', price_cents}]);
   });
+
+  it.each([
+    {currency: 'CLP', price: '1000', qty: '2', totalCents: 2000, totalText: '$2,000'},
+    {currency: 'BHD', price: '1.255', qty: '3', totalCents: 3765, totalText: 'BHD 3.765'},
+  ])(
+    'sells $qty at $currency $price for $totalText',
+    async ({currency, price, qty, totalCents, totalText}) => {
+      const {store} = await renderScreen('ProductForm', {business: {currency}});
+      await fillFields({Name: 'Tea', Price: price, SKU: 'TEA', 'In stock': '9'});
+      await pressButton('Save product');
+      await pressButton('New order');
+      await pressButton('Add a product');
+      await pressButton(/Tea/);
+      await fillFields({'Customer name': 'Corner Café', 'Quantity of Tea': qty});
+
+      await pressButton('Save');
+
+      expect(selectOrders(store.getState())).toMatchObject([{total_cents: totalCents}]);
+      expect(screen.getAllByText(totalText)).not.toHaveLength(0);
+    },
+  );
 });
 
 describe('after another phone sells 3 of the 10 that the form shows', () => {

@@ -11,7 +11,7 @@ import {ScannerPanel, type ScanResult} from '../../../scanning';
 import {useActionListener, useAppStore} from '../../../store';
 import {useProductScanner} from '../../scan/useProductScanner';
 
-export function ReceiveScanner(): ReactElement {
+export function ReceiveScanner({onEdit}: {onEdit: (productId: string) => void}): ReactElement {
   const {dispatch, getState} = useAppStore();
   const {result, clearResult, handleScan, linkSheet} = useProductScanner({onProduct: receiveUnit});
 
@@ -28,6 +28,7 @@ export function ReceiveScanner(): ReactElement {
       title: name,
       detail: joinDetails(`${formatNumber(qty)} received`, is_archived && 'Archived product'),
       action: {label: 'Undo', onPress: () => dispatch(setReceivedQty({productId, qty: qty - 1}))},
+      secondaryAction: {label: 'Enter quantity', icon: 'numeric', onPress: () => onEdit(productId)},
     };
   }
 

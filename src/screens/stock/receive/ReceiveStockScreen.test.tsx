@@ -18,7 +18,9 @@ async function renderAfterScans(codes: string[]): Promise<RenderedApp> {
 
 it('saves one received movement for each product, and empties the draft', async () => {
   const {listQueuedPayloads, store} = await renderAfterScans([honey.sku, tea.sku, honey.sku]);
-  await fillField('Quantity of Tea', '24');
+  await pressButton(/Tea/);
+  await fillField('Quantity received', '24');
+  await pressButton('Set quantity');
   await pressButton('Finish');
   await fillField('Supplier or delivery note', 'Note 881');
 
@@ -36,7 +38,7 @@ it('undoes the latest scan once', async () => {
 
   await pressButton('Undo');
 
-  expect(screen.getByText('Stock 10 → 11')).toBeOnTheScreen();
+  expect(screen.getByText('Makes 11')).toBeOnTheScreen();
   expect(screen.queryByText('Undo')).toBeNull();
 });
 
@@ -47,13 +49,13 @@ it('adds nothing for an unknown code', async () => {
   expect(screen.getByRole('button', {name: 'Finish'})).toBeDisabled();
 });
 
-it('adds a product that is found by search', async () => {
+it('asks for the quantity of a product that is found by search', async () => {
   await renderAfterScans([]);
   await pressButton('Find product');
 
   await pressButton(/Tea/);
 
-  expect(screen.getByText('Stock 20 → 21')).toBeOnTheScreen();
+  expect(screen.getByLabelText('Quantity received')).toHaveDisplayValue('1');
 });
 
 it('keeps the scans when they cannot be saved', async () => {

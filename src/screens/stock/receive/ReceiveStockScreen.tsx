@@ -5,6 +5,7 @@ import {useAppDispatch, useAppSelector} from '../../../store';
 import {ProductSearchList} from '../../components/ProductSearchList';
 import {ShelfRow} from '../../components/ShelfRow';
 import {ReceivedList} from './ReceivedList';
+import {ReceivedQuantitySheet} from './ReceivedQuantitySheet';
 import {ReceiveScanner} from './ReceiveScanner';
 import {SaveReceiptSheet} from './SaveReceiptSheet';
 
@@ -12,11 +13,13 @@ export function ReceiveStockScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const hasLines = useAppSelector(state => state.stockReceipt.lines.length > 0);
   const [openSheet, setOpenSheet] = useState<'search' | 'save' | 'clear'>();
+  const [editedProductId, setEditedProductId] = useState<string | null>(null);
   const closeSheet = () => setOpenSheet(undefined);
 
   const addProduct = (productId: string) => {
     dispatch(addReceivedUnit(productId));
     closeSheet();
+    setEditedProductId(productId);
   };
   const clearLines = () => {
     dispatch(clearStockReceipt());
@@ -43,8 +46,8 @@ export function ReceiveStockScreen(): ReactElement {
           />
         </Row>
       }>
-      <ReceiveScanner />
-      <ReceivedList onDiscard={() => setOpenSheet('clear')} />
+      <ReceiveScanner onEdit={setEditedProductId} />
+      <ReceivedList onEdit={setEditedProductId} onClear={() => setOpenSheet('clear')} />
       <Sheet
         isOpen={openSheet === 'search'}
         title="Find product"
@@ -60,6 +63,12 @@ export function ReceiveStockScreen(): ReactElement {
           )}
         />
       </Sheet>
+      {editedProductId !== null && (
+        <ReceivedQuantitySheet
+          productId={editedProductId}
+          onClose={() => setEditedProductId(null)}
+        />
+      )}
       <SaveReceiptSheet isOpen={openSheet === 'save'} onClose={closeSheet} />
       <ConfirmSheet
         isOpen={openSheet === 'clear'}

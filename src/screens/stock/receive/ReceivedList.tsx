@@ -7,14 +7,19 @@ import {useAppSelector} from '../../../store';
 import {spacing} from '../../../theme';
 import {ReceivedLineRow} from './ReceivedLineRow';
 
-export function ReceivedList({onDiscard}: {onDiscard: () => void}): ReactElement {
+interface ReceivedListProps {
+  onEdit: (productId: string) => void;
+  onClear: () => void;
+}
+
+export function ReceivedList({onEdit, onClear}: ReceivedListProps): ReactElement {
   const lines = useAppSelector(state => state.stockReceipt.lines);
   const unitCount = sumBy(lines, line => line.qty);
   const header =
     lines.length > 0 ? (
       <SectionHeader
         title={joinDetails(formatCount(lines.length, 'product'), formatCount(unitCount, 'item'))}
-        action={{label: 'Clear', onPress: onDiscard}}
+        action={{label: 'Clear', onPress: onClear}}
       />
     ) : (
       <SectionHeader title="This delivery" />
@@ -26,7 +31,7 @@ export function ReceivedList({onDiscard}: {onDiscard: () => void}): ReactElement
       keyExtractor={line => line.productId}
       renderItem={({item, index}) => (
         <GroupedRow isFirst={index === 0} isLast={index === lines.length - 1}>
-          <ReceivedLineRow {...item} />
+          <ReceivedLineRow {...item} onEdit={onEdit} />
         </GroupedRow>
       )}
       ListHeaderComponent={header}
