@@ -145,8 +145,9 @@ test('a printed product label scans as its product', async ({business, openPhone
   await phone.waitForText('1 label sent to the printer');
   await phone.pressButton('Back');
   await phone.openTab('Scan');
+  const [labelCode = ''] = (await readLatestPrintout(phone)).barcodes;
 
-  await phone.scanCode((await readLatestPrintout(phone)).barcodes[0]);
+  await phone.scanCode(labelCode);
 
   await expect(phone.getButton('View product')).toBeVisible();
   await phone.waitForText(product.name);

@@ -26,7 +26,7 @@ export async function swipeProductRow(phone: Phone, name: string): Promise<void>
   const {mouse} = phone.page;
   const row = getProductItem(phone, name);
   await row.hover({position: {x: 230, y: 30}});
-  const top = await row.evaluate(element => element.getBoundingClientRect().top);
+  const top = (await row.boundingBox())?.y ?? 0;
   await mouse.down();
   await mouse.move(40, top + 30, {steps: 8});
   await mouse.up();

@@ -98,18 +98,16 @@ defineScenes('catalogue', [
       await phone.waitForText(/back online/);
     },
   },
-  ...[
-    ['photo', 'View photo'],
-    ['labels', 'Print labels'],
-    ['form-edit', 'Edit'],
-  ].map(([name, buttonLabel]) => ({
-    name,
-    role: 'admin' as const,
-    async steps({phone}: SceneContext) {
-      await openProduct(phone, DEMO_PRODUCT_NAME);
-      await phone.pressButton(buttonLabel);
-    },
-  })),
+  ...Object.entries({photo: 'View photo', labels: 'Print labels', 'form-edit': 'Edit'}).map(
+    ([name, buttonLabel]) => ({
+      name,
+      role: 'admin' as const,
+      async steps({phone}: SceneContext) {
+        await openProduct(phone, DEMO_PRODUCT_NAME);
+        await phone.pressButton(buttonLabel);
+      },
+    }),
+  ),
   {
     name: 'form-stock',
     role: 'admin',

@@ -1,16 +1,8 @@
 import type {ReactElement} from 'react';
-import {
-  Button,
-  ListRow,
-  ProductTile,
-  RowGroup,
-  Sheet,
-  Tag,
-  Text,
-  type Action,
-} from '../../../components';
+import {Button, ListRow, RowGroup, Sheet, Tag, Text, type Action} from '../../../components';
 import type {BlockedProduct} from '../../../domain';
 import {usePermission} from '../../../features/business/usePermission';
+import {ProductPhoto} from '../../../features/photos';
 import {formatCount, formatNumber} from '../../../formatting';
 
 const VISIBLE_PRODUCT_COUNT = 20;
@@ -69,7 +61,7 @@ export function StockProblemSheet({
             subtitle={
               isShort && `${formatNumber(required_qty)} needed · ${formatNumber(stock)} in stock`
             }
-            leading={<ProductTile name={name} />}
+            leading={<ProductPhoto productId={product_id} name={name} />}
             trailing={
               isShort ? (
                 <Tag

@@ -1,11 +1,9 @@
 import {useState, type ReactElement} from 'react';
 import {Chip, ChipGroup, Icon, IconButton, Row, Text, Touchable} from '../../../components';
 import type {Product} from '../../../domain';
+import {getProductSearchText} from '../../../features/catalogue/productSearch';
 import {addProductUnit} from '../../../features/orders/form/draftLines';
-import {
-  getProductSearchText,
-  selectPopularProducts,
-} from '../../../features/orders/form/productSuggestions';
+import {selectPopularProducts} from '../../../features/orders/form/productSuggestions';
 import {useSearchIndexing} from '../../../features/useSearchIndexing';
 import {useAppSelector} from '../../../store';
 import {selectProducts} from '../../../sync';
