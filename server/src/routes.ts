@@ -8,7 +8,6 @@ import {cashRoutes} from './cash/routes.ts';
 import {batchRoute} from './changes/batchRoute.ts';
 import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
-import {channelOrderSchema} from './channels/channelOrderSchema.ts';
 import {channelRoutes} from './channels/routes.ts';
 import {customerRoutes} from './customers/routes.ts';
 import {exportRoutes} from './exports/routes.ts';
@@ -52,8 +51,4 @@ export const routes: Route[] = [
 ];
 
 /** Named schemas that belong in the OpenAPI document although no route uses them. */
-export const componentSchemas: z.ZodType[] = [
-  changePayloadSchema,
-  channelOrderSchema,
-  socketEventsSchema,
-];
+export const componentSchemas: z.ZodType[] = [changePayloadSchema, socketEventsSchema];

@@ -45,9 +45,16 @@ const injectedRtkApi = api.injectEndpoints({
           created_from: queryArg.createdFrom,
           created_to: queryArg.createdTo,
           unpaid: queryArg.unpaid,
+          sold: queryArg.sold,
+          was_packed: queryArg.wasPacked,
           driver_member_id: queryArg.driverMemberId,
           product_id: queryArg.productId,
           customer_key: queryArg.customerKey,
+          activity: queryArg.activity,
+          activity_from: queryArg.activityFrom,
+          activity_to: queryArg.activityTo,
+          activity_member_id: queryArg.activityMemberId,
+          activity_method: queryArg.activityMethod,
         },
       }),
     }),
@@ -113,6 +120,77 @@ const injectedRtkApi = api.injectEndpoints({
         },
       }),
     }),
+    listCustomers: build.query<ListCustomersApiResponse, ListCustomersApiArg>({
+      query: queryArg => ({
+        url: `/customers`,
+        params: {
+          cursor: queryArg.cursor,
+          limit: queryArg.limit,
+          search: queryArg.search,
+          sort: queryArg.sort,
+        },
+      }),
+    }),
+    getCustomer: build.query<GetCustomerApiResponse, GetCustomerApiArg>({
+      query: queryArg => ({
+        url: `/customers/lookup`,
+        params: {
+          customer_key: queryArg.customerKey,
+        },
+      }),
+    }),
+    getSalesReport: build.query<GetSalesReportApiResponse, GetSalesReportApiArg>({
+      query: queryArg => ({
+        url: `/reports/sales`,
+        params: {
+          first_day: queryArg.firstDay,
+          last_day: queryArg.lastDay,
+        },
+      }),
+    }),
+    getProductReport: build.query<GetProductReportApiResponse, GetProductReportApiArg>({
+      query: queryArg => ({
+        url: `/reports/products`,
+        params: {
+          first_day: queryArg.firstDay,
+          last_day: queryArg.lastDay,
+        },
+      }),
+    }),
+    getFulfilmentReport: build.query<GetFulfilmentReportApiResponse, GetFulfilmentReportApiArg>({
+      query: queryArg => ({
+        url: `/reports/fulfilment`,
+        params: {
+          first_day: queryArg.firstDay,
+          last_day: queryArg.lastDay,
+        },
+      }),
+    }),
+    getDriverReport: build.query<GetDriverReportApiResponse, GetDriverReportApiArg>({
+      query: queryArg => ({
+        url: `/reports/drivers`,
+        params: {
+          first_day: queryArg.firstDay,
+          last_day: queryArg.lastDay,
+        },
+      }),
+    }),
+    getDayClose: build.query<GetDayCloseApiResponse, GetDayCloseApiArg>({
+      query: queryArg => ({
+        url: `/reports/day-close`,
+        params: {
+          day: queryArg.day,
+        },
+      }),
+    }),
+    getReorderList: build.query<GetReorderListApiResponse, GetReorderListApiArg>({
+      query: queryArg => ({
+        url: `/reports/reorder`,
+        params: {
+          cover_days: queryArg.coverDays,
+        },
+      }),
+    }),
     importProducts: build.mutation<ImportProductsApiResponse, ImportProductsApiArg>({
       query: queryArg => ({url: `/imports/products`, method: 'POST', body: queryArg.body}),
     }),
@@ -153,7 +231,7 @@ const injectedRtkApi = api.injectEndpoints({
       }),
     }),
     sendChannelOrder: build.mutation<SendChannelOrderApiResponse, SendChannelOrderApiArg>({
-      query: queryArg => ({url: `/channel-orders`, method: 'POST', body: queryArg.body}),
+      query: queryArg => ({url: `/channel-orders`, method: 'POST', body: queryArg.channelOrder}),
     }),
     receiveWooCommerceWebhook: build.mutation<
       ReceiveWooCommerceWebhookApiResponse,
@@ -390,9 +468,19 @@ export type ListOrdersApiArg = {
   /** The first excluded instant, or the last day in the business's time zone */
   createdTo?: string;
   unpaid?: boolean;
+  sold?: boolean;
+  wasPacked?: boolean;
   driverMemberId?: string;
   productId?: string;
   customerKey?: string;
+  /** What happened to the order. The activity_* parameters narrow it */
+  activity?: 'delivery' | 'failure' | 'payment' | 'refund';
+  activityFrom?: string;
+  /** The first excluded instant */
+  activityTo?: string;
+  /** `none` stands for a sales channel */
+  activityMemberId?: string | 'none';
+  activityMethod?: PaymentMethod;
 };
 export type GetOrderApiResponse = /** status 200 OK */ {
   order: Order;
@@ -454,6 +542,60 @@ export type GetTrackingPageApiResponse = /** status 200 OK */ string;
 export type GetTrackingPageApiArg = {
   token?: string;
 };
+export type ListCustomersApiResponse = /** status 200 OK */ {
+  customers: Customer[];
+  next_cursor: string | null;
+};
+export type ListCustomersApiArg = {
+  /** next_cursor of the previous page */
+  cursor?: string;
+  limit?: number;
+  /** Part of a name or phone number */
+  search?: string;
+  /** Descending. `owed` omits the customers who owe nothing */
+  sort?: 'recent' | 'spent' | 'owed';
+};
+export type GetCustomerApiResponse = /** status 200 OK */ Customer;
+export type GetCustomerApiArg = {
+  customerKey: string;
+};
+export type GetSalesReportApiResponse = /** status 200 OK */ SalesReport;
+export type GetSalesReportApiArg = {
+  /** A day in the business's time zone */
+  firstDay: string;
+  /** The last included day */
+  lastDay: string;
+};
+export type GetProductReportApiResponse = /** status 200 OK */ ProductReport;
+export type GetProductReportApiArg = {
+  /** A day in the business's time zone */
+  firstDay: string;
+  /** The last included day */
+  lastDay: string;
+};
+export type GetFulfilmentReportApiResponse = /** status 200 OK */ FulfilmentReport;
+export type GetFulfilmentReportApiArg = {
+  /** A day in the business's time zone */
+  firstDay: string;
+  /** The last included day */
+  lastDay: string;
+};
+export type GetDriverReportApiResponse = /** status 200 OK */ DriverReport;
+export type GetDriverReportApiArg = {
+  /** A day in the business's time zone */
+  firstDay: string;
+  /** The last included day */
+  lastDay: string;
+};
+export type GetDayCloseApiResponse = /** status 200 OK */ DayClose;
+export type GetDayCloseApiArg = {
+  day: string;
+};
+export type GetReorderListApiResponse = /** status 200 OK */ ReorderList;
+export type GetReorderListApiArg = {
+  /** How many days the stock should last */
+  coverDays: number;
+};
 export type ImportProductsApiResponse =
   /** status 200 OK */ ImportPreview | /** status 202 Accepted */ ImportJob;
 export type ImportProductsApiArg = {
@@ -510,7 +652,7 @@ export type SendChannelOrderApiResponse = /** status 200 OK */ {
   order_id: string | null;
 };
 export type SendChannelOrderApiArg = {
-  body: Blob;
+  channelOrder: ChannelOrder;
 };
 export type ReceiveWooCommerceWebhookApiResponse = unknown;
 export type ReceiveWooCommerceWebhookApiArg = {
@@ -1179,6 +1321,147 @@ export type CashHandIn = {
   member_id: string | null;
   at: string;
 };
+export type Customer = {
+  customer_key: string;
+  name: string;
+  phone: string | null;
+  address: string | null;
+  order_count: number;
+  spent_cents: number;
+  owed_cents: number;
+  last_order_at: string;
+};
+export type ReportPeriod = {
+  first_day: string;
+  last_day: string;
+  starts_at: string;
+  ends_at: string;
+};
+export type SalesFigures = {
+  sales_cents: number;
+  order_count: number;
+  new_order_count: number;
+};
+export type IntervalSales = {
+  starts_at: string;
+  ends_at: string;
+  sales_cents: number;
+  order_count: number;
+  new_order_count: number;
+};
+export type PeriodSales = {
+  period: ReportPeriod;
+  totals: SalesFigures;
+  intervals: IntervalSales[];
+};
+export type SalesReport = {
+  interval_unit: 'hour' | 'day' | 'week';
+  current: PeriodSales;
+  previous: PeriodSales;
+  channels: {
+    channel: OrderChannel;
+    current: SalesFigures;
+    previous: SalesFigures;
+  }[];
+};
+export type ProductReport = {
+  products: {
+    product_id: string;
+    name: string;
+    current: {
+      sold_qty: number;
+      sales_cents: number;
+    };
+    previous: {
+      sold_qty: number;
+      sales_cents: number;
+    };
+  }[];
+};
+export type FulfilmentDuration = {
+  order_count: number;
+  median_seconds: number | null;
+};
+export type FulfilmentReport = {
+  current: {
+    packed: FulfilmentDuration;
+    delivered: FulfilmentDuration;
+  };
+  previous: {
+    packed: FulfilmentDuration;
+    delivered: FulfilmentDuration;
+  };
+};
+export type DriverReport = {
+  drivers: {
+    member_id: string;
+    name: string;
+    current: {
+      delivery_count: number;
+      failure_count: number;
+    };
+    previous: {
+      delivery_count: number;
+      failure_count: number;
+    };
+  }[];
+};
+export type Takings = {
+  payment_count: number;
+  taken_cents: number;
+  refund_count: number;
+  refunded_cents: number;
+  net_cents: number;
+};
+export type DayClose = {
+  period: ReportPeriod;
+  takings: Takings;
+  methods: {
+    method: PaymentMethod;
+    takings: Takings;
+  }[];
+  members: {
+    /** Null for a sales channel */
+    member_id: string | null;
+    name: string | null;
+    takings: Takings;
+  }[];
+  cash: {
+    direct_cents: number;
+    handed_in_cents: number;
+    hand_in_difference_cents: number;
+    till_cents: number;
+  };
+  drivers: {
+    member_id: string;
+    name: string;
+    cash_in_hand_cents: number;
+  }[];
+  unpaid: {
+    same_day: {
+      order_count: number;
+      amount_due_cents: number;
+    };
+    earlier: {
+      order_count: number;
+      amount_due_cents: number;
+    };
+  };
+};
+export type ReorderItem = {
+  product_id: string;
+  name: string;
+  sku: string;
+  stock: number;
+  daily_qty: number;
+  /** Null without recent sales */
+  days_left: number | null;
+  reorder_qty: number;
+};
+export type ReorderList = {
+  items: ReorderItem[];
+  total_count: number;
+};
 export type ImportField =
   | 'name'
   | 'sku'
@@ -1303,6 +1586,38 @@ export type ChannelCredentials = {
   /** The API key or webhook secret. It is not shown again */
   secret: string;
 };
+export type ChannelOrder = {
+  /** Identifies the order within this connection */
+  external_id: string;
+  /** Defaults to external_id */
+  external_number?: string | null;
+  status?: 'awaiting_payment' | 'open' | 'fulfilled' | 'cancelled';
+  created_at?: string | null;
+  /** An older version than the last is ignored */
+  modified_at?: string | null;
+  currency?: string;
+  channel?: 'in_store' | 'phone' | 'web' | 'marketplace' | 'other';
+  customer_name: string;
+  customer_phone?: string | null;
+  address?: string | null;
+  note?: string | null;
+  fulfilment_method?: 'delivery' | 'collection' | 'carrier';
+  due_date?: string | null;
+  lines: {
+    sku?: string | null;
+    name?: string | null;
+    qty: number;
+    /** Defaults to the catalogue price */
+    unit_price_cents?: number | null;
+  }[];
+  delivery_fee_cents?: number;
+  discount_cents?: number;
+  tax_cents?: number;
+  /** What the store charges the customer */
+  grand_total_cents?: number | null;
+  payment_status?: 'unpaid' | 'paid' | 'refunded';
+  payment_method?: 'cash' | 'card' | 'transfer' | 'online';
+};
 export type WaitingOrder = {
   id: string;
   external_number: string | null;
@@ -1391,6 +1706,22 @@ export const {
   useCreateTrackingLinkMutation,
   useGetTrackingPageQuery,
   useLazyGetTrackingPageQuery,
+  useListCustomersQuery,
+  useLazyListCustomersQuery,
+  useGetCustomerQuery,
+  useLazyGetCustomerQuery,
+  useGetSalesReportQuery,
+  useLazyGetSalesReportQuery,
+  useGetProductReportQuery,
+  useLazyGetProductReportQuery,
+  useGetFulfilmentReportQuery,
+  useLazyGetFulfilmentReportQuery,
+  useGetDriverReportQuery,
+  useLazyGetDriverReportQuery,
+  useGetDayCloseQuery,
+  useLazyGetDayCloseQuery,
+  useGetReorderListQuery,
+  useLazyGetReorderListQuery,
   useImportProductsMutation,
   useImportOrdersMutation,
   useGetImportQuery,

@@ -45,11 +45,10 @@ export const channelOrderRoute = defineRoute({
   method: 'post',
   path: '/channel-orders',
   operationId: 'sendChannelOrder',
-  summary:
-    "Create or update a store's order. The body is a ChannelOrder, and the bearer token a connection's API key",
+  summary: "Create or update a store's order. The bearer token is a connection's API key",
   access: 'public',
   // The handler validates the body itself, so that a refusal appears among the deliveries.
-  rawBody: {contentTypes: ['application/json']},
+  rawBody: {contentTypes: ['application/json'], schema: channelOrderSchema},
   maxBodyBytes: MAX_DELIVERY_BYTES,
   responses: {200: resultSchema},
   async handler({context, request, content}) {

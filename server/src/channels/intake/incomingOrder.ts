@@ -51,8 +51,6 @@ export interface IntakeRecord {
   unmatched_lines: UnmatchedLine[] | null;
 }
 
-export const UNNAMED_CUSTOMER = 'Unnamed customer';
-
 interface AddressParts {
   streetLines: (string | undefined)[];
   city?: string;

@@ -3,6 +3,7 @@ import {
   getMinorUnitDigits,
   MAX_NAME_LENGTH,
   MAX_TEXT_LENGTH,
+  UNNAMED_CUSTOMER_NAME,
   prorateAmount,
   type PaymentMethod,
 } from '../../domain/index.ts';
@@ -11,7 +12,6 @@ import {assertCurrency} from '../channelOrderSchema.ts';
 import {truncateText} from '../intake/text.ts';
 import {
   formatAddress,
-  UNNAMED_CUSTOMER,
   type IncomingContent,
   type IncomingLine,
   type IncomingOrder,
@@ -96,7 +96,7 @@ function convertContent(order: WooCommerceOrder, state: StoreState): IncomingCon
     created_at: order.date_created_gmt ?? null,
     fields: {
       channel: 'web',
-      customer_name: truncateText(name, MAX_NAME_LENGTH) || UNNAMED_CUSTOMER,
+      customer_name: truncateText(name, MAX_NAME_LENGTH) || UNNAMED_CUSTOMER_NAME,
       customer_phone: shipping.phone || billing.phone || null,
       address: isCollection
         ? null

@@ -1,6 +1,5 @@
 import {
   formatAddress,
-  UNNAMED_CUSTOMER,
   type IncomingContent,
   type IncomingLine,
 } from '../../channels/intake/incomingOrder.ts';
@@ -8,6 +7,7 @@ import {
   MAX_LINE_QTY,
   MAX_ORDER_LINE_COUNT,
   MAX_TEXT_LENGTH,
+  UNNAMED_CUSTOMER_NAME,
   MIN_LINE_QTY,
   type OrderChannel,
 } from '../../domain/index.ts';
@@ -122,7 +122,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
       customer_name:
         row.readText('customer_name')?.replace(/^(\d+)(?:\.0)?$/, 'Customer $1') ??
         row.readText('billing_name') ??
-        UNNAMED_CUSTOMER,
+        UNNAMED_CUSTOMER_NAME,
       customer_phone: row.readCode('phone') ?? row.readCode('billing_phone') ?? null,
       address: validateText(address, 'address'),
       note: validateText([...notes, ...listOrderWarnings(row)].join('\n'), 'note'),
