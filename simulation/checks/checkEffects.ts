@@ -6,6 +6,7 @@ import {
   type Audit,
   type ChangePayload,
   type Order,
+  type OrderLine,
   type QueuedChangeType,
 } from '../../src/domain';
 import type {SyncPage} from '../../src/services/generatedApi';
@@ -25,29 +26,44 @@ function assertSameItems(label: string, actual: unknown[], expected: unknown[]):
   assert.deepEqual({[label]: actual.toSorted()}, {[label]: expected.toSorted()});
 }
 
+/** A scan made offline before a cancellation can follow the override that filled the line. */
+function replayPackedQty(line: OrderLine, initialQty: number, payloads: QueuedPayload[]): number {
+  let packedQty = initialQty;
+  for (const payload of payloads) {
+    if (payload.type === 'order.pack' && payload.line_id === line.id) {
+      packedQty += payload.delta;
+    } else if (
+      payload.type === 'order.transition' &&
+      payload.to_status === 'packed' &&
+      payload.packing_override === 'in_parcel'
+    ) {
+      packedQty = line.qty;
+    }
+  }
+  return packedQty;
+}
+
 function checkLineEffects(
   order: Order,
   initialOrder: Order | undefined,
   payloads: QueuedPayload[],
 ): void {
   const returns = filterByType(payloads, 'order.return').flatMap(({lines}) => lines);
-  const isFilledByOverride = filterByType(payloads, 'order.transition').some(
-    ({to_status, packing_override}) => to_status === 'packed' && packing_override === 'in_parcel',
-  );
-  for (const {id, qty, packed_qty, returned_qty} of order.lines) {
-    const initialQty = initialOrder?.lines.find(line => line.id === id)?.packed_qty ?? 0;
-    const scannedQty = sumBy(filterByType(payloads, 'order.pack'), scan =>
-      scan.line_id === id ? scan.delta : 0,
-    );
-    const returnedQty = sumBy(returns, line =>
-      line.line_id === id ? line.restock_qty + line.write_off_qty : 0,
+  for (const line of order.lines) {
+    const initialQty = initialOrder?.lines.find(({id}) => id === line.id)?.packed_qty ?? 0;
+    const returnedQty = sumBy(returns, item =>
+      item.line_id === line.id ? item.restock_qty + item.write_off_qty : 0,
     );
     assert.equal(
-      packed_qty,
-      isFilledByOverride ? qty : initialQty + scannedQty,
-      `packed_qty of line ${id} differs from its scans`,
+      line.packed_qty,
+      replayPackedQty(line, initialQty, payloads),
+      `packed_qty of line ${line.id} differs from its scans`,
     );
-    assert.equal(returned_qty, returnedQty, `returned_qty of line ${id} differs from its returns`);
+    assert.equal(
+      line.returned_qty,
+      returnedQty,
+      `returned_qty of line ${line.id} differs from its returns`,
+    );
   }
 }
 

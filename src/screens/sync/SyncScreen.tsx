@@ -2,6 +2,7 @@ import type {ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
 
 import {Button, EmptyState, GroupedRow, List, Screen, SectionHeader} from '../../components';
+import {selectAttentionCount} from '../../features/pendingChanges';
 import {formatCount} from '../../formatting';
 import {useAppSelector} from '../../store';
 import {useRefresh} from '../../sync/hooks';
@@ -49,6 +50,18 @@ function renderItem({item}: {item: SyncItem}): ReactElement {
   );
 }
 
+function NothingWaitingState(): ReactElement | null {
+  const hasWarning = useAppSelector(state => selectAttentionCount(state) > 0);
+  return hasWarning ? null : (
+    <EmptyState
+      icon="check-all"
+      tone="success"
+      title="Nothing waiting to send"
+      message="Work that you do without a connection is listed here until it reaches your team."
+    />
+  );
+}
+
 export function SyncScreen(): ReactElement {
   const items = useAppSelector(selectSyncItems);
   const refresh = useRefresh();
@@ -65,14 +78,7 @@ export function SyncScreen(): ReactElement {
         getItemType={item => item.type}
         onRefresh={refresh}
         ListHeaderComponent={StatusCard}
-        ListEmptyComponent={
-          <EmptyState
-            icon="check-all"
-            tone="success"
-            title="Nothing waiting to send"
-            message="Work that you do without a connection is listed here until it reaches your team."
-          />
-        }
+        ListEmptyComponent={NothingWaitingState}
       />
     </Screen>
   );
