@@ -72,6 +72,11 @@ export async function startServer(
   logger.info({host: config.HOST, port}, 'Server listening');
 
   async function stop(): Promise<void> {
+    // Closing ends only idle connections, so each busy one must end with its current response.
+    httpServer.keepAliveTimeout = 1;
+    httpServer.prependListener('request', (_request, response) => {
+      response.setHeader('Connection', 'close');
+    });
     await realtime.stop();
     await mailer.flush();
     await jobs.stop();
