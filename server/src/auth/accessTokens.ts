@@ -3,6 +3,7 @@ import {DomainError, type Role} from '../domain/index.ts';
 import type {ServerKeys} from './keys.ts';
 
 const ACCESS_TOKEN_LIFETIME = '15 minutes';
+const MAX_CACHED_TOKEN_COUNT = 10_000;
 
 export interface AccessTokenClaims {
   /** User id. */
@@ -33,10 +34,20 @@ export async function verifyAccessToken(
   if (typeof accessToken !== 'string') {
     throw new DomainError('unauthenticated', 'An access token is required');
   }
+  // A phone repeats one token for its whole lifetime, and each verification is a thread pool job.
+  const cache = keys.verifiedClaimsByToken;
+  const cachedClaims = cache.get(accessToken);
+  if (cachedClaims && cachedClaims.exp * 1000 > Date.now()) {
+    return cachedClaims;
+  }
   try {
     const {payload} = await jwtVerify<AccessTokenClaims>(accessToken, keys.accessToken, {
       algorithms: ['HS256'],
     });
+    if (cache.size >= MAX_CACHED_TOKEN_COUNT) {
+      cache.clear();
+    }
+    cache.set(accessToken, payload);
     return payload;
   } catch (error) {
     if (error instanceof errors.JOSEError) {

@@ -1,7 +1,10 @@
 import {hkdfSync, webcrypto} from 'node:crypto';
+import type {AccessTokenClaims} from './accessTokens.ts';
 
 export interface ServerKeys {
   accessToken: webcrypto.CryptoKey;
+  /** The claims of tokens whose signature `accessToken` has already verified. */
+  verifiedClaimsByToken: Map<string, AccessTokenClaims>;
   /** Keys the hashes of mailed codes, which are short enough to brute-force from a plain hash. */
   codeHash: Uint8Array;
   /** Encrypts secrets that the server must read back from the database. */
@@ -19,6 +22,7 @@ export async function createServerKeys(secret: string): Promise<ServerKeys> {
       'sign',
       'verify',
     ]),
+    verifiedClaimsByToken: new Map(),
     codeHash: deriveKey(secret, 'code-hash'),
     encryption: deriveKey(secret, 'encryption'),
   };

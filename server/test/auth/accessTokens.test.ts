@@ -1,5 +1,5 @@
 import {decodeJwt, SignJWT, UnsecuredJWT, type JWTPayload} from 'jose';
-import {expect, it} from 'vitest';
+import {expect, it, onTestFinished, vi} from 'vitest';
 import {createApiClient, createTestBusiness, setUpTestServer} from '../support/index.ts';
 
 const server = await setUpTestServer();
@@ -22,4 +22,14 @@ it.each<[string, number, (claims: JWTPayload) => string | Promise<string>]>([
   const api = createApiClient(server.url, await createToken(decodeJwt(admin.accessToken)));
 
   expect((await api.get('/sync')).status).toBe(expectedStatus);
+});
+
+it('refuses a token that has expired since its last use', async () => {
+  const {admin} = await createTestBusiness(server);
+  await admin.api.get('/me').expect(200);
+  onTestFinished(() => void vi.useRealTimers());
+
+  vi.setSystemTime(Date.now() + 15 * 60_000);
+
+  expect((await admin.api.get('/me')).status).toBe(401);
 });

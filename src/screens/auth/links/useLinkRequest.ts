@@ -3,7 +3,7 @@ import {useEffect, useRef, useState} from 'react';
 /** Sends a request once on mount. A link's token works once, so a repeated effect must not resend it. */
 export function useLinkRequest(sendRequest: () => Promise<unknown>): {
   error: unknown;
-  onRetry: () => void;
+  onRetry: () => Promise<unknown>;
 } {
   const [error, setError] = useState<unknown>();
   const hasSent = useRef(false);
@@ -13,11 +13,7 @@ export function useLinkRequest(sendRequest: () => Promise<unknown>): {
       hasSent.current = true;
       sendRequest().catch(setError);
     }
-  });
+  }, [sendRequest]);
 
-  const onRetry = () => {
-    hasSent.current = false;
-    setError(undefined);
-  };
-  return {error, onRetry};
+  return {error, onRetry: () => sendRequest().catch(setError)};
 }
