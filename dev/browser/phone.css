@@ -102,3 +102,8 @@ dialog {
     font: 500 15px Roboto;
   }
 }
+
+/* On a phone, SVG text uses the system font. */
+svg text {
+  font-family: Roboto, sans-serif;
+}

@@ -13,6 +13,8 @@ export const DRAWER_ITEMS: DrawerItem[] = [
   {label: 'Receive stock', icon: 'dolly', screen: 'ReceiveStock'},
   {label: 'Stock audits', icon: 'clipboard-check-outline', screen: 'Audits'},
   {label: 'Cash in hand', icon: 'cash', screen: 'Cash'},
+  {label: 'Customers', icon: 'account-heart-outline', screen: 'Customers'},
+  {label: 'Reports', icon: 'chart-line', screen: 'Reports'},
   {label: 'Sales channels', icon: 'storefront-outline', screen: 'SalesChannels'},
   {label: 'Import', icon: 'tray-arrow-down', screen: 'Import'},
   {label: 'Export', icon: 'tray-arrow-up', screen: 'Export'},

@@ -2,8 +2,10 @@ import type {BottomTabScreenProps} from '@react-navigation/bottom-tabs';
 import type {CompositeScreenProps, NavigatorScreenParams} from '@react-navigation/native';
 import type {NativeStackScreenProps} from '@react-navigation/native-stack';
 import type {AccountLink} from '../features/account/accountLink';
+import type {CustomerContact} from '../features/customers/cachedCustomers';
 import type {ImportKind} from '../features/imports/importRequests';
 import type {OrderFilter} from '../features/orders/orderFilter';
+import type {HistoryQuery} from '../features/orders/orderHistory';
 import type {OrderPrefill} from '../features/orders/form/orderPrefill';
 
 export type TabParamList = {
@@ -52,6 +54,12 @@ export type RootStackParamList = {
   Audit: {auditId: string; productIdsToCount?: string[]};
   ReturnToStock: {orderId: string};
   Cash: undefined;
+  Customers: undefined;
+  Customer: {contact: CustomerContact};
+  Reports: {dayCount: number} | undefined;
+  ReportOrders: {heading: string; caption: string; query: HistoryQuery};
+  DayClose: undefined;
+  ReorderList: undefined;
   Sync: undefined;
   Printers: {hasWaitingJob: boolean} | undefined;
 };

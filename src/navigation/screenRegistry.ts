@@ -15,6 +15,8 @@ import {ProductFormScreen} from '../screens/catalogue/form/ProductFormScreen';
 import {OrdersToMatchScreen} from '../screens/channels/OrdersToMatchScreen';
 import {SalesChannelScreen} from '../screens/channels/SalesChannelScreen';
 import {SalesChannelsScreen} from '../screens/channels/SalesChannelsScreen';
+import {CustomerScreen} from '../screens/customers/detail/CustomerScreen';
+import {CustomerListScreen} from '../screens/customers/list/CustomerListScreen';
 import {ExportScreen} from '../screens/imports/ExportScreen';
 import {ImportScreen} from '../screens/imports/ImportScreen';
 import {OrderDetailScreen} from '../screens/orders/detail/OrderDetailScreen';
@@ -24,6 +26,10 @@ import {PackScreen} from '../screens/packing/PackScreen';
 import {PickListScreen} from '../screens/packing/pickList/PickListScreen';
 import {CashScreen} from '../screens/payments/cash/CashScreen';
 import {PrintersScreen} from '../screens/printers/PrintersScreen';
+import {DayCloseScreen} from '../screens/reports/dayClose/DayCloseScreen';
+import {ReportsScreen} from '../screens/reports/overview/ReportsScreen';
+import {ReorderListScreen} from '../screens/reports/reorder/ReorderListScreen';
+import {ReportOrdersScreen} from '../screens/reports/ReportOrdersScreen';
 import {ReturnScreen} from '../screens/returns/ReturnScreen';
 import {BusinessProfileScreen} from '../screens/settings/BusinessProfileScreen';
 import {ChangePasswordScreen} from '../screens/settings/ChangePasswordScreen';
@@ -92,6 +98,12 @@ export const MEMBER_SCREENS: ScreenEntry[] = [
   {name: 'Audit', component: AuditScreen, permission: 'audits.run'},
   {name: 'ReturnToStock', component: ReturnScreen, permission: 'orders.return'},
   {name: 'Cash', component: CashScreen, permission: 'cash.read'},
+  {name: 'Customers', component: CustomerListScreen, permission: 'customers.read'},
+  {name: 'Customer', component: CustomerScreen, permission: 'customers.read'},
+  {name: 'Reports', component: ReportsScreen, permission: 'reports.read'},
+  {name: 'ReportOrders', component: ReportOrdersScreen, permission: 'orders.read_all'},
+  {name: 'DayClose', component: DayCloseScreen, permission: 'reports.read'},
+  {name: 'ReorderList', component: ReorderListScreen, permission: 'reports.read'},
   {name: 'Team', component: TeamScreen, permission: 'team.manage'},
   {name: 'InviteMember', component: InviteMemberScreen, permission: 'team.manage'},
   {name: 'Member', component: MemberScreen, permission: 'team.manage'},

@@ -3,24 +3,26 @@ import {baseApi} from '../../services/baseApi';
 import type {ListOrdersApiArg, ListOrdersApiResponse} from '../../services/generatedApi';
 import type {BusinessCalendar, OrderFilter} from './orderFilter';
 
-type HistoryQuery = Pick<
-  ListOrdersApiArg,
-  'search' | 'status' | 'channel' | 'unpaid' | 'createdFrom' | 'createdTo'
->;
+export type HistoryQuery = Omit<ListOrdersApiArg, 'cursor' | 'limit'>;
+
+/** The generated argument types are in camelCase, and the server's parameters in snake_case. */
+function convertToParams(query: ListOrdersApiArg) {
+  return Object.fromEntries(
+    Object.entries(query).map(([name, value]) => [
+      name.replace(/[A-Z]/g, '_$&').toLowerCase(),
+      value,
+    ]),
+  );
+}
 
 // The generated API has no infinite queries, so this one pages GET /orders with its types.
 export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     orderHistory: build.infiniteQuery<ListOrdersApiResponse, HistoryQuery, string | null>({
       infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
-      query: ({queryArg: {createdFrom, createdTo, ...filters}, pageParam}) => ({
+      query: ({queryArg, pageParam}) => ({
         url: '/orders',
-        params: {
-          ...filters,
-          created_from: createdFrom,
-          created_to: createdTo,
-          cursor: pageParam ?? undefined,
-        },
+        params: convertToParams({...queryArg, cursor: pageParam ?? undefined}),
       }),
     }),
   }),

@@ -1,12 +1,11 @@
 import {
   formatPlainAmount,
   parseAmount,
+  WALK_IN_CUSTOMER_NAME,
   type FulfilmentMethod,
   type OrderChannel,
   type OrderFields,
 } from '../../../domain';
-
-export const WALK_IN_CUSTOMER_NAME = 'Walk-in customer';
 
 /** An order's fields as typed. An empty string stands for no value. */
 export interface OrderFormValues {

@@ -1,5 +1,4 @@
-import type {LineInput, OrderFields} from '../../../domain';
-import {WALK_IN_CUSTOMER_NAME} from './orderFormValues';
+import {WALK_IN_CUSTOMER_NAME, type LineInput, type OrderFields} from '../../../domain';
 
 /** Initial values for a new order. Its lines take the products' current prices. */
 export interface OrderPrefill extends Partial<OrderFields> {

@@ -1,6 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow, RowGroup, SectionHeader, Tag} from '../../../components';
+import {ListRow, RowGroup, SectionHeader, SettingsRow, Tag} from '../../../components';
+import {usePermission} from '../../../features/business/usePermission';
 import {selectLowStockProducts} from '../../../features/catalogue/catalogueSelectors';
 import {ProductPhoto} from '../../../features/photos';
 import {formatNumber} from '../../../formatting';
@@ -12,6 +13,7 @@ const VISIBLE_PRODUCT_COUNT = 4;
 export function LowStockSection(): ReactElement | null {
   const navigation = useNavigation();
   const products = useAppSelector(selectLowStockProducts);
+  const canReadReports = usePermission('reports.read');
   if (products.length === 0) {
     return null;
   }
@@ -41,6 +43,13 @@ export function LowStockSection(): ReactElement | null {
             onPress={() => navigation.navigate('ProductDetail', {productId: id})}
           />
         ))}
+        {canReadReports && (
+          <SettingsRow
+            icon="cart-outline"
+            title="Reorder list"
+            onPress={() => navigation.navigate('ReorderList')}
+          />
+        )}
       </RowGroup>
     </>
   );

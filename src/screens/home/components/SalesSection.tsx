@@ -29,7 +29,7 @@ export function SalesSection(): ReactElement {
         tone="success"
         value={formatMoney(salesCents)}
         trend={days.map(day => day.salesCents)}
-        onPress={openTodaysOrders}
+        onPress={() => navigation.navigate('Reports', {dayCount: 1})}
       />
       <StatCard
         label="Orders"

@@ -10,18 +10,21 @@ import {
   RowGroup,
   SegmentedControl,
 } from '../../../components';
-import {FULFILMENT_METHODS, isCounterSale} from '../../../domain';
-import {
-  WALK_IN_CUSTOMER_NAME,
-  type OrderFormValues,
-} from '../../../features/orders/form/orderFormValues';
+import {FULFILMENT_METHODS, isCounterSale, WALK_IN_CUSTOMER_NAME} from '../../../domain';
+import type {OrderFormValues} from '../../../features/orders/form/orderFormValues';
 import {FULFILMENT_LABELS} from '../../../formatting';
+import {
+  CustomerSuggestions,
+  type CustomerFieldName,
+} from '../../customers/entryPoints/CustomerSuggestions';
 
 const FULFILMENT_OPTIONS = createOptions(FULFILMENT_METHODS, FULFILMENT_LABELS);
 
 export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): ReactElement {
   const {values, setFieldValue} = useFormikContext<OrderFormValues>();
   const [isExpanded, setIsExpanded] = useState(false);
+  // Not cleared on blur, which precedes the press of a suggestion.
+  const [searchFieldName, setSearchFieldName] = useState<CustomerFieldName>();
   const phoneRef = useRef<TextInput>(null);
   const addressRef = useRef<TextInput>(null);
   const isWalkIn = values.customer_name === WALK_IN_CUSTOMER_NAME;
@@ -51,7 +54,9 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
         autoCorrect={false}
         selectTextOnFocus={isWalkIn}
         nextFieldRef={phoneRef}
+        onFocus={() => setSearchFieldName('customer_name')}
       />
+      {searchFieldName === 'customer_name' && <CustomerSuggestions fieldName={searchFieldName} />}
       <FormTextField
         ref={phoneRef}
         name="customer_phone"
@@ -59,7 +64,9 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
         keyboardType="phone-pad"
         autoComplete="off"
         nextFieldRef={showsAddress ? addressRef : undefined}
+        onFocus={() => setSearchFieldName('customer_phone')}
       />
+      {searchFieldName === 'customer_phone' && <CustomerSuggestions fieldName={searchFieldName} />}
       {canChangeMethod && (
         <SegmentedControl
           label="Fulfilment"
@@ -76,6 +83,7 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
           autoCapitalize="words"
           autoComplete="off"
           multiline
+          onFocus={() => setSearchFieldName(undefined)}
         />
       )}
     </Card>

@@ -1,4 +1,8 @@
 import type {Order} from '../../../../domain';
+import {
+  useOrderAgainAction,
+  useViewCustomerAction,
+} from '../../../customers/entryPoints/customerActions';
 import {useAssignAction} from '../../../dispatch/useAssignAction';
 import {useShareTrackingAction} from '../../../dispatch/useShareTrackingAction';
 import {
@@ -34,6 +38,8 @@ export function useOrderActions(order: Order): OrderAction[] {
     useReturnAction(order),
     useShareTrackingAction(order),
     useEditAction(order),
+    useOrderAgainAction(order),
+    useViewCustomerAction(order),
     useCancelAction(order),
   ].filter(action => action !== null);
 }

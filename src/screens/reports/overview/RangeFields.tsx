@@ -1,0 +1,36 @@
+import type {ReactElement} from 'react';
+import {Row, Stack} from '../../../components';
+import {useFormatter} from '../../../features/business/useFormatter';
+import {changeFirstDay, changeLastDay, type DayRange} from '../../../features/reports/dayRanges';
+import {DateField} from '../../orders/components/DateField';
+
+interface RangeFieldsProps {
+  range: DayRange;
+  onChange: (range: DayRange) => void;
+}
+
+export function RangeFields({range, onChange}: RangeFieldsProps): ReactElement {
+  const {today} = useFormatter();
+  return (
+    <Row gap="md" align="flex-start">
+      <Stack fill>
+        <DateField
+          label="From"
+          placeholder="First day"
+          value={range.firstDay}
+          maximumDate={today}
+          onChange={day => onChange(changeFirstDay(range, day))}
+        />
+      </Stack>
+      <Stack fill>
+        <DateField
+          label="To"
+          placeholder="Last day"
+          value={range.lastDay}
+          maximumDate={today}
+          onChange={day => onChange(changeLastDay(range, day))}
+        />
+      </Stack>
+    </Row>
+  );
+}
