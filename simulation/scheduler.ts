@@ -20,6 +20,6 @@ export function createScheduler(): Scheduler {
 
   return {
     ...createVirtualClock(() => startMs, settle),
-    pauseUntil: operation => void operations.push(operation),
+    pauseUntil: operation => operations.push(operation),
   };
 }

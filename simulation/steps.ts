@@ -127,7 +127,10 @@ export function recoverApp(phone: Phone, shop: TestShop): boolean {
   }
   if (status === 'expired' || status === 'signed_out') {
     phone.link.scheduler.pauseUntil(
-      shop.createSession(phone.name).then(tokens => void store.dispatch(signIn(tokens))),
+      shop.createSession(phone.name).then(tokens => {
+        // Signing in needs virtual time to pass, so it must not extend the pause.
+        void store.dispatch(signIn(tokens));
+      }),
     );
   }
   return selectSyncStatus(store.getState()).loadState === 'loaded';

@@ -48,10 +48,9 @@ export function createAppStore(
   const persistConfig = {
     key: 'root',
     version: 1,
-    storage: createPersistStorage(
-      platform.storage,
-      (): void => void store.dispatch(storageWriteFailed()),
-    ),
+    storage: createPersistStorage(platform.storage, (): void => {
+      store.dispatch(storageWriteFailed());
+    }),
     whitelist: PERSISTED_KEYS,
     stateReconciler: autoMergeLevel2,
     // After its default timeout, redux-persist overwrites the value that it is still reading.
@@ -70,9 +69,9 @@ export function createAppStore(
         .concat(baseApi.middleware),
   });
 
-  auth.subscribe(event => void store.dispatch(handleAuthEvent(event)));
+  auth.subscribe(event => store.dispatch(handleAuthEvent(event)));
   const persistor = persistStore(store, null, () => store.dispatch(restoreSession()));
   // Android suspends timers in the background, including the one that writes drafts.
-  platform.appState.subscribe(() => void persistor.flush());
+  platform.appState.subscribe(() => persistor.flush());
   return store;
 }

@@ -71,7 +71,7 @@ export function createFakeServer(business: Business): FakeServer {
           listeners.onConnect();
         }
       });
-      return () => void sockets.delete(listeners);
+      return () => sockets.delete(listeners);
     },
     answerChanges(answer) {
       answerChange = answer;

@@ -30,7 +30,7 @@ export function createVirtualClock(
     startTimer(callback, delayMs) {
       const timer = {dueMs: elapsedMs + delayMs, callback};
       timers.add(timer);
-      return () => void timers.delete(timer);
+      return () => timers.delete(timer);
     },
     async advanceTime(durationMs) {
       const endMs = elapsedMs + durationMs;

@@ -125,7 +125,7 @@ export function setServerUrl(serverUrl: string): AppThunk {
 }
 
 export function acknowledgeAccessEnd(): AppThunk {
-  return dispatch => void dispatch(sessionChanged({status: 'no_business'}));
+  return dispatch => dispatch(sessionChanged({status: 'no_business'}));
 }
 
 function applyRefreshedTokens(tokens: Tokens): AppThunk<Promise<void>> {
