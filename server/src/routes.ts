@@ -5,6 +5,7 @@ import {mailSignInRoutes} from './auth/mailSignInRoutes.ts';
 import {sessionRoutes} from './auth/sessionRoutes.ts';
 import {businessRoutes} from './business/routes.ts';
 import {cashRoutes} from './cash/routes.ts';
+import {appliedChangesRoute} from './changes/appliedChangesRoute.ts';
 import {batchRoute} from './changes/batchRoute.ts';
 import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
@@ -27,6 +28,7 @@ import {trackingRoutes} from './tracking/routes.ts';
 
 export const routes: Route[] = [
   batchRoute,
+  appliedChangesRoute,
   ...directRoutes,
   ...syncRoutes,
   ...orderRoutes,

@@ -4,6 +4,14 @@ const injectedRtkApi = api.injectEndpoints({
     pushChanges: build.mutation<PushChangesApiResponse, PushChangesApiArg>({
       query: queryArg => ({url: `/changes`, method: 'POST', body: queryArg.body}),
     }),
+    listAppliedChanges: build.query<ListAppliedChangesApiResponse, ListAppliedChangesApiArg>({
+      query: queryArg => ({
+        url: `/changes/applied`,
+        params: {
+          ids: queryArg.ids,
+        },
+      }),
+    }),
     transitionOrder: build.mutation<TransitionOrderApiResponse, TransitionOrderApiArg>({
       query: queryArg => ({
         url: `/orders/${encodeURIComponent(String(queryArg.id))}/transition`,
@@ -404,6 +412,16 @@ export type PushChangesApiArg = {
     sent_at: string;
     changes: Change[];
   };
+};
+export type ListAppliedChangesApiResponse = /** status 200 OK */ {
+  changes: {
+    id: string;
+    sync_version: number;
+  }[];
+};
+export type ListAppliedChangesApiArg = {
+  /** Up to 100 change ids, separated by commas */
+  ids: string;
 };
 export type TransitionOrderApiResponse = /** status 200 OK */ OrderResult;
 export type TransitionOrderApiArg = {
@@ -1683,6 +1701,8 @@ export type Account = {
 };
 export const {
   usePushChangesMutation,
+  useListAppliedChangesQuery,
+  useLazyListAppliedChangesQuery,
   useTransitionOrderMutation,
   useAssignOrderMutation,
   useApplyAuditMutation,

@@ -26,6 +26,8 @@ export const MAX_AMOUNT_CENTS = 999_999_999_999;
 
 export const MAX_BATCH_CHANGE_COUNT = 500;
 export const MAX_BATCH_BYTES = 5 * BYTES_PER_MB;
+/** Keeps the URL of GET /changes/applied under 4 KB. */
+export const MAX_CHANGE_LOOKUP_COUNT = 100;
 export const MAX_PHOTO_BYTES = 10 * BYTES_PER_MB;
 export const MAX_PHOTO_PIXEL_COUNT = 25_000_000;
 export const MAX_IMPORT_BYTES = 20 * BYTES_PER_MB;

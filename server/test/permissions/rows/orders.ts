@@ -79,6 +79,9 @@ export const rows: PermissionRow[] = [
       changes: [buildChange(buildPayment(order, 500), {depends_on_change_id: undefined})],
     },
   })),
+  buildOrderRow('listAppliedChanges', MEMBERS, 'delivered', () => ({query: {ids: randomUUID()}}), {
+    namesRecord: false,
+  }),
   buildOrderRow('pullChanges', MEMBERS, 'delivered', () => ({}), {namesRecord: false}),
   buildOrderRow(
     'listOrders',
