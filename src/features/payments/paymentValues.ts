@@ -4,6 +4,7 @@ import {
   formatPlainAmount,
   MAX_AMOUNT_CENTS,
   parseAmount,
+  type ChangePayload,
   type Order,
   type PaymentMethod,
 } from '../../domain';
@@ -47,14 +48,28 @@ export function createPaymentSchema(
   return Joi.object({amount: Joi.when('method', {is: null, otherwise: amountSchema})});
 }
 
+function buildPaymentChanges(
+  order: Order,
+  cents: number,
+  {method, cashHolderId}: PaymentValues,
+): ChangePayload<'payment.record'>[] {
+  return buildPayments(order.id, cents, method).map(payment => ({
+    ...payment,
+    holder_member_id: cashHolderId ?? undefined,
+  }));
+}
+
 /** Cash beyond the amount due goes back to the customer as change, so it is not recorded. */
 export function buildEnteredPayment(order: Order, values: PaymentValues): ChangeInput[] {
-  const enteredCents = getEnteredCents(values);
-  const cents =
-    values.method === 'cash' ? Math.min(enteredCents, order.amount_due_cents) : enteredCents;
-  return buildPayments(order.id, cents, values.method).map(payment => ({
+  const maxCents = values.method === 'cash' ? order.amount_due_cents : MAX_AMOUNT_CENTS;
+  return buildPaymentChanges(order, Math.min(getEnteredCents(values), maxCents), values);
+}
+
+export function buildEnteredRefund(order: Order, values: PaymentValues): ChangeInput[] {
+  const cents = getEnteredCents(values);
+  return buildPaymentChanges(order, cents, values).map(payment => ({
     ...payment,
-    holder_member_id: values.cashHolderId ?? undefined,
+    amount_cents: -cents,
   }));
 }
 
@@ -68,11 +83,4 @@ export function describeBalance(order: Order, values: PaymentValues): string | u
       : `${difference} more than is due`;
   }
   return excessCents < 0 ? `${difference} will still be due` : undefined;
-}
-
-export function buildEnteredRefund(order: Order, values: PaymentValues): ChangeInput[] {
-  return buildPayments(order.id, getEnteredCents(values), values.method).map(payment => ({
-    ...payment,
-    amount_cents: -payment.amount_cents,
-  }));
 }

@@ -11,6 +11,7 @@ import {
 } from '../../features/payments/paymentValues';
 import {useQueueChange} from '../../sync/hooks';
 import {FormSheet} from '../components/FormSheet';
+import {useFrozenValue} from '../components/useFrozenValue';
 import type {OrderSheetProps} from '../components/useSheetAction';
 import {AmountToCollect} from './AmountToCollect';
 import {PaymentFields} from './PaymentFields';
@@ -31,6 +32,7 @@ export function PaymentSheet({order, onClose}: OrderSheetProps): ReactElement {
       }
     },
   });
+  const shownOrder = useFrozenValue(order, form.isSubmitting);
 
   return (
     <FormSheet
@@ -38,8 +40,8 @@ export function PaymentSheet({order, onClose}: OrderSheetProps): ReactElement {
       form={form}
       submitLabel="Save payment"
       onClose={onClose}>
-      <AmountToCollect order={order} />
-      <PaymentFields order={order} />
+      <AmountToCollect order={shownOrder} />
+      <PaymentFields order={shownOrder} />
     </FormSheet>
   );
 }

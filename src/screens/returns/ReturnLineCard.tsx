@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
-import {Card, Divider, Icon, ProductTile, Row, Stack, Stepper, Text} from '../../components';
+import {Card, Divider, Icon, Row, Stack, Stepper, Text} from '../../components';
 import {useFormatter} from '../../features/business/useFormatter';
+import {ProductPhoto} from '../../features/photos';
 import {
   getReturnableQty,
   type DraftReturnLine,
@@ -24,7 +25,7 @@ export function ReturnLineCard({draftLine, onChange}: ReturnLineCardProps): Reac
   return (
     <Card gap="sm">
       <Row gap="md">
-        <ProductTile name={line.name} />
+        <ProductPhoto productId={line.product_id} name={line.name} />
         <Stack gap="xxs" fill>
           <Text variant="bodyStrong" numberOfLines={2}>
             {line.name}

@@ -67,6 +67,6 @@ export function ColumnList({status, orders, selection, onOutcome}: ColumnListPro
 }
 
 const styles = StyleSheet.create({
-  content: {paddingTop: spacing.sm},
+  content: {flexGrow: 1, paddingTop: spacing.sm},
   header: {paddingBottom: spacing.md},
 });

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Icon, PendingTag, Row, Stack, Tag, Text} from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {joinDetails} from '../../../formatting';
+import {joinDetails, STATUS_LABELS} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
 import {DueTag} from '../../orders/components/DueTag';
@@ -12,12 +12,17 @@ export function DeliverySummary({order}: {order: Order}): ReactElement {
   const isPending = useAppSelector(state => selectIsPending(state, order.id));
   const driver = useAppSelector(state => selectMemberById(state, order.driver_member_id));
   const latestEvent = order.events.at(-1);
+  const eventLabel =
+    order.status === 'out_for_delivery' ? 'Picked up' : STATUS_LABELS[order.status];
 
   return (
     <Stack gap="sm" fill>
       <Stack gap="xxs">
         <Text variant="overline" color="muted" numberOfLines={1}>
-          {joinDetails(formatOrderNumber(order), latestEvent && formatRelativeTime(latestEvent.at))}
+          {joinDetails(
+            formatOrderNumber(order),
+            latestEvent && `${eventLabel} ${formatRelativeTime(latestEvent.at)}`,
+          )}
         </Text>
         <Text variant="subheading" numberOfLines={1}>
           {order.customer_name}
@@ -48,7 +53,7 @@ export function DeliverySummary({order}: {order: Order}): ReactElement {
             tone={order.status === 'delivered' ? 'warning' : 'neutral'}
           />
         ) : (
-          <Tag label="Paid" tone="success" />
+          <Tag label={order.paid_cents > 0 ? 'Paid' : 'Nothing due'} tone="success" />
         )}
         {isPending && <PendingTag />}
       </Row>

@@ -1,6 +1,13 @@
 import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
-import {IconButton, List, Screen, SectionHeader, Stack} from '../../../components';
+import {
+  IconButton,
+  List,
+  Screen,
+  SectionHeader,
+  Stack,
+  useIsCompactWidth,
+} from '../../../components';
 import {formatOrderNumber} from '../../../domain';
 import {useStops} from '../../../features/delivery/useStops';
 import {useDeliveryColumns} from '../../../features/dispatch/useDeliveryColumns';
@@ -8,6 +15,7 @@ import {navigateToTab} from '../../../navigation/navigateToTab';
 import {useRefresh} from '../../../sync/hooks';
 import {DeletionNotice} from '../../settings/components/DeletionNotice';
 import {PickUpRow} from '../loading/PickUpRow';
+import {OutcomeButtons} from '../outcome/OutcomeButtons';
 import {useOutcomeSheet} from '../outcome/useOutcomeSheet';
 import {ParcelRow} from '../ParcelRow';
 import {DaySummaryCard} from './DaySummaryCard';
@@ -25,6 +33,11 @@ export function DriverHome(): ReactElement {
   const {openOutcomeSheet, outcomeSheet} = useOutcomeSheet();
   const [isReordering, setIsReordering] = useState(false);
   const [nextStop, ...laterStops] = stops;
+  // On a small phone the end of the next stop's card is off screen, so its buttons move to the footer.
+  const isCompact = useIsCompactWidth();
+  const outcomeButtons = nextStop && (
+    <OutcomeButtons order={nextStop} onOutcome={openOutcomeSheet} />
+  );
 
   const rows = listSectionRows([
     {
@@ -60,7 +73,7 @@ export function DriverHome(): ReactElement {
   ]);
 
   return (
-    <Screen title="My deliveries" layout="fixed">
+    <Screen title="My deliveries" layout="fixed" footer={isCompact && outcomeButtons}>
       <List
         data={rows}
         keyExtractor={({section, index}) => `${section.title}/${index}`}
@@ -72,7 +85,9 @@ export function DriverHome(): ReactElement {
             <DaySummaryCard columns={columns} />
             {nextStop && <SectionHeader title="Next stop" />}
             {nextStop && (
-              <NextStopCard key={nextStop.id} order={nextStop} onOutcome={openOutcomeSheet} />
+              <NextStopCard key={nextStop.id} order={nextStop}>
+                {!isCompact && outcomeButtons}
+              </NextStopCard>
             )}
             {!nextStop && rows.length === 0 && (
               <NoStopsState hasDelivered={columns.delivered.length > 0} />

@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import type {ReactElement, ReactNode} from 'react';
 import Animated, {FadeInDown} from 'react-native-reanimated';
 import {
   Banner,
@@ -20,17 +20,15 @@ import {formatCount, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending} from '../../../sync';
 import {AmountToCollect} from '../../payments/AmountToCollect';
-import {OutcomeButtons} from '../outcome/OutcomeButtons';
-import type {OpenOutcomeSheet} from '../outcome/useOutcomeSheet';
 
 const ENTRANCE = FadeInDown.duration(220);
 
 interface NextStopCardProps {
   order: Order;
-  onOutcome: OpenOutcomeSheet;
+  children: ReactNode;
 }
 
-export function NextStopCard({order, onOutcome}: NextStopCardProps): ReactElement {
+export function NextStopCard({order, children}: NextStopCardProps): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompactWidth();
   const {callCustomer, openDirections} = useCustomerLinks();
@@ -83,7 +81,7 @@ export function NextStopCard({order, onOutcome}: NextStopCardProps): ReactElemen
             />
           ) : null}
         </Row>
-        <OutcomeButtons order={order} onOutcome={onOutcome} />
+        {children}
       </Card>
     </Animated.View>
   );

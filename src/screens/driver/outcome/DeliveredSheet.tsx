@@ -10,6 +10,7 @@ import {useFeedback} from '../../../scanning';
 import {useAppDispatch} from '../../../store';
 import {useErrorToast} from '../../../sync/hooks';
 import {FormSheet} from '../../components/FormSheet';
+import {useFrozenValue} from '../../components/useFrozenValue';
 import type {OrderSheetProps} from '../../components/useSheetAction';
 import {AmountToCollect} from '../../payments/AmountToCollect';
 import {PaymentFields} from '../../payments/PaymentFields';
@@ -24,7 +25,6 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
   const playFeedback = useFeedback();
   const {currency} = useFormatter();
   const number = formatOrderNumber(order);
-  const isOutForDelivery = order.status === 'out_for_delivery';
 
   const form = useFormik<DeliveryValues>({
     initialValues: {
@@ -38,14 +38,19 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
       try {
         await dispatch(completeDelivery(order, values));
         playFeedback('success');
-        showToast(isOutForDelivery ? `${number} delivered` : `Details saved on ${number}`);
+        showToast(
+          order.status === 'out_for_delivery'
+            ? `${number} delivered`
+            : `Details saved on ${number}`,
+        );
         onClose();
       } catch (error) {
         showError(error);
       }
     },
   });
-  const hasChangedElsewhere = !isOutForDelivery && !form.isSubmitting;
+  const shownOrder = useFrozenValue(order, form.isSubmitting);
+  const hasChangedElsewhere = shownOrder.status !== 'out_for_delivery';
 
   return (
     <FormSheet
@@ -62,8 +67,8 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
           message={`Marked ${STATUS_LABELS[order.status]} on another device. You can still save the proof and payment.`}
         />
       )}
-      <AmountToCollect order={order} />
-      {order.amount_due_cents > 0 && <PaymentFields order={order} isOptional />}
+      <AmountToCollect order={shownOrder} />
+      {shownOrder.amount_due_cents > 0 && <PaymentFields order={shownOrder} isOptional />}
       <ProofFields />
     </FormSheet>
   );
