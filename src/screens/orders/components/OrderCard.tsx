@@ -16,7 +16,7 @@ import {useFormatter} from '../../../features/business/useFormatter';
 import {countUnits} from '../../../features/orders/orderStatistics';
 import {CHANNEL_LABELS, formatCount, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
-import {selectIsPending} from '../../../sync';
+import {selectCurrentRole, selectIsPending} from '../../../sync';
 import {DueTag} from './DueTag';
 import {PaymentStatusText} from './PaymentStatusText';
 
@@ -34,6 +34,7 @@ export const OrderCard = memo(
   ({order, showsDate, isSelected, onPress, onLongPress}: OrderCardProps) => {
     const {formatMoney, formatTime, formatDateTime} = useFormatter();
     const isPending = useAppSelector(state => selectIsPending(state, order.id));
+    const isDriver = useAppSelector(selectCurrentRole) === 'driver';
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       CHANNEL_LABELS[order.channel],
@@ -65,9 +66,13 @@ export const OrderCard = memo(
             <Text variant="subheading">{formatMoney(order.grand_total_cents)}</Text>
           </Row>
           <Row gap="xs">
-            <Icon name={CHANNEL_ICONS[order.channel]} size={16} color="muted" />
+            <Icon
+              name={isDriver ? 'map-marker-outline' : CHANNEL_ICONS[order.channel]}
+              size={16}
+              color="muted"
+            />
             <Text variant="caption" color="muted" numberOfLines={1} fill>
-              {details}
+              {isDriver ? order.address : details}
             </Text>
             <PaymentStatusText order={order} />
           </Row>

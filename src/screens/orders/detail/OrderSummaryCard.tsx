@@ -12,20 +12,18 @@ import {
   StatusTag,
   Tag,
   Text,
-  useToast,
 } from '../../../components';
 import type {Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
+import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
 import {CHANNEL_LABELS, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
-import {usePlatform} from '../../../platform';
 import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
 import {DueTag} from '../components/DueTag';
 import {OrderProgress} from './OrderProgress';
 
 export function OrderSummaryCard({order}: {order: Order}): ReactElement {
-  const {links} = usePlatform();
-  const showToast = useToast();
+  const {callCustomer} = useCustomerLinks();
   const {formatDateTime} = useFormatter();
   const isPending = useAppSelector(state => selectIsPending(state, order.id));
   const driver = useAppSelector(state => selectMemberById(state, order.driver_member_id));
@@ -36,12 +34,6 @@ export function OrderSummaryCard({order}: {order: Order}): ReactElement {
     external_number && `Store order ${external_number}`,
     tracking_number && `Tracking number ${tracking_number}`,
   ].filter(Boolean);
-
-  const callCustomer = async (phone: string) => {
-    if (!(await links.openUrl(`tel:${phone.replace(/[^\d+]/g, '')}`))) {
-      showToast("This device can't make calls", {tone: 'warning'});
-    }
-  };
 
   return (
     <Card testID="order-summary">

@@ -1,14 +1,24 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {ChipRow, IconButton, Row, SearchField, Stack, type Option} from '../../../components';
-import {isClosedStatus, ORDER_STATUSES, type OrderStatus} from '../../../domain';
+import {
+  isClosedStatus,
+  isDispatchedStatus,
+  ORDER_STATUSES,
+  type OrderStatus,
+} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
+import {usePermission} from '../../../features/business/usePermission';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
 import {useStatusCounts} from '../../../features/orders/useStatusCounts';
 import {STATUS_LABELS} from '../../../formatting';
 import {spacing} from '../../../theme';
 import {ActiveFilterSummary, listFilterLabels} from './ActiveFilterSummary';
 import {OrderFilterSheet} from './OrderFilterSheet';
+
+const DRIVER_STATUSES = ORDER_STATUSES.filter(
+  status => isDispatchedStatus(status) || isClosedStatus(status),
+);
 
 interface OrderFilterBarProps {
   filter: OrderFilter;
@@ -17,11 +27,12 @@ interface OrderFilterBarProps {
 
 export function OrderFilterBar({filter, onChange}: OrderFilterBarProps): ReactElement {
   const [isSheetOpen, setIsSheetOpen] = useState(false);
+  const statuses = usePermission('orders.read_all') ? ORDER_STATUSES : DRIVER_STATUSES;
   const counts = useStatusCounts();
   const filterLabels = listFilterLabels(filter, useFormatter().today);
 
   // The phone holds only recent closed orders, so it has no count for those statuses.
-  const statusOptions: Option<OrderStatus | undefined>[] = ORDER_STATUSES.map(status => ({
+  const statusOptions: Option<OrderStatus | undefined>[] = statuses.map(status => ({
     value: status,
     label: STATUS_LABELS[status],
     count:
