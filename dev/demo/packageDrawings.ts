@@ -26,7 +26,7 @@ const PACKAGE_SHAPES = {
     <rect x="151" y="114" width="9" height="106" rx="4.5" ${HIGHLIGHT}/>
     <rect x="149" y="72" width="102" height="25" rx="7" fill="#D9AE58"/>
     <rect x="157" y="78" width="36" height="5" rx="2.5" ${HIGHLIGHT}/>
-    <rect x="141" y="135" width="118" height="68" fill="${LABEL_COLOR}"/>
+    <rect x="165" y="133" width="70" height="72" rx="10" fill="${LABEL_COLOR}"/>
     ${drawEmblem(170, 1)}`,
   bottle: `<path d="M188 72h24v30c0 16 23 20 23 44v74q0 12-12 12h-46q-12 0-12-12v-74c0-24 23-28 23-44z"/>
     <rect x="172" y="136" width="7" height="88" rx="3.5" ${HIGHLIGHT}/>

@@ -30,7 +30,9 @@ export function createViteConfig(ports: ServicePorts, isDevelopment: boolean): I
       'import.meta.env.INBOX_URL': JSON.stringify(buildLocalUrl(ports.inbox)),
     },
     resolve: {alias: {'react-native': 'react-native-web'}, extensions: EXTENSIONS},
-    optimizeDeps: {rolldownOptions: {resolve: {extensions: EXTENSIONS}}},
+    optimizeDeps: {
+      rolldownOptions: {plugins: [createWorkletsPlugin()], resolve: {extensions: EXTENSIONS}},
+    },
     server: serverOptions,
     preview: serverOptions,
     build: {

@@ -3,7 +3,8 @@ import type {Plugin} from 'vite';
 
 /**
  * Runs the worklets Babel plugin, from which Reanimated learns the dependencies of a hook. Babel is
- * slow, so it receives only the app files that can contain a worklet.
+ * slow, so it receives only the app files that can contain a worklet, and the one library
+ * component that passes no dependency lists.
  */
 export function createWorkletsPlugin(): Plugin {
   return {
@@ -11,7 +12,7 @@ export function createWorkletsPlugin(): Plugin {
     enforce: 'pre',
     transform: {
       filter: {
-        id: {include: /\.tsx?$/, exclude: /node_modules/},
+        id: /^(?!.*node_modules).*\.tsx?$|ReanimatedSwipeable\.js$/,
         code: /react-native-(reanimated|worklets)/,
       },
       async handler(source, filename) {

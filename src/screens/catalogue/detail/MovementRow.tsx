@@ -1,12 +1,14 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {IconTile, ListRow, Stack, Text} from '../../../components';
+import {IconTile, ListRow, Stack, Text, useIsCompactWidth} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {ListedMovement} from '../../../features/catalogue/useStockMovements';
 import {formatDelta, formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectMemberById} from '../../../sync';
 import {MOVEMENT_APPEARANCE} from '../../stock/movementAppearance';
+
+const PENDING_TILE = {icon: 'cloud-upload-outline', tone: 'neutral'} as const;
 
 interface MovementRowProps {
   movement: ListedMovement;
@@ -15,6 +17,7 @@ interface MovementRowProps {
 
 export function MovementRow({movement, index}: MovementRowProps): ReactElement {
   const {delta, member_id, order_id, order_number, note, isPending} = movement;
+  const isCompact = useIsCompactWidth();
   const navigation = useNavigation();
   const {formatDateTime} = useFormatter();
   const author = useAppSelector(state =>
@@ -32,13 +35,7 @@ export function MovementRow({movement, index}: MovementRowProps): ReactElement {
       testID={`stock-movement-${index}`}
       title={title}
       subtitle={subtitle}
-      leading={
-        isPending ? (
-          <IconTile icon="cloud-upload-outline" tone="neutral" size={36} />
-        ) : (
-          <IconTile icon={icon} tone={tone} size={36} />
-        )
-      }
+      leading={!isCompact && <IconTile {...(isPending ? PENDING_TILE : {icon, tone})} size={36} />}
       trailing={
         <Stack gap="xxs" align="flex-end">
           <Text variant="subheading" color={delta > 0 ? 'success' : 'text'}>

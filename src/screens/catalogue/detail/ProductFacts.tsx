@@ -12,6 +12,7 @@ export function ProductFacts({product}: {product: Product}): ReactElement {
   const {formatDateTime} = useFormatter();
   const canManage = usePermission('products.manage');
   const qtyToPack = useAppSelector(state => selectShelfQty(state, product.id)) - product.stock;
+  const threshold = product.low_stock_threshold;
   const barcodes = listBarcodes(product);
 
   return (
@@ -34,7 +35,7 @@ export function ProductFacts({product}: {product: Product}): ReactElement {
           icon="bell-outline"
           tone="warning"
           title="Low-stock alert"
-          subtitle={`At ${formatNumber(product.low_stock_threshold)} or fewer`}
+          subtitle={threshold > 0 ? `At ${formatNumber(threshold)} or fewer` : 'When none are left'}
         />
       )}
       {qtyToPack > 0 && (

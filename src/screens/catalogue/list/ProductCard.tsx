@@ -3,7 +3,7 @@ import {View} from 'react-native';
 import {Card, Icon, Row, Stack, Text, Touchable, useIsCompactWidth} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {ProductPhoto} from '../../../features/photos';
-import {createStyles, radius, spacing} from '../../../theme';
+import {createStyles, MIN_TOUCH_SIZE, radius, spacing} from '../../../theme';
 import {AvailabilitySwitch} from '../components/AvailabilitySwitch';
 import {ProductStateTag} from '../components/ProductStateTag';
 import {StockTag} from '../components/StockTag';
@@ -39,7 +39,7 @@ export const ProductCard = memo(({product, actions}: ProductItemProps) => {
           </Row>
         </View>
         <Stack gap="xxs" justify="space-between" style={styles.texts}>
-          <Text variant={isCompact ? 'captionStrong' : 'bodyStrong'} numberOfLines={2}>
+          <Text variant="captionStrong" style={!isCompact && styles.name} numberOfLines={2}>
             {product.name}
           </Text>
           <Row gap="xs">
@@ -78,8 +78,9 @@ const useStyles = createStyles(({colors}) => ({
   photo: {width: '100%'},
   stateTag: {position: 'absolute', left: spacing.xs, right: spacing.xs, bottom: spacing.xs},
   texts: {flexGrow: 1, paddingHorizontal: spacing.xxs},
+  name: {fontSize: 14},
   price: {flexShrink: 1},
-  footer: {minHeight: 44},
+  footer: {minHeight: MIN_TOUCH_SIZE},
   menuTarget: {
     position: 'absolute',
     top: 5,

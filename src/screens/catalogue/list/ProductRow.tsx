@@ -27,32 +27,37 @@ export const ProductRow = memo(({product, actions}: ProductItemProps) => {
     <SwipeActions
       itemId={product.id}
       items={[restock, toggleArchived].filter(item => item !== undefined)}>
-      <Card gap="none" style={styles.card} testID="product-item">
-        <Touchable onPress={() => actions.openDetail(product)} style={styles.summary}>
-          {!isCompact && <ProductPhoto productId={product.id} name={product.name} size={56} />}
-          <Stack gap="xxs" fill>
-            <Text variant="bodyStrong" numberOfLines={2}>
-              {product.name}
-            </Text>
-            <Text variant="caption" color="muted" numberOfLines={1}>
-              <Text variant="captionStrong" color="link">
-                {formatMoney(product.price_cents)}
+      {isRevealed => (
+        <Card gap="none" style={styles.card} testID="product-item">
+          <Touchable
+            disabled={isRevealed}
+            onPress={() => actions.openDetail(product)}
+            style={styles.summary}>
+            {!isCompact && <ProductPhoto productId={product.id} name={product.name} size={56} />}
+            <Stack gap="xxs" fill>
+              <Text variant="bodyStrong" numberOfLines={2}>
+                {product.name}
               </Text>
-              {` · ${product.sku}`}
-            </Text>
-            <Row gap="xs" wrap>
-              <StockTag product={product} />
-              <ProductStateTag product={product} />
-            </Row>
-          </Stack>
-        </Touchable>
-        <AvailabilitySwitch product={product} />
-        <IconButton
-          icon="dots-vertical"
-          label={`Actions for ${product.name}`}
-          onPress={() => actions.openMenu(product)}
-        />
-      </Card>
+              <Text variant="caption" color="muted" numberOfLines={1}>
+                <Text variant="captionStrong" color="link">
+                  {formatMoney(product.price_cents)}
+                </Text>
+                {` · ${product.sku}`}
+              </Text>
+              <Row gap="xs" wrap>
+                <StockTag product={product} />
+                <ProductStateTag product={product} />
+              </Row>
+            </Stack>
+          </Touchable>
+          <AvailabilitySwitch product={product} />
+          <IconButton
+            icon="dots-vertical"
+            label={`Actions for ${product.name}`}
+            onPress={() => actions.openMenu(product)}
+          />
+        </Card>
+      )}
     </SwipeActions>
   );
 });

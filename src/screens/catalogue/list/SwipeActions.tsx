@@ -10,7 +10,8 @@ interface SwipeActionsProps {
   /** The row closes when the list recycles it for another item. */
   itemId: string;
   items: MenuItem[];
-  children: ReactElement;
+  /** A tap on a revealed row closes it, so the row should disable its own press meanwhile. */
+  children: (isRevealed: boolean) => ReactElement;
 }
 
 /** Shortcuts behind a list row. The row must offer them without a gesture too. */
@@ -22,7 +23,7 @@ export function SwipeActions({itemId, items, children}: SwipeActionsProps): Reac
   useEffect(() => swipeableRef.current?.reset(), [itemId]);
 
   if (items.length === 0) {
-    return children;
+    return children(false);
   }
 
   const renderActions = () => (
@@ -55,7 +56,7 @@ export function SwipeActions({itemId, items, children}: SwipeActionsProps): Reac
       renderRightActions={renderActions}
       onSwipeableOpenStartDrag={() => setIsRevealed(true)}
       onSwipeableClose={() => setIsRevealed(false)}>
-      {children}
+      {children(isRevealed)}
     </ReanimatedSwipeable>
   );
 }

@@ -4,7 +4,7 @@ import {usePermissionCheck} from '../../../features/business/usePermission';
 
 type ActionName = 'addProduct' | 'receiveStock' | 'importProducts' | 'exportRecords';
 
-/** An action that the role may not take is absent. */
+/** Most important first. An action that the role may not take is absent. */
 export function useCatalogueActions(): Partial<Record<ActionName, MenuItem>> {
   const navigation = useNavigation();
   const isPermitted = usePermissionCheck();
