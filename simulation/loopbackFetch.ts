@@ -10,7 +10,7 @@ export function buildJsonResponse(status: number, body: string): HttpResponse {
 /** Ignores `signal`: a request that the phone has given up on still reaches the server. */
 export function sendToServer(
   url: string,
-  {method, headers, body}: HttpRequestInit,
+  {method, headers, body}: Omit<HttpRequestInit, 'signal'>,
 ): Promise<HttpResponse> {
   return new Promise((resolve, reject) => {
     http

@@ -1,5 +1,5 @@
 import {systemClock} from '../../src/services/clock';
-import {createHttpClient, type SendRequest} from '../../src/services/httpClient';
+import {createHttpClient, type Fetch, type SendRequest} from '../../src/services/httpClient';
 
 export interface ApiClient {
   get<Body>(url: string): Promise<Body>;
@@ -8,8 +8,12 @@ export interface ApiClient {
 }
 
 /** Calls the API outside the app, with the app's own HTTP client. */
-export function createApiClient(serverUrl: string, accessToken?: string): ApiClient {
-  const sendAnonymousRequest = createHttpClient(fetch, systemClock, () => serverUrl);
+export function createApiClient(
+  serverUrl: string,
+  accessToken?: string,
+  sendHttpRequest: Fetch = fetch,
+): ApiClient {
+  const sendAnonymousRequest = createHttpClient(sendHttpRequest, systemClock, () => serverUrl);
   const authorization = accessToken && `Bearer ${accessToken}`;
   const sendRequest: SendRequest = request =>
     sendAnonymousRequest({...request, headers: {authorization, ...request.headers}});

@@ -13,6 +13,7 @@ function listPortsFrom(firstPort: number): ServicePorts {
 
 export const DEV_PORTS = listPortsFrom(Number(process.env.PORT || 4000));
 export const E2E_PORTS = listPortsFrom(Number(process.env.E2E_PORT || 4100));
+export const BENCH_PORTS = listPortsFrom(Number(process.env.BENCH_PORT || 4200));
 export const METRO_PORT = Number(process.env.RCT_METRO_PORT || 8081);
 
 export function buildLocalUrl(port: number): string {
