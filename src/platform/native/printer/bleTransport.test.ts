@@ -39,6 +39,7 @@ function createNativeModule() {
     write: mockCallbackMethod(),
     writeWithoutResponse: mockCallbackMethod(),
     onDidUpdateState: mockEventMethod('didUpdateState'),
+    onDisconnectPeripheral: mockEventMethod('disconnectPeripheral'),
     onDiscoverPeripheral: mockEventMethod('discoverPeripheral'),
     onStopScan: mockEventMethod('stopScan'),
   };
@@ -137,6 +138,20 @@ describe('connection', () => {
       expect(nativeModule.disconnect).toHaveBeenCalledTimes(1);
     },
   );
+
+  it('finishes pairing only when the link has closed, so the test page can reconnect', async () => {
+    const disconnectDelayMs = 200;
+    jest.setSystemTime(0);
+    setTimeout(
+      () => DeviceEventEmitter.emit('disconnectPeripheral', {peripheral: PERIPHERAL_ID}),
+      disconnectDelayMs,
+    );
+
+    const pairedAt = transport.pairDevice(PERIPHERAL_ID).then(() => Date.now());
+    await jest.runAllTimersAsync();
+
+    expect(await pairedAt).toBe(disconnectDelayMs);
+  });
 
   it('fails when the phone no longer knows the peripheral', async () => {
     nativeModule.connect = mockCallbackMethod('Could not find peripheral');

@@ -61,6 +61,24 @@ async function openPrintCharacteristic(peripheralId: string): Promise<Characteri
   return characteristic;
 }
 
+/**
+ * `BleManager.disconnect` resolves before the link has closed, and the later disconnect event
+ * rejects any `connect` that is pending by then. So this also waits for that event.
+ */
+async function closeLink(peripheralId: string): Promise<void> {
+  let subscription: EventSubscription | undefined;
+  const disconnection = new Promise<void>((resolve, reject) => {
+    subscription = BleManager.onDisconnectPeripheral(({peripheral}) => {
+      if (peripheral === peripheralId) {
+        resolve();
+      }
+    });
+    BleManager.disconnect(peripheralId).catch(reject);
+  });
+  await awaitSettled(disconnection);
+  subscription?.remove();
+}
+
 /** Bluetooth Low Energy. iOS only, where Bluetooth Classic reaches MFi accessories alone. */
 export function createBleTransport(): PrinterTransport {
   const characteristicsByPeripheralId = new Map<string, Characteristic>();
@@ -75,7 +93,7 @@ export function createBleTransport(): PrinterTransport {
 
   async function disconnect(peripheralId: string): Promise<void> {
     characteristicsByPeripheralId.delete(peripheralId);
-    await awaitSettled(BleManager.disconnect(peripheralId));
+    await closeLink(peripheralId);
   }
 
   async function connect(peripheralId: string): Promise<void> {
