@@ -1,14 +1,10 @@
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {FAKE_PRINTER_58, FAKE_PRINTER_80} from '../../../dev/fakes/printer/FakePrinterTransport';
-import {
-  CHUNK_INTERVAL_MS,
-  CHUNK_SIZE_BYTES,
-  DRAIN_DURATION_MS,
-  IDLE_DISCONNECT_MS,
-  PrinterConnection,
-} from './PrinterConnection';
+import {DRAIN_DURATION_MS, IDLE_DISCONNECT_MS, PrinterConnection} from './PrinterConnection';
+import {CHUNK_INTERVAL_MS, CHUNK_SIZE_BYTES, LINE_DURATION_MS, MAX_BACKLOG_MS} from './writePacer';
 
 const PREAMBLE = Uint8Array.of(0x1b, 0x40);
+const TEN_LINES = new Uint8Array(10).fill(0x0a);
 const SEND_DURATION_MS = 500;
 
 function createConnection() {
@@ -23,26 +19,51 @@ function createConnection() {
     await jest.advanceTimersByTimeAsync(SEND_DURATION_MS);
     await sending;
   }
-  return {printer, appState, sendLineFeeds};
+  /** Resolves to the time that sending took, in milliseconds. */
+  async function sendSegments(segments: Uint8Array[]): Promise<number> {
+    const startedAt = Date.now();
+    const durationMs = connection
+      .send(FAKE_PRINTER_58.id, [PREAMBLE, ...segments], () => false)
+      .then(() => Date.now() - startedAt);
+    await jest.runAllTimersAsync();
+    return durationMs;
+  }
+  return {printer, appState, sendLineFeeds, sendSegments};
 }
 
 beforeEach(() => jest.useFakeTimers());
 
 it('splits a long segment into paced chunks', async () => {
-  const {printer, sendLineFeeds} = createConnection();
+  const {printer, sendSegments} = createConnection();
   const writes: {size: number; time: number}[] = [];
   jest.setSystemTime(0);
   jest.spyOn(printer, 'writeChunk').mockImplementation(async (_deviceId, chunk) => {
     writes.push({size: chunk.length, time: Date.now()});
   });
 
-  await sendLineFeeds(2 * CHUNK_SIZE_BYTES + 10);
+  await sendSegments([new Uint8Array(2 * CHUNK_SIZE_BYTES + 10).fill(0x41)]);
 
   expect(writes.slice(1)).toEqual([
     {size: CHUNK_SIZE_BYTES, time: 1},
     {size: CHUNK_SIZE_BYTES, time: 1 + CHUNK_INTERVAL_MS},
     {size: 10, time: 1 + 2 * CHUNK_INTERVAL_MS},
   ]);
+});
+
+it('sends a long job no faster than a slow printer prints it', async () => {
+  const {sendSegments} = createConnection();
+
+  const durationMs = await sendSegments(new Array(30).fill(TEN_LINES));
+
+  expect(durationMs).toBeGreaterThanOrEqual(300 * LINE_DURATION_MS - MAX_BACKLOG_MS);
+});
+
+it('sends a short job without waiting for the paper', async () => {
+  const {sendSegments} = createConnection();
+
+  const durationMs = await sendSegments(new Array(3).fill(TEN_LINES));
+
+  expect(durationMs).toBeLessThan(LINE_DURATION_MS);
 });
 
 it('reuses the open link for the next document', async () => {

@@ -1,7 +1,6 @@
 import type {AppStateMonitor, PrinterTransport, Unsubscribe} from '../../platform';
+import {CHUNK_SIZE_BYTES, createWritePacer} from './writePacer';
 
-export const CHUNK_SIZE_BYTES = 256;
-export const CHUNK_INTERVAL_MS = 50;
 export const IDLE_DISCONNECT_MS = 10_000;
 /** Closing the link sooner than this after a write can truncate the output. */
 export const DRAIN_DURATION_MS = 2_000;
@@ -13,6 +12,7 @@ export const DRAIN_DURATION_MS = 2_000;
 export class PrinterConnection {
   private readonly transport: PrinterTransport;
   private readonly appState: AppStateMonitor;
+  private readonly recordChunk = createWritePacer();
   private connectedDeviceId: string | null = null;
   private disconnection: Promise<void> = Promise.resolve();
   private idleTimer: ReturnType<typeof setTimeout> | undefined;
@@ -73,7 +73,7 @@ export class PrinterConnection {
     for (let offset = 0; offset < segment.length; offset += CHUNK_SIZE_BYTES) {
       const chunk = segment.subarray(offset, offset + CHUNK_SIZE_BYTES);
       await this.transport.writeChunk(deviceId, chunk);
-      const delayMs = Math.ceil((CHUNK_INTERVAL_MS * chunk.length) / CHUNK_SIZE_BYTES);
+      const delayMs = this.recordChunk(chunk);
       await new Promise<void>(resolve => setTimeout(resolve, delayMs));
     }
   }
