@@ -1,5 +1,5 @@
-/** The upper bound of `PickedImage.base64.length`. */
-export const MAX_IMAGE_BASE64_LENGTH = 350 * 1024;
+/** The upper bound of `PickedImage.base64.length`. Any PNG of 800 x 800 pixels at 32 bits fits. */
+export const MAX_IMAGE_BASE64_LENGTH = 3500 * 1024;
 
 export type ImageSource = 'camera' | 'library';
 

@@ -23,6 +23,15 @@ test('returns the base64 content with a standard MIME type', async () => {
   });
 });
 
+test('accepts an incompressible PNG of the requested dimensions', async () => {
+  const base64 = Buffer.alloc(800 * 800 * 4).toString('base64');
+  const {imagePicker} = createTestPicker({assets: [{base64, type: 'image/png'}]});
+
+  const {status} = await imagePicker.pickImage('library');
+
+  expect(status).toBe('picked');
+});
+
 test('bounds both sides of the image and requests a compatible format', async () => {
   const {imagePicker} = createTestPicker({didCancel: true});
 

@@ -31,7 +31,7 @@ function convertResponse({didCancel, errorCode, assets}: ImagePickerResponse): I
   if (!base64) {
     return {status: 'failed'};
   }
-  // `quality` does not apply to PNG, and Android returns the original when resizing fails.
+  // iOS does not resize a GIF, and Android returns the original when resizing fails.
   if (base64.length > MAX_IMAGE_BASE64_LENGTH) {
     return {status: 'too_large'};
   }

@@ -27,6 +27,31 @@ it('uploads a photo on reconnecting and frees its storage', async () => {
   expect([...app.platform.storage.values.values()]).not.toContain(PHOTO_BASE64);
 });
 
+describe('a photo above the row size of Android', () => {
+  const base64 = ['A', 'B', 'C'].map(character => character.repeat(1_100_000)).join('');
+
+  async function uploadAfterRestart() {
+    const offlineApp = await createTestStore({isOnline: false});
+    offlineApp.server.respond(UPLOAD_ROUTE, {});
+    await offlineApp.store.dispatch(savePhoto(base64));
+    const app = await offlineApp.restart();
+    await setConnected(app, true);
+    return app;
+  }
+
+  it('is uploaded whole', async () => {
+    const {server} = await uploadAfterRestart();
+
+    expect(server.listRequests(UPLOAD_ROUTE)).toMatchObject([{body: {base64}}]);
+  });
+
+  it('leaves no part in storage after the upload', async () => {
+    const {platform} = await uploadAfterRestart();
+
+    expect([...platform.storage.values.keys()].filter(key => key.startsWith('photo'))).toEqual([]);
+  });
+});
+
 it('sends changes while an upload hangs', async () => {
   const product = buildProduct();
   const app = await createTestStore({products: [product]});

@@ -5,13 +5,14 @@ import type {AppThunk} from '../../store';
 import {readPhoto, removePhoto} from '../engine/photoUploader';
 import {requireSyncEngine} from '../lifecycle';
 import {photosSaved} from '../state/queueSlice';
+import {createPhotoEntries} from '../storage/photoStorage';
 
 /** Stores a photo for upload and resolves to its `photo_url`. Rejects with a StorageError. */
 export function savePhoto(base64: string): AppThunk<Promise<string>> {
   return async (_dispatch, _getState, services) => {
     const {context, requestSync} = requireSyncEngine(services);
     const id = createUuid();
-    await context.storage.setMany({[context.keyPrefixes.photo + id]: base64});
+    await context.storage.setMany(createPhotoEntries(context.keyPrefixes, id, base64));
     context.dispatch(photosSaved([{id, attempts: 0}]));
     requestSync();
     return getPhotoUrl(id);

@@ -4,22 +4,24 @@ import {MAX_ATTEMPT_COUNT} from '../changes/outcomes';
 import {selectWaitingPhotos} from '../selectors/queueSelectors';
 import {photoRemoved, photosSaved, type PendingPhoto} from '../state/queueSlice';
 import {changeFailed} from '../state/syncActions';
+import {countPhotoParts, listPhotoKeys} from '../storage/photoStorage';
 import {readValues} from '../storage/storageAccess';
 import {countsAsAttempt, isRejection} from './requestErrors';
 import type {SyncContext} from './syncContext';
 
-/** A photo is up to 470 KB as base64, too much for the usual timeout on a weak signal. */
-const UPLOAD_TIMEOUT_MS = 90_000;
+/** A part is up to 500 KB, too much for the usual timeout on a weak signal. */
+const UPLOAD_TIMEOUT_PER_PART_MS = 90_000;
 
 export async function readPhoto(
   context: SyncContext,
   photoId: string,
 ): Promise<string | undefined> {
-  return (await readValues(context.storage, [context.keyPrefixes.photo + photoId]))[0];
+  const parts = await readValues(context.storage, listPhotoKeys(context.keyPrefixes, photoId));
+  return parts.length > 0 ? parts.join('') : undefined;
 }
 
 export async function removePhoto(context: SyncContext, photoId: string): Promise<void> {
-  await context.storage.removeMany([context.keyPrefixes.photo + photoId]);
+  await context.storage.removeMany(listPhotoKeys(context.keyPrefixes, photoId));
   context.dispatch(photoRemoved(photoId));
 }
 
@@ -34,9 +36,10 @@ function recordFailure({dispatch}: SyncContext, photo: PendingPhoto, error: Requ
 
 async function uploadPhoto(context: SyncContext, photo: PendingPhoto): Promise<void> {
   try {
-    const body = {base64: await readPhoto(context, photo.id)};
+    const base64 = await readPhoto(context, photo.id);
     const url = getPhotoUrl(photo.id);
-    await context.sendRequest({url, method: 'PUT', body, timeoutMs: UPLOAD_TIMEOUT_MS});
+    const timeoutMs = UPLOAD_TIMEOUT_PER_PART_MS * countPhotoParts(base64?.length ?? 0);
+    await context.sendRequest({url, method: 'PUT', body: {base64}, timeoutMs});
     await removePhoto(context, photo.id);
   } catch (error) {
     if (countsAsAttempt(error) && !isConnectionError(error)) {

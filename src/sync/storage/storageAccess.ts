@@ -10,7 +10,10 @@ export interface KeyPrefixes {
   change: string;
   /** Marks a multi-batch write of changes that has not finished. */
   rollback: string;
+  /** Holds the first part of a photo. */
   photo: string;
+  /** Holds each further part. */
+  photoPart: string;
 }
 
 export function getKeyPrefixes(ownerKey: string): KeyPrefixes {
@@ -19,6 +22,7 @@ export function getKeyPrefixes(ownerKey: string): KeyPrefixes {
     change: `change:${ownerKey}:`,
     rollback: `rollback:${ownerKey}:`,
     photo: `photo:${ownerKey}:`,
+    photoPart: `photo_part:${ownerKey}:`,
   };
 }
 
