@@ -70,6 +70,36 @@ test('works without the camera permission', async () => {
   expect(onScan.mock.calls).toEqual([EXPECTED_CALL]);
 });
 
+describe('with Tab as the suffix', () => {
+  test('reports a code that ends with a tab character', async () => {
+    const {onScan} = await renderPanel();
+
+    sendHardwareKeys(`${CODE}\t`);
+
+    expect(onScan.mock.calls).toEqual([EXPECTED_CALL]);
+  });
+
+  test('reports each code once when Tab moves the focus', async () => {
+    const {input, onScan} = await renderPanel();
+
+    for (let scanIndex = 0; scanIndex < 2; scanIndex += 1) {
+      sendHardwareKeys(CODE);
+      fireEvent(input, 'blur');
+    }
+
+    expect(onScan.mock.calls).toEqual([EXPECTED_CALL, EXPECTED_CALL]);
+  });
+
+  test('takes the focus back before the next poll', async () => {
+    const {focus, input} = await renderPanel();
+    sendHardwareKeys(CODE);
+
+    fireEvent(input, 'blur');
+
+    expect(focus).toHaveBeenCalledTimes(1);
+  });
+});
+
 describe('with a full buffer', () => {
   const fullBuffer = `${CODE}\n`.repeat(100);
 

@@ -4,13 +4,14 @@ import {StyleSheet, TextInput} from 'react-native';
 // No event reports that another field has released the focus.
 const FOCUS_POLL_INTERVAL_MS = 200;
 const MAX_BUFFER_LENGTH = 1000;
+const TERMINATOR_PATTERN = /[\n\t]/;
 
 interface HardwareScannerInputProps {
   onCode: (code: string) => void;
 }
 
 /**
- * An invisible field for Bluetooth and USB scanners, which type a code followed by Enter.
+ * An invisible field for Bluetooth and USB scanners, which type a code followed by Enter or Tab.
  *
  * React Native drops `clear()` when a keystroke arrives first, so clearing after each code would
  * join fast scans. The field is multiline instead, and each complete line is one code.
@@ -18,6 +19,7 @@ interface HardwareScannerInputProps {
 export function HardwareScannerInput({onCode}: HardwareScannerInputProps): ReactElement {
   const inputRef = useRef<TextInput>(null);
   const consumedLength = useRef(0);
+  const incompleteLine = useRef('');
   const [isBufferFull, setIsBufferFull] = useState(false);
 
   useEffect(() => {
@@ -41,14 +43,26 @@ export function HardwareScannerInput({onCode}: HardwareScannerInputProps): React
   const handleChangeText = (text: string) => {
     const wasCleared =
       consumedLength.current > MAX_BUFFER_LENGTH && text.length <= MAX_BUFFER_LENGTH;
-    const lines = text.slice(wasCleared ? 0 : consumedLength.current).split('\n');
-    const incompleteLine = lines.pop() ?? '';
-    consumedLength.current = text.length - incompleteLine.length;
+    const lines = text.slice(wasCleared ? 0 : consumedLength.current).split(TERMINATOR_PATTERN);
+    incompleteLine.current = lines.pop() ?? '';
+    consumedLength.current = text.length - incompleteLine.current.length;
     lines
       .map(line => line.trim())
       .filter(Boolean)
       .forEach(code => onCode(code));
-    setIsBufferFull(incompleteLine === '' && text.length > MAX_BUFFER_LENGTH);
+    setIsBufferFull(incompleteLine.current === '' && text.length > MAX_BUFFER_LENGTH);
+  };
+
+  // On Android, Tab moves the focus instead of inserting a character.
+  const handleBlur = () => {
+    const code = incompleteLine.current.trim();
+    if (code) {
+      consumedLength.current += incompleteLine.current.length;
+      incompleteLine.current = '';
+      setIsBufferFull(consumedLength.current > MAX_BUFFER_LENGTH);
+      inputRef.current?.focus();
+      onCode(code);
+    }
   };
 
   return (
@@ -64,6 +78,7 @@ export function HardwareScannerInput({onCode}: HardwareScannerInputProps): React
       caretHidden
       contextMenuHidden
       onChangeText={handleChangeText}
+      onBlur={handleBlur}
       style={styles.input}
     />
   );
