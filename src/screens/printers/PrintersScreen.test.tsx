@@ -140,3 +140,13 @@ describe('with a printer', () => {
     expect(selectPrinter(store.getState())).toBeNull();
   });
 });
+
+it('queues one test page when its button is pressed again during the connection attempt', async () => {
+  const {platform} = await renderPrinters();
+  jest.spyOn(platform.printer, 'connect').mockReturnValue(new Promise(() => undefined));
+  await pressButton('Print test page');
+
+  await pressButton('Print test page');
+
+  expect(screen.getAllByText('Sending: Test page')).toHaveLength(1);
+});

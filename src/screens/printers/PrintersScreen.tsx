@@ -21,6 +21,7 @@ export function PrintersScreen({navigation, route}: ScreenProps<'Printers'>): Re
   const {bluetoothStatus, scanStatus, scanDevices, refreshStatus} = discovery;
   const hasProblem = bluetoothStatus !== 'checking' && bluetoothStatus !== 'ready';
   const isScanning = scanStatus === 'scanning';
+  const isSending = jobs.some(job => !job.errorCode);
 
   function printTestPage(config: PrinterConfig): void {
     submitJob({title: 'Test page', documents: [createTestPage(config)]});
@@ -42,13 +43,19 @@ export function PrintersScreen({navigation, route}: ScreenProps<'Printers'>): Re
         <Button
           label="Print test page"
           icon="printer-outline"
+          isLoading={isSending}
           onPress={() => printTestPage(printer)}
         />
       );
     }
     return (
       <Row gap="sm">
-        <Button label="Test page" variant="secondary" onPress={() => printTestPage(printer)} />
+        <Button
+          label="Test page"
+          variant="secondary"
+          isLoading={isSending}
+          onPress={() => printTestPage(printer)}
+        />
         <Button label="Continue printing" fill onPress={() => navigation.goBack()} />
       </Row>
     );
