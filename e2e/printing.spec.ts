@@ -83,3 +83,22 @@ test('prints a failed label once, on Retry', async ({business, openPhone}) => {
   await phone.waitForText('Label #1 sent to the printer');
   expect(await readPrintouts(phone)).toHaveLength(1);
 });
+
+test('offers an unsent label again after a restart', async ({business, openPhone}) => {
+  const order = await business.createOrder();
+  const phone = await openPhone('admin');
+  await pairPrinter(phone);
+  await phone.pressButton('Back');
+  await setPrinterState(phone, {isPoweredOn: false});
+  await openPrintSheet(phone, order.customer_name);
+  await phone.pressButton('Print label');
+  await phone.waitForText('Can’t reach the printer');
+
+  await phone.restartApp();
+  await phone.waitForText('1 print job not sent');
+  await phone.pressButton('View');
+  await phone.pressButton('Retry');
+
+  await phone.waitForText('Label #1 sent to the printer');
+  expect((await readLatestPrintout(phone)).barcodes).toEqual(['ORD-1']);
+});

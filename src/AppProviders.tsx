@@ -3,7 +3,7 @@ import {Provider} from 'react-redux';
 import {selectThemeMode} from './features/preferences';
 import type {NavigationProviderProps} from './navigation/NavigationProvider';
 import {PlatformProvider, type DevicePlatform} from './platform';
-import {PrintQueueProvider} from './printing';
+import {PrintJobRestorer, PrintQueueProvider} from './printing';
 import {AccountLinkListener} from './screens/auth/AccountLinkListener';
 import {AssignmentAlert} from './screens/driver/AssignmentAlert';
 import {ErrorBoundary, SyncGate, SyncNotices} from './screens/sync';
@@ -34,6 +34,7 @@ export function AppProviders({
                 <AssignmentAlert />
                 <AccountLinkListener />
               </ErrorBoundary>
+              <PrintJobRestorer />
             </UiProviders>
           </PreferredThemeProvider>
         </PrintQueueProvider>

@@ -1,4 +1,5 @@
 import type {FakePrinterState} from '../../dev/fakes/printer/FakePrinterTransport';
+import {openProduct} from '../catalogueSteps';
 import {openPrintSheet, pairPrinter, setPrinterState} from '../printerSteps';
 import {defineScenes} from '../support';
 import type {Scene, SceneContext} from '../support/scenes';
@@ -40,6 +41,16 @@ async function pairAndReturn({phone}: SceneContext, width = 58): Promise<void> {
   await phone.page.getByRole('radio', {name: `${width} mm paper`}).click();
   await phone.pressButton('Back');
   await phone.getText(/sent to the printer/).waitFor({state: 'hidden'});
+}
+
+async function openProductSheet(
+  {phone, business}: SceneContext,
+  product: {name: string; sku: string; barcode: string | null},
+): Promise<void> {
+  await business.createProduct(product);
+  await openProduct(phone, product.name);
+  await phone.pressButton('Print labels');
+  await phone.waitForText('Copies');
 }
 
 defineScenes('printing', [
@@ -86,6 +97,26 @@ defineScenes('printing', [
   createScene('sheet-missing-characters', context =>
     openOrderSheet(context, 'Győr Tea House 茶 and Delicatessen on the Harbour'),
   ),
+  createScene('sheet-product-label', async context => {
+    await pairAndReturn(context);
+    await openProductSheet(context, {
+      name: 'Wildflower honey 340 g',
+      sku: 'HON-WF-340',
+      barcode: '4006381333931',
+    });
+  }),
+  createScene('sheet-product-label-no-barcode', context =>
+    openProductSheet(context, {name: 'Winter hamper', sku: 'HAMPER-WINTER-LARGE', barcode: null}),
+  ),
+  createScene('job-interrupted', async ({phone}) => {
+    await pairPrinter(phone);
+    await setPrinterState(phone, {isPoweredOn: false});
+    await phone.pressButton('Print test page');
+    await phone.waitForText('Can’t reach the printer');
+    await phone.restartApp();
+    await phone.pressButton('View');
+    await phone.waitForText('Packrun closed before printing finished');
+  }),
   createScene('sheet-failed', async context => {
     await pairAndReturn(context);
     await setPrinterState(context.phone, {adapterState: 'off'});

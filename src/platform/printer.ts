@@ -40,7 +40,8 @@ export type PrinterErrorCode =
   | 'pairing_failed'
   | 'unsupported_device'
   | 'connection_failed'
-  | 'write_failed';
+  | 'write_failed'
+  | 'interrupted';
 
 export class PrinterError extends Error {
   readonly code: PrinterErrorCode;

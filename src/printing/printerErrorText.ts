@@ -1,4 +1,11 @@
+import {Platform} from 'react-native';
 import type {PrinterErrorCode} from '../platform';
+
+// Android's settings list no permission named Bluetooth.
+const PERMISSION_INSTRUCTION = Platform.select({
+  android: 'Allow Nearby devices in Settings, or Location on Android 11 and older.',
+  default: 'Allow it in Settings.',
+});
 
 export const PRINTER_ERROR_TEXT: Record<PrinterErrorCode, {title: string; message: string}> = {
   bluetooth_off: {
@@ -11,7 +18,7 @@ export const PRINTER_ERROR_TEXT: Record<PrinterErrorCode, {title: string; messag
   },
   permission_denied: {
     title: 'Bluetooth access is off',
-    message: 'Packrun uses Bluetooth to find your printer and print. Allow it in Settings.',
+    message: `Packrun uses Bluetooth to find your printer and print. ${PERMISSION_INSTRUCTION}`,
   },
   discovery_failed: {
     title: 'The scan did not finish',
@@ -32,5 +39,9 @@ export const PRINTER_ERROR_TEXT: Record<PrinterErrorCode, {title: string; messag
   write_failed: {
     title: 'The printer stopped responding',
     message: 'The connection dropped. Check what came out before you retry.',
+  },
+  interrupted: {
+    title: 'Packrun closed before printing finished',
+    message: 'Check what came out before you retry.',
   },
 };

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner, Button, ProgressBar, Row, Stack, Text} from '../../components';
-import type {PrintJob} from '../jobs/PrintQueue';
+import type {PrintJob} from '../jobs/printJob';
 import {PRINTER_ERROR_TEXT} from '../printerErrorText';
 import {useBluetoothAction} from '../useBluetoothAction';
 

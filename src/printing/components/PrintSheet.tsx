@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement, type ReactNode} from 'react';
 import {Button, Sheet, type SheetControlProps} from '../../components';
 import {useAppSelector} from '../../store';
-import type {PrintRequest} from '../jobs/PrintQueue';
+import type {PrintRequest} from '../jobs/printJob';
 import {usePrintJobs} from '../jobs/PrintQueueProvider';
 import {usePrintActions} from '../jobs/usePrintActions';
 import {DEFAULT_PRINT_FORMAT} from '../printerConfig';
@@ -33,7 +33,7 @@ export function PrintSheet({
     isJobVisible: isOpen,
     onSent: onClose,
   });
-  const [jobId, setJobId] = useState<number | null>(null);
+  const [jobId, setJobId] = useState<string | null>(null);
   const job = usePrintJobs().find(({id}) => id === jobId);
 
   const openPrinters = () => navigation.navigate('Printers', {hasWaitingJob: true});

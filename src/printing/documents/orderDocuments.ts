@@ -1,6 +1,6 @@
 import {formatOrderNumber, type Business, type Order} from '../../domain';
 import {formatCount} from '../../formatting';
-import type {PrintRequest} from '../jobs/PrintQueue';
+import type {PrintRequest} from '../jobs/printJob';
 import {createPackingSlip} from './packingSlip';
 import {createReceipt} from './receipt';
 import {createShippingLabel} from './shippingLabel';

@@ -2,14 +2,27 @@ import {createFakePlatform, type FakePlatform} from '../../../dev/fakes/createFa
 import {getPrintedTexts, TEST_PRINTER} from '../testing/testPrinter';
 import {PrintQueue, type PrintAttempt, type PrintOutcome} from './PrintQueue';
 
+const OWNER_KEY = 'owner-1';
+
 let platform: FakePlatform;
 let queue: PrintQueue;
 
-beforeEach(() => {
+beforeEach(async () => {
   jest.useFakeTimers();
   platform = createFakePlatform();
-  queue = new PrintQueue(platform);
+  await startQueue();
 });
+
+async function startQueue(ownerKey: string | null = OWNER_KEY): Promise<void> {
+  queue = new PrintQueue(platform);
+  await queue.switchOwner(ownerKey);
+}
+
+async function restartQueue(ownerKey?: string | null): Promise<void> {
+  queue.dispose();
+  await jest.runAllTimersAsync();
+  await startQueue(ownerKey);
+}
 
 function enqueueTexts(...texts: string[]): PrintAttempt {
   return queue.enqueueJob(
@@ -32,7 +45,7 @@ function runAfterFirstDocument(action: () => void): void {
   });
 }
 
-async function createPartlySentJob(): Promise<number> {
+async function createPartlySentJob(): Promise<string> {
   runAfterFirstDocument(() => platform.printer.setState({isPoweredOn: false}));
   const {jobId} = enqueueTexts('A', 'B', 'C');
   await jest.advanceTimersByTimeAsync(100);
@@ -127,4 +140,49 @@ it('stops sending a discarded job', async () => {
 
   expect(outcome).toBe('discarded');
   expect(getPrintedTexts(platform)).toEqual(['A']);
+});
+
+it('prints when storage is full', async () => {
+  platform.storage.setFailure('full');
+
+  expect(await waitForOutcome(enqueueTexts('A'))).toBe('sent');
+});
+
+describe('after a restart', () => {
+  it('lists unsent jobs in order, without printing them', async () => {
+    const jobIds = [enqueueTexts('A').jobId, enqueueTexts('B').jobId];
+
+    await restartQueue();
+    await jest.runAllTimersAsync();
+
+    expect(queue.getJobs()).toMatchObject(jobIds.map(id => ({id, errorCode: 'interrupted'})));
+    expect(getPrintedTexts(platform)).toEqual([]);
+  });
+
+  it('resumes a retried job at its first unsent document', async () => {
+    const jobId = await createPartlySentJob();
+    await restartQueue();
+
+    queue.retryJob(jobId, TEST_PRINTER);
+    await jest.runAllTimersAsync();
+
+    expect(getPrintedTexts(platform)).toEqual(['A', 'B', 'C']);
+  });
+
+  it('stores nothing of a job that was sent', async () => {
+    await waitForOutcome(enqueueTexts('A', 'B'));
+
+    await restartQueue();
+
+    expect(platform.storage.values.size).toBe(0);
+  });
+
+  it.each([null, 'owner-2'])('erases the stored jobs when ownerKey is %s', async ownerKey => {
+    await createPartlySentJob();
+
+    await restartQueue(ownerKey);
+
+    expect(queue.getJobs()).toEqual([]);
+    expect(platform.storage.values.size).toBe(0);
+  });
 });

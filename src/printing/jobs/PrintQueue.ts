@@ -1,3 +1,4 @@
+import {v7 as createUuid} from 'uuid';
 import {
   createObservable,
   PrinterError,
@@ -8,40 +9,25 @@ import {createSerialQueue} from '../../platform/serialQueue';
 import {findBluetoothProblem} from '../bluetoothStatus';
 import {encodeLayout} from '../encodeLayout';
 import {layoutDocument} from '../layout/layoutDocument';
-import type {PrintDocument} from '../layout/types';
 import type {PrinterConfig} from '../printerConfig';
 import {PrinterConnection} from './PrinterConnection';
-
-export interface PrintRequest {
-  /** Names the job to the user, such as "Label #1047". */
-  title: string;
-  documents: PrintDocument[];
-  /** Shown once the job is sent, for a job that the user did not preview. */
-  warning?: string;
-}
-
-export interface PrintJob extends PrintRequest {
-  id: number;
-  /** The number of documents sent completely. A retry resumes from this index. */
-  sentCount: number;
-  /** Set while the job has failed and waits for the user to retry or discard it. */
-  errorCode: PrinterErrorCode | null;
-}
+import type {PrintJob, PrintRequest} from './printJob';
+import {PrintJobStorage} from './PrintJobStorage';
 
 export type PrintOutcome = 'sent' | 'discarded' | PrinterErrorCode;
 
 export interface PrintAttempt {
-  jobId: number;
+  jobId: string;
   outcome: Promise<PrintOutcome>;
 }
 
-/** Sends jobs one at a time. A job stays listed until it is sent or discarded. */
+/** Sends jobs one at a time. A job stays listed and stored until it is sent or discarded. */
 export class PrintQueue {
   private readonly platform: DevicePlatform;
   private readonly connection: PrinterConnection;
   private readonly jobs = createObservable<PrintJob[]>([]);
   private readonly runSerially = createSerialQueue();
-  private lastJobId = 0;
+  private storage: PrintJobStorage;
 
   readonly getJobs = this.jobs.getValue;
   readonly subscribe = this.jobs.subscribe;
@@ -49,17 +35,34 @@ export class PrintQueue {
   constructor(platform: DevicePlatform) {
     this.platform = platform;
     this.connection = new PrinterConnection(platform.printer, platform.appState);
+    this.storage = new PrintJobStorage(platform.storage, null);
+  }
+
+  /**
+   * Replaces the jobs with the stored ones of `ownerKey`, and resolves to their count. All other
+   * jobs are erased: they contain customer details, which the phone's next user must not print.
+   */
+  async switchOwner(ownerKey: string | null): Promise<number> {
+    const storage = new PrintJobStorage(this.platform.storage, ownerKey);
+    this.storage = storage;
+    this.jobs.setValue([]);
+    const [storedJobs] = await Promise.all([storage.loadJobs(), storage.removeOtherOwnersJobs()]);
+    if (this.storage !== storage || storedJobs.length === 0) {
+      return 0;
+    }
+    this.jobs.setValue([...storedJobs, ...this.getJobs()]);
+    return storedJobs.length;
   }
 
   enqueueJob(request: PrintRequest, printer: PrinterConfig): PrintAttempt {
-    this.lastJobId += 1;
-    const job = {...request, id: this.lastJobId, sentCount: 0, errorCode: null};
+    const job = {...request, id: createUuid(), sentCount: 0, errorCode: null};
+    void this.storage.saveJob(job);
     this.jobs.setValue([...this.getJobs(), job]);
     return this.scheduleJob(job, printer);
   }
 
   /** Returns null unless the job has failed, so a double tap retries once. */
-  retryJob(jobId: number, printer: PrinterConfig): PrintAttempt | null {
+  retryJob(jobId: string, printer: PrinterConfig): PrintAttempt | null {
     const job = this.findJob(jobId);
     if (!job?.errorCode) {
       return null;
@@ -69,24 +72,29 @@ export class PrintQueue {
   }
 
   /** A job that is being sent stops after its current segment. */
-  discardJob(jobId: number): void {
-    this.jobs.setValue(this.getJobs().filter(job => job.id !== jobId));
+  discardJob(jobId: string): void {
+    const job = this.findJob(jobId);
+    if (job) {
+      void this.storage.removeJob(job);
+      this.jobs.setValue(this.getJobs().filter(({id}) => id !== jobId));
+    }
   }
 
   discardAllJobs(): void {
-    this.jobs.setValue([]);
+    this.getJobs().forEach(job => this.discardJob(job.id));
   }
 
+  /** Stops sending. The jobs stay in storage. */
   dispose(): void {
-    this.discardAllJobs();
+    this.jobs.setValue([]);
     this.connection.disconnect();
   }
 
-  private findJob(jobId: number): PrintJob | undefined {
+  private findJob(jobId: string): PrintJob | undefined {
     return this.getJobs().find(job => job.id === jobId);
   }
 
-  private updateJob(jobId: number, changes: Partial<PrintJob>): void {
+  private updateJob(jobId: string, changes: Partial<PrintJob>): void {
     this.jobs.setValue(this.getJobs().map(job => (job.id === jobId ? {...job, ...changes} : job)));
   }
 
@@ -118,12 +126,13 @@ export class PrintQueue {
     const isDiscarded = (): boolean => !this.findJob(job.id);
     let {sentCount} = job;
     for (const printDocument of job.documents.slice(sentCount)) {
+      const segments = encodeLayout(layoutDocument(printDocument, printer));
+      await this.connection.send(printer.device_id, segments, isDiscarded);
       if (isDiscarded()) {
         return;
       }
-      const segments = encodeLayout(layoutDocument(printDocument, printer));
-      await this.connection.send(printer.device_id, segments, isDiscarded);
       sentCount += 1;
+      void this.storage.saveProgress({...job, sentCount});
       this.updateJob(job.id, {sentCount});
     }
   }

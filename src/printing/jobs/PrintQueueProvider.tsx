@@ -7,24 +7,15 @@ import {
   type ReactElement,
   type ReactNode,
 } from 'react';
-import {selectSessionStatus} from '../../features/session';
 import {usePlatform} from '../../platform';
-import {useAppSelector} from '../../store';
-import {PrintQueue, type PrintJob} from './PrintQueue';
+import type {PrintJob} from './printJob';
+import {PrintQueue} from './PrintQueue';
 
 const PrintQueueContext = createContext<PrintQueue | null>(null);
 
 export function PrintQueueProvider({children}: {children: ReactNode}): ReactElement {
   const platform = usePlatform();
   const [queue] = useState(() => new PrintQueue(platform));
-  const isSessionActive = useAppSelector(selectSessionStatus) === 'active';
-
-  // Jobs contain customer details, which the next user of this phone must not be able to print.
-  useEffect(() => {
-    if (!isSessionActive) {
-      queue.discardAllJobs();
-    }
-  }, [isSessionActive, queue]);
 
   // Android can destroy the activity while the process, and its socket, live on.
   useEffect(() => () => queue.dispose(), [queue]);

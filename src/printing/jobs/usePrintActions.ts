@@ -3,7 +3,8 @@ import {useToast} from '../../components';
 import {useAppStore} from '../../store';
 import {PRINTER_ERROR_TEXT} from '../printerErrorText';
 import {selectPrinter} from '../printerSettingsSlice';
-import type {PrintAttempt, PrintJob, PrintRequest} from './PrintQueue';
+import type {PrintJob, PrintRequest} from './printJob';
+import type {PrintAttempt} from './PrintQueue';
 import {usePrintQueue} from './PrintQueueProvider';
 
 interface PrintActionOptions {
@@ -14,7 +15,7 @@ interface PrintActionOptions {
 
 interface PrintActions {
   /** Returns the job's id, or null when no printer is set up. */
-  submitJob: (request: PrintRequest) => number | null;
+  submitJob: (request: PrintRequest) => string | null;
   retryJob: (job: PrintJob) => void;
   discardJob: (job: PrintJob) => void;
 }
@@ -49,7 +50,7 @@ export function usePrintActions({isJobVisible, onSent}: PrintActionOptions): Pri
     }
   }
 
-  function submitJob(request: PrintRequest): number | null {
+  function submitJob(request: PrintRequest): string | null {
     const printer = selectPrinter(store.getState());
     if (!printer) {
       return null;
@@ -59,7 +60,7 @@ export function usePrintActions({isJobVisible, onSent}: PrintActionOptions): Pri
     return attempt.jobId;
   }
 
-  function retryJob(job: PrintRequest & {id: number}): void {
+  function retryJob(job: PrintRequest & {id: string}): void {
     const printer = selectPrinter(store.getState());
     const attempt = printer && queue.retryJob(job.id, printer);
     if (attempt) {
