@@ -84,7 +84,7 @@ test('an adjustment appears in the history with its reason and balance', async (
   await phone.getField('Quantity').fill('2');
   await phone.getField('Note').fill('Split bags');
 
-  await phone.pressButton('Save adjustment');
+  await phone.pressButton('Save as damaged');
 
   await expect(getLatestMovement(phone)).toHaveText(/DamagedSplit bags.*\d:\d\d−2Stock 8$/s);
   await expect(phone.getText('Damaged')).toHaveCount(1);

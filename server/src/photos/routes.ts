@@ -48,7 +48,7 @@ export const photoRoutes = [
       const column = query.size === 'full' ? 'image' : 'thumbnail';
       const photo = await context.database
         .selectFrom('photos')
-        .select(({ref}) => ['id', 'member_id', ref(column).as('content')])
+        .select(builder => ['id', 'member_id', builder.ref(column).as('content')])
         .where('business_id', '=', auth.business_id)
         .where('id', '=', id)
         .executeTakeFirst();

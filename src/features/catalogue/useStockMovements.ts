@@ -103,6 +103,6 @@ export function useStockMovements(product: Product): StockMovements {
   return {
     movements,
     historyStatus: isOnServer ? getHistoryStatus(history, isOnline) : 'complete',
-    loadMore: () => void (history.currentData ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => (history.currentData ? history.fetchNextPage() : history.refetch()),
   };
 }

@@ -1,5 +1,5 @@
+export {getImageUri} from '../../sync/hooks';
 export {Photo} from './Photo';
 export {PhotoPickerSheet} from './PhotoPickerSheet';
 export {ProductPhoto} from './ProductPhoto';
 export {ThumbnailCacheUpdater} from './ThumbnailCacheUpdater';
-export {getImageUri} from './usePhoto';

@@ -4,7 +4,7 @@ import {toApiError} from '../../services/apiError';
 import {baseApi} from '../../services/baseApi';
 import {useAppSelector, type StoreServices} from '../../store';
 import {selectIsOnline} from '../../sync';
-import {usePendingPhoto} from '../../sync/hooks';
+import {getImageUri, usePendingPhoto} from '../../sync/hooks';
 import {loadPhoto, type PhotoSize} from './photoCache';
 
 const FIRST_RETRY_DELAY_MS = 1_000;
@@ -14,11 +14,6 @@ interface PhotoState {
   /** A data URI. Undefined while loading and after a failure. */
   uri: string | undefined;
   hasFailed: boolean;
-}
-
-export function getImageUri(base64: string): string {
-  // Image decoders detect the format from the data, so one media type serves PNG too.
-  return `data:image/jpeg;base64,${base64}`;
 }
 
 const {usePhotoUriQuery} = baseApi.injectEndpoints({

@@ -20,7 +20,7 @@ it.each([
   await fillField('Quantity', '3');
   await fillField('Note', 'Top shelf');
 
-  await pressButton('Save adjustment');
+  await pressButton(`Save as ${reason}`);
 
   expect(listQueuedPayloads()).toEqual([
     {type: 'stock.adjust', product_id: product.id, delta, reason, note: 'Top shelf'},
@@ -31,7 +31,7 @@ it.each(['', '2.5', '1000001'])('refuses the quantity "%s"', async qty => {
   await renderScreen('StockAdjust', options);
   await fillField('Quantity', qty);
 
-  await pressButton('Save adjustment');
+  await pressButton('Save as received');
 
   expect(screen.getByText('Enter a quantity from 1 to 1,000,000')).toBeOnTheScreen();
 });

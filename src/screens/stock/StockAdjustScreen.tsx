@@ -57,7 +57,7 @@ function AdjustmentForm({product}: {product: Product}): ReactElement {
       <Screen
         title={TITLE}
         leading="close"
-        footer={<Button label="Save adjustment" onPress={form.submitForm} />}>
+        footer={<Button label={`Save as ${values.reason}`} onPress={form.submitForm} />}>
         <Card style={styles.productCard}>
           <Stack gap="none">
             <ShelfRow productId={product.id} />

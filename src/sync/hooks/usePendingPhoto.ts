@@ -10,6 +10,11 @@ export interface PendingPhotoSource {
   uri: string | undefined;
 }
 
+export function getImageUri(base64: string): string {
+  // Image decoders detect the format from the data, so one media type serves PNG too.
+  return `data:image/jpeg;base64,${base64}`;
+}
+
 export function usePendingPhoto(photoUrl: string | null | undefined): PendingPhotoSource {
   const dispatch = useAppDispatch();
   const photoId = photoUrl?.split('/').pop() ?? '';
@@ -26,6 +31,5 @@ export function usePendingPhoto(photoUrl: string | null | undefined): PendingPho
   }, [dispatch, isPending, photoId]);
 
   const base64 = photo?.id === photoId ? photo.base64 : undefined;
-  // Image decoders detect the format from the data, so one media type serves PNG too.
-  return {isPending, uri: base64 && `data:image/jpeg;base64,${base64}`};
+  return {isPending, uri: base64 && getImageUri(base64)};
 }

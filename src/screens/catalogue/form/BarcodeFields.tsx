@@ -68,7 +68,7 @@ export function BarcodeFields({firstFieldRef}: {firstFieldRef: Ref<TextInput>}):
             icon="plus"
             variant="link"
             size="small"
-            onPress={() => void setFieldValue('barcodes', [...barcodes, ''])}
+            onPress={() => setFieldValue('barcodes', [...barcodes, ''])}
           />
         </Row>
       )}

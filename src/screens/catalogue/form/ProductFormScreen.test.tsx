@@ -112,7 +112,7 @@ describe('a new product', () => {
       await pressButton('Save product');
       await pressButton('New order');
       await pressButton('Add a product');
-      await pressButton(/Tea/);
+      await pressButton(/^Tea/);
       await fillFields({'Customer name': 'Corner Café', 'Quantity of Tea': qty});
 
       await pressButton('Save');

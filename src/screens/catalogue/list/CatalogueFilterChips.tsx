@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo} from 'react';
 import {shallowEqual} from 'react-redux';
 import {ChipRow, type Option} from '../../../components';
 import {

@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo} from 'react';
 import {View} from 'react-native';
 import {Card, Icon, Row, Stack, Text, Touchable, useIsCompactWidth} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';

@@ -1,5 +1,5 @@
 import type {FlashListRef} from '@shopify/flash-list';
-import {memo, useEffect, useRef, type ReactElement} from 'react';
+import {memo, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
 import {CardSeparator, List} from '../../../components';
 import type {Product} from '../../../domain';

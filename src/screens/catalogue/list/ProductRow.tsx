@@ -1,4 +1,4 @@
-import {memo, type ReactElement} from 'react';
+import {memo} from 'react';
 import {StyleSheet} from 'react-native';
 import {
   Card,
