@@ -40,7 +40,7 @@ async function rebuildCustomers(
       ${sql.join(['customer_name', 'customer_phone', 'address', 'search_text'].map(buildLatestValue))},
       count(*),
       ${buildSum('sales_cents')},
-      ${buildSum('amount_due_cents', sql`amount_due_cents > 0`)},
+      ${buildSum('amount_due_cents', sql`amount_due_cents > 0 and sales_cents > 0`)},
       max(created_at)
     from orders where ${isListed}
     group by business_id, customer_key

@@ -70,6 +70,15 @@ describe('totals', () => {
     expect(response.body).toMatchObject({spent_cents: 4500, owed_cents: 3500});
   });
 
+  it('counts a new order as neither spent nor owed', async () => {
+    const business = await createTestBusiness(server);
+    await createSale(business, 5000, {status: 'new'});
+
+    const {customers} = await getPage(business);
+
+    expect(customers).toMatchObject([{order_count: 1, spent_cents: 0, owed_cents: 0}]);
+  });
+
   it('shows a payment made since the previous read to each concurrent reader', async () => {
     const business = await createTestBusiness(server);
     const order = await createSale(business, 5000);

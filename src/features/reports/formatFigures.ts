@@ -19,10 +19,10 @@ export function formatPeriod(
 ): string {
   return first_day === last_day
     ? formatRelativeDay(first_day, today)
-    : `${formatDay(first_day, today)} – ${formatDay(last_day, today)}`;
+    : `${formatDay(first_day, last_day)} – ${formatDay(last_day, today)}`;
 }
 
-/** Returns "25m", "2h 5m" or "3d 4h". */
+/** Returns "25 min", "2h 5m" or "3d 4h". */
 export function formatDuration(seconds: number): string {
   const minutes = Math.floor(seconds / SECONDS_PER_MINUTE);
   const hours = Math.floor(minutes / MINUTES_PER_HOUR);
@@ -32,7 +32,7 @@ export function formatDuration(seconds: number): string {
   if (hours > 0) {
     return `${hours}h ${minutes % MINUTES_PER_HOUR}m`;
   }
-  return minutes > 0 ? `${minutes}m` : '<1m';
+  return minutes > 0 ? `${minutes} min` : '<1 min';
 }
 
 /** Returns a rounded label for a chart axis: "250" or "1.5k". */

@@ -63,7 +63,9 @@ export function CustomerTotals({
         icon={isOwing ? 'clock-alert-outline' : 'check'}
         tone={isOwing ? 'warning' : 'neutral'}
         value={formatMoney(customer.owed_cents)}
-        onPress={isOwing ? () => openOrders('Unpaid orders', {unpaid: true}) : undefined}
+        onPress={
+          isOwing ? () => openOrders('Unpaid orders', {unpaid: true, sold: true}) : undefined
+        }
       />
     </Row>
   );

@@ -6,6 +6,7 @@ import {
   Row,
   RowGroup,
   SectionHeader,
+  Stack,
   Text,
   Touchable,
   useIsCompactWidth,
@@ -20,14 +21,23 @@ const OUTCOMES = [
   {label: 'Failed', activity: 'failure', field: 'failure_count', tone: 'danger'},
 ] as const;
 
+type DriverFigures = DriverReport['drivers'][number];
+
 interface DriverSectionProps {
   report: DriverReport;
   period: ReportPeriod;
 }
 
 interface DriverRowProps {
-  driver: DriverReport['drivers'][number];
+  driver: DriverFigures;
   period: ReportPeriod;
+}
+
+function describeSuccessRate({delivery_count, failure_count}: DriverFigures['current']): string {
+  const attemptCount = delivery_count + failure_count;
+  return attemptCount > 0
+    ? `${Math.floor((delivery_count * 100) / attemptCount)}% delivered`
+    : 'No deliveries';
 }
 
 export function DriverSection({
@@ -61,32 +71,41 @@ function DriverRow({
     const count = formatNumber(current[field]);
     const countTone = current[field] > 0 ? tone : 'neutral';
     return (
-      <Touchable
-        key={activity}
-        aria-label={`${count} ${label}, ${name}`}
-        onPress={() => openOrders(`${name}: ${label}`, {activity, activityMemberId: member_id})}
-        style={[styles.outcome, {backgroundColor: tones[countTone].tint}]}>
-        <Text variant="bodyStrong" color={countTone}>
-          {count}
+      <Stack key={activity} gap="xxs">
+        <Touchable
+          aria-label={`${count} ${label}, ${name}`}
+          onPress={() => openOrders(`${name}: ${label}`, {activity, activityMemberId: member_id})}
+          style={[styles.outcome, {backgroundColor: tones[countTone].tint}]}>
+          <Text variant="bodyStrong" color={countTone}>
+            {count}
+          </Text>
+          <Text variant="small" color={countTone}>
+            {label}
+          </Text>
+        </Touchable>
+        <Text variant="small" color="muted" align="center">
+          was {formatNumber(previous[field])}
         </Text>
-        <Text variant="small" color={countTone}>
-          {label}
-        </Text>
-      </Touchable>
+      </Stack>
     );
   });
 
   return (
     <ListRow
       title={name}
-      subtitle={`was ${formatNumber(previous.delivery_count)}, ${formatNumber(previous.failure_count)} failed`}
+      subtitle={describeSuccessRate(current)}
       leading={!isCompact && <Avatar name={name} />}
-      control={<Row gap="xs">{outcomeButtons}</Row>}
+      control={
+        <Row gap="xs" style={styles.outcomes}>
+          {outcomeButtons}
+        </Row>
+      }
     />
   );
 }
 
 const styles = StyleSheet.create({
+  outcomes: {paddingTop: spacing.md, paddingBottom: spacing.sm},
   outcome: {
     alignItems: 'center',
     justifyContent: 'center',

@@ -1,5 +1,14 @@
 import type {ReactElement} from 'react';
-import {Row, SectionHeader, StatCard, STATUS_APPEARANCE, Text} from '../../../components';
+import {
+  IconTile,
+  ListRow,
+  RowGroup,
+  SectionHeader,
+  Stack,
+  STATUS_APPEARANCE,
+  Text,
+  useIsCompactWidth,
+} from '../../../components';
 import {formatDuration} from '../../../features/reports/formatFigures';
 import {formatCount, STATUS_LABELS} from '../../../formatting';
 import type {FulfilmentReport, ReportPeriod} from '../../../services/generatedApi';
@@ -21,38 +30,43 @@ export function FulfilmentSection({
   period,
 }: FulfilmentSectionProps): ReactElement | null {
   const openOrders = useOpenPeriodOrders(period);
+  const isCompact = useIsCompactWidth();
   if (current.packed.order_count + previous.packed.order_count === 0) {
     return null;
   }
   return (
     <>
-      <SectionHeader title="Typical time from order to" />
-      <Row gap="md" align="stretch">
+      <SectionHeader title="Typical time" />
+      <RowGroup>
         {STAGES.map(({status, query}) => {
           const {median_seconds: seconds, order_count} = current[status];
           const previousSeconds = previous[status].median_seconds;
           return (
-            <StatCard
+            <ListRow
               key={status}
-              {...STATUS_APPEARANCE[status]}
-              label={STATUS_LABELS[status]}
-              value={seconds === null ? '–' : formatDuration(seconds)}
-              onPress={() => openOrders(`${STATUS_LABELS[status]} orders`, query)}>
-              {previousSeconds !== null && (
-                <Comparison
-                  current={seconds}
-                  previous={previousSeconds}
-                  formatValue={formatDuration}
-                  isLowerBetter
-                />
-              )}
-              <Text variant="small" color="muted">
-                {formatCount(order_count, 'order')}
-              </Text>
-            </StatCard>
+              title={`Order to ${status}`}
+              subtitle={formatCount(order_count, 'order')}
+              leading={!isCompact && <IconTile {...STATUS_APPEARANCE[status]} />}
+              trailing={
+                <Stack gap="xxs" align="flex-end">
+                  <Text variant="subheading">
+                    {seconds === null ? '–' : formatDuration(seconds)}
+                  </Text>
+                  {previousSeconds !== null && (
+                    <Comparison
+                      current={seconds}
+                      previous={previousSeconds}
+                      formatValue={formatDuration}
+                      isLowerBetter
+                    />
+                  )}
+                </Stack>
+              }
+              onPress={() => openOrders(`${STATUS_LABELS[status]} orders`, query)}
+            />
           );
         })}
-      </Row>
+      </RowGroup>
     </>
   );
 }

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Row, Stack} from '../../../components';
+import {Row, Stack, useIsCompactWidth} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {changeFirstDay, changeLastDay, type DayRange} from '../../../features/reports/dayRanges';
 import {DateField} from '../../orders/components/DateField';
@@ -11,9 +11,11 @@ interface RangeFieldsProps {
 
 export function RangeFields({range, onChange}: RangeFieldsProps): ReactElement {
   const {today} = useFormatter();
+  const isCompact = useIsCompactWidth();
+  const Container = isCompact ? Stack : Row;
   return (
-    <Row gap="md" align="flex-start">
-      <Stack fill>
+    <Container gap="md">
+      <Stack fill={!isCompact}>
         <DateField
           label="From"
           placeholder="First day"
@@ -22,7 +24,7 @@ export function RangeFields({range, onChange}: RangeFieldsProps): ReactElement {
           onChange={day => onChange(changeFirstDay(range, day))}
         />
       </Stack>
-      <Stack fill>
+      <Stack fill={!isCompact}>
         <DateField
           label="To"
           placeholder="Last day"
@@ -31,6 +33,6 @@ export function RangeFields({range, onChange}: RangeFieldsProps): ReactElement {
           onChange={day => onChange(changeLastDay(range, day))}
         />
       </Stack>
-    </Row>
+    </Container>
   );
 }

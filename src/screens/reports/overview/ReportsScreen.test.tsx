@@ -50,7 +50,9 @@ test('shows sales beside the previous period', async () => {
 test('shows the typical time to packed', async () => {
   await renderReports();
 
-  expect(screen.getByRole('button', {name: /^Packed/})).toHaveTextContent(/1h 5m.*was 2h 10m/);
+  expect(screen.getByRole('button', {name: /^Order to packed/})).toHaveTextContent(
+    /1h 5m.*was 2h 10m/,
+  );
 });
 
 test('requests the 30 days that end today', async () => {
@@ -96,7 +98,7 @@ test('steps from the best day to the one before', async () => {
 test.each([
   {figure: /^Web/, expectedQuery: {channel: 'web'}},
   {figure: /^Tea/, expectedQuery: {product_id: 'tea-id', sold: 'true'}},
-  {figure: /^Packed/, expectedQuery: {was_packed: 'true'}},
+  {figure: /^Order to packed/, expectedQuery: {was_packed: 'true'}},
   {figure: /^Today/, expectedQuery: {created_from: `${TODAY}T00:00:00.000Z`}},
   {figure: /^1 Failed/, expectedQuery: {activity: 'failure', activity_member_id: 'van-id'}},
 ])('opens the orders behind $figure', async ({figure, expectedQuery}) => {

@@ -22,7 +22,7 @@ export function ReorderSummary({list: {items, total_count}}: {list: ReorderList}
       : `${productCount}, most urgent first`;
   return (
     <Text variant="caption" color="muted">
-      {subject}. Based on sales in the last {SALES_RATE_DAY_COUNT} days.
+      {subject}, from {SALES_RATE_DAY_COUNT} days of sales
     </Text>
   );
 }
