@@ -92,6 +92,10 @@ test('disables backup and leaves cleartext traffic to the build type', () => {
   });
 });
 
+test('opts out of predictive back', () => {
+  expect(manifest.application).toMatchObject({enableOnBackInvokedCallback: 'false'});
+});
+
 test('never signs a release with the debug key', () => {
   expect(readProjectFile('android/app/build.gradle')).not.toContain('signingConfigs.debug');
 });
