@@ -28,6 +28,7 @@ export function createProductLabel(product: Product, currency: string): PrintDoc
       isBold: true,
       isLarge: true,
     },
+    {type: 'blank'},
     {type: 'barcode', candidates: [...listBarcodes(product).map(toBarcode), skuBarcode]},
     {type: 'text', text: `SKU ${product.sku}`, align: 'center'},
   ];
