@@ -58,6 +58,11 @@ const TEXTS_BY_MISSING_FIELD: Record<string, string> = {
   product_id: "A product can't be found",
 };
 
+const TEXTS_BY_FAILED_DEPENDENCY: Record<string, string> = {
+  attempts: "Your earlier change here wasn't sent. Open Sync and tap Retry first.",
+  counts: 'A count in this audit needs attention. Open Sync to sort it out first.',
+};
+
 function nameProducts({products = []}: KnownDetails): string {
   const name = products[0]?.name ?? 'an item';
   return products.length > 1 ? `${name} and ${formatNumber(products.length - 1)} more` : name;
@@ -112,10 +117,8 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
   duplicate_barcode: ({product_name = 'Another product'}) =>
     `${product_name} already has this barcode`,
   audit_closed: 'This audit has already been closed',
-  dependency_failed: ({field}) =>
-    field === 'counts'
-      ? 'A count in this audit needs attention. Open Sync to sort it out first.'
-      : "An earlier change that this one needs wasn't saved",
+  dependency_failed: ({field = ''}) =>
+    TEXTS_BY_FAILED_DEPENDENCY[field] ?? "An earlier change that this one needs wasn't saved",
   email_taken: 'There is already an account with this e-mail address',
   already_member: ({field}) =>
     field === 'email'

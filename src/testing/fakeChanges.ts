@@ -65,6 +65,12 @@ export function routeChanges(
     });
     return {results};
   });
+  router.respond('GET /changes/applied', ({query: {ids = ''}}: FakeRequest) => ({
+    changes: ids.split(',').flatMap(id => {
+      const answer = answersById.get(id);
+      return answer?.status === 'applied' ? [{id, sync_version: answer.sync_version}] : [];
+    }),
+  }));
   router.respond('POST /orders/:id/transition', (request: FakeRequest) =>
     handleDirectCall(request, 'order.transition', 'order_id'),
   );

@@ -1,7 +1,7 @@
 import type {Clock} from '../services/clock';
 
 export interface VirtualClock extends Clock {
-  /** Runs the timers that fall due within `durationMs`, in order, awaiting `settle` after each. */
+  /** Runs the timers due within `durationMs` in order, awaiting `waitUntilIdle` after each. */
   advanceTime(durationMs: number): Promise<void>;
 }
 
@@ -13,7 +13,7 @@ interface Timer {
 /** A clock whose timers fire only in `advanceTime`. It reads `getBaseTime` plus the time advanced. */
 export function createVirtualClock(
   getBaseTime: () => number,
-  settle: () => Promise<void>,
+  waitUntilIdle: () => Promise<void>,
 ): VirtualClock {
   const timers = new Set<Timer>();
   let elapsedMs = 0;
@@ -34,12 +34,12 @@ export function createVirtualClock(
     },
     async advanceTime(durationMs) {
       const endMs = elapsedMs + durationMs;
-      await settle();
+      await waitUntilIdle();
       for (let timer = findNextTimer(endMs); timer; timer = findNextTimer(endMs)) {
         timers.delete(timer);
         elapsedMs = timer.dueMs;
         timer.callback();
-        await settle();
+        await waitUntilIdle();
       }
       elapsedMs = endMs;
     },

@@ -8,6 +8,7 @@ import type {SyncContext} from '../engine/syncContext';
 import {requireSyncEngine} from '../lifecycle';
 import {
   getOrderBase,
+  selectHasIndeterminateChanges,
   selectHasUnconfirmedChanges,
   selectIsPending,
   type OrderBase,
@@ -37,8 +38,9 @@ async function assignOrder(
     depends_on_change_id,
     payload: {version, driver_member_id: driverMemberId},
   });
+  const state = context.getState();
   // The order may contain a pending change whose result has not arrived; the next pull merges it.
-  if (order && !selectIsPending(context.getState(), orderId)) {
+  if (order && !selectIsPending(state, orderId) && !selectHasIndeterminateChanges(state)) {
     context.dispatch(recordsReceived({orders: [order]}));
   }
   return error;

@@ -1,13 +1,13 @@
 // The actions of "Needs attention". Each ignores the ids of changes that do not allow it.
 import {toApiError, type ApiError} from '../../services/apiError';
-import {getTimestamp} from '../../services/clock';
 import type {AppThunk} from '../../store';
-import type {PendingChange} from '../changes/pendingChange';
+import {dependsOnRejected, listDependants} from '../changes/dependants';
+import {markForRetry} from '../changes/outcomes';
+import {needsAttention, type PendingChange} from '../changes/pendingChange';
 import {createQueueDraft, type QueueDraft} from '../changes/queueDraft';
-import {updateQueue} from '../changes/updateQueue';
+import {removeChanges, updateQueue} from '../changes/updateQueue';
 import {requireSyncEngine} from '../lifecycle';
 import {selectFailedChanges} from '../selectors/queueSelectors';
-import {changesRemoved} from '../state/queueSlice';
 import type {StateWithSync} from '../state/syncReducer';
 
 export function canRetry({outcome}: PendingChange): boolean {
@@ -33,36 +33,57 @@ export function retryChanges(ids: string[]): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => {
     const {context, syncNow} = requireSyncEngine(services);
     await updateQueue(context, state =>
-      listFailedChanges(state, ids)
-        .filter(canRetry)
-        .map(change => ({...change, attempts: 0, outcome: {status: 'waiting'}})),
+      listFailedChanges(state, ids).filter(canRetry).map(markForRetry),
     );
     void syncNow();
   };
 }
 
-/** An edit or transition happens anew on the latest order; a scan or payment keeps its time. */
-function rebuildChange(draft: QueueDraft, change: PendingChange, now: string): PendingChange {
-  const {id, payload} = change;
+/** The change keeps its time, which reports and audits rely on, and takes the latest version. */
+function rebuildChange(draft: QueueDraft, change: PendingChange): PendingChange {
+  const {payload} = change;
   try {
-    return 'version' in payload
-      ? draft.addChange({...payload, version: undefined}, {id, created_at: now})
-      : draft.addChange(payload, change);
+    return draft.addChange(
+      'version' in payload ? {...payload, version: undefined} : payload,
+      change,
+    );
   } catch (error) {
     return {...change, outcome: {status: 'rejected', error: toApiError(error)}};
   }
+}
+
+/**
+ * Skips the dependants of an edit that is still refused. Those of a refused transition need no such
+ * guard: the status flow accepts them only if another device has made that transition.
+ */
+function rebuildChanges(draft: QueueDraft, changes: PendingChange[]): PendingChange[] {
+  const skippedChanges = new Set<PendingChange>();
+  const rebuiltChanges: PendingChange[] = [];
+  for (const change of changes) {
+    if (skippedChanges.has(change)) {
+      continue;
+    }
+    const rebuilt = rebuildChange(draft, change);
+    rebuiltChanges.push(rebuilt);
+    if (needsAttention(rebuilt) && change.payload.type === 'order.update') {
+      listDependants(change, changes, dependsOnRejected).forEach(later =>
+        skippedChanges.add(later),
+      );
+    }
+  }
+  return rebuiltChanges;
 }
 
 /** Queues rejected changes under new ids. Resolves to the first refusal, if a rule still objects. */
 export function applyChangesAgain(ids: string[]): AppThunk<Promise<ApiError | undefined>> {
   return async (_dispatch, _getState, services) => {
     const {context, requestSync} = requireSyncEngine(services);
-    const changes = await updateQueue(context, state => {
-      const draft = createQueueDraft(context);
-      return listFailedChanges(state, ids)
-        .filter(canApplyAgain)
-        .map(change => rebuildChange(draft, change, getTimestamp(context.clock)));
-    });
+    const changes = await updateQueue(context, state =>
+      rebuildChanges(
+        createQueueDraft(context),
+        listFailedChanges(state, ids).filter(canApplyAgain),
+      ),
+    );
     requestSync();
     return changes.map(({outcome}) => outcome).find(outcome => outcome.status === 'rejected')
       ?.error;
@@ -71,13 +92,13 @@ export function applyChangesAgain(ids: string[]): AppThunk<Promise<ApiError | un
 
 export function discardChanges(ids: string[]): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => {
-    const {lockQueue, getState, dispatch, queueStorage} = requireSyncEngine(services).context;
-    await lockQueue(async () => {
-      const discardedIds = listFailedChanges(getState(), ids)
-        .filter(canDiscard)
-        .map(({id}) => id);
-      await queueStorage.remove(discardedIds);
-      dispatch(changesRemoved(discardedIds));
+    const {context} = requireSyncEngine(services);
+    await context.lockQueue(() => {
+      const changes = listFailedChanges(context.getState(), ids).filter(canDiscard);
+      return removeChanges(
+        context,
+        changes.map(({id}) => id),
+      );
     });
   };
 }

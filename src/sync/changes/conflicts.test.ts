@@ -16,6 +16,7 @@ import {
 } from '..';
 import {
   buildAddressEdit,
+  buildPayment,
   buildScan,
   buildTransition,
   listSentChanges,
@@ -55,6 +56,11 @@ function listFailures({store}: TestStore): string[] {
   return selectFailedChanges(store.getState()).map(
     ({payload, outcome}) => `${payload.type} ${'error' in outcome && outcome.error.code}`,
   );
+}
+
+async function applyFailedChangesAgain({store}: TestStore): Promise<void> {
+  await store.dispatch(applyChangesAgain(selectFailedChanges(store.getState()).map(({id}) => id)));
+  await flushPromises();
 }
 
 it('repeats pickup and delivery by itself after an edited note', async () => {
@@ -122,6 +128,84 @@ it('still sends the scans that follow a conflict', async () => {
   expect(listSentChanges(app)).toMatchObject([{payload: {type: 'order.pack'}}]);
 });
 
+it('keeps a payment between the transitions that it repeats', async () => {
+  const app = await startOutdatedApp(order, {note: 'Side door'});
+  const fetch = jest.spyOn(app.server, 'fetch');
+
+  await queueAndFlush(
+    app,
+    buildTransition(order, 'out_for_delivery'),
+    buildPayment(order),
+    buildTransition(order, 'delivered'),
+  );
+
+  const posts = fetch.mock.calls.filter(([, {method}]) => method === 'POST');
+  expect(posts.map(([url]) => url.split('/').pop())).toEqual([
+    'transition',
+    'transition',
+    'changes',
+    'transition',
+    'transition',
+  ]);
+});
+
+it('finishes packing an order that another phone started packing first', async () => {
+  const confirmedOrder = buildOrder({status: 'confirmed'});
+  const app = await startOutdatedApp(confirmedOrder, {status: 'packing'});
+
+  await queueAndFlush(
+    app,
+    buildTransition(confirmedOrder, 'packing'),
+    buildScan(confirmedOrder),
+    buildTransition(confirmedOrder, 'packed'),
+  );
+
+  expect(selectOrderById(app.store.getState(), confirmedOrder.id)?.status).toBe('packed');
+  expect(selectUnsentCount(app.store.getState())).toBe(0);
+});
+
+it('leaves a repeated cancellation to the user, because it has its own reason', async () => {
+  const app = await startOutdatedApp(order, {status: 'cancelled'});
+
+  await queueAndFlush(app, buildTransition(order, 'cancelled'));
+
+  expect(listFailures(app)).toEqual(['order.transition version_conflict']);
+});
+
+it('keeps the time of a transition that is applied again', async () => {
+  const app = await startOutdatedApp(order, {address: '31 Market Square'});
+  await queueAndFlush(app, buildTransition(order, 'out_for_delivery'));
+  await app.clock.advanceTime(10_000);
+
+  await applyFailedChangesAgain(app);
+
+  const [firstTime, secondTime] = app.server
+    .listRequests('POST /orders/:id/transition')
+    .map(({body}) => (body as {created_at: string}).created_at);
+  expect(secondTime).toBe(firstTime);
+});
+
+it('does not apply a dependant again while its edit is refused', async () => {
+  const confirmedOrder = buildOrder({
+    status: 'confirmed',
+    lines: [buildOrderLine(undefined, {unit_price_cents: 1000})],
+  });
+  const lines = [buildOrderLine(undefined, {unit_price_cents: 100})];
+  const app = await startOutdatedApp(confirmedOrder, {lines});
+  await queueAndFlush(
+    app,
+    {type: 'order.update', order_id: confirmedOrder.id, discount_cents: 500},
+    buildTransition(confirmedOrder, 'packing'),
+  );
+
+  await applyFailedChangesAgain(app);
+
+  expect(listFailures(app)).toEqual([
+    'order.update validation_failed',
+    'order.transition dependency_failed',
+  ]);
+});
+
 it('applies an edit and its dependant again on the latest order', async () => {
   const app = await startOutdatedApp(order, {address: '31 Market Square'});
   await queueAndFlush(
@@ -129,10 +213,8 @@ it('applies an edit and its dependant again on the latest order', async () => {
     buildAddressEdit(order, '33 Market Square'),
     buildTransition(order, 'out_for_delivery'),
   );
-  const failedIds = selectFailedChanges(app.store.getState()).map(({id}) => id);
 
-  await app.store.dispatch(applyChangesAgain(failedIds));
-  await flushPromises();
+  await applyFailedChangesAgain(app);
 
   expect(selectOrderById(app.store.getState(), order.id)).toMatchObject({
     address: '33 Market Square',

@@ -1,11 +1,14 @@
 import {getSubjectId, isCountOf, type PendingChange, type QueuedPayload} from './pendingChange';
 
-export type DependencyTest = (later: PendingChange, failed: PendingChange) => boolean;
+type DependencyTest = (later: PendingChange, failed: PendingChange) => boolean;
 
 /** Whether `later` cannot take effect once `failed` has been rejected. */
-export const dependsOnRejected: DependencyTest = (later, failed) =>
-  later.depends_on_change_id === failed.change_id ||
-  (later.payload.type === 'audit.apply' && isCountOf(failed.payload, later.payload.audit_id));
+export function dependsOnRejected(later: PendingChange, failed: PendingChange): boolean {
+  return (
+    later.depends_on_change_id === failed.change_id ||
+    (later.payload.type === 'audit.apply' && isCountOf(failed.payload, later.payload.audit_id))
+  );
+}
 
 function listProductIds(payload: QueuedPayload): string[] {
   if (payload.type === 'order.create') {
@@ -18,9 +21,16 @@ function listProductIds(payload: QueuedPayload): string[] {
 }
 
 /** Whether `later` must wait for `failed`, so that Retry sends the two in their original order. */
-export const dependsOnUnanswered: DependencyTest = (later, {payload}) =>
-  getSubjectId(later.payload) === getSubjectId(payload) ||
-  (payload.type === 'product.create' && listProductIds(later.payload).includes(payload.product_id));
+export function dependsOnUnanswered(
+  later: Pick<PendingChange, 'payload'>,
+  {payload}: PendingChange,
+): boolean {
+  return (
+    getSubjectId(later.payload) === getSubjectId(payload) ||
+    (payload.type === 'product.create' &&
+      listProductIds(later.payload).includes(payload.product_id))
+  );
+}
 
 /** Lists the changes of `candidates`, in queue order, that depend on `failed` directly or not. */
 export function listDependants(

@@ -1,11 +1,7 @@
 // Pure functions from a server answer to the queue entries that it changes.
-import {v4 as createUuid} from 'uuid';
-
-import type {Order} from '../../domain';
 import type {ApiError} from '../../services/apiError';
 import type {ChangeResult} from '../../services/generatedApi';
 import {dependsOnRejected, dependsOnUnanswered, listDependants} from './dependants';
-import {getOrderFingerprint} from './orderFingerprint';
 import type {ChangeOutcome, PendingChange} from './pendingChange';
 
 export const MAX_ATTEMPT_COUNT = 5;
@@ -38,30 +34,7 @@ export function applyResults(waiting: PendingChange[], results: ChangeResult[]):
   return [...[...new Set(dependants)].map(change => ({...change, outcome})), ...answered];
 }
 
-/**
- * Replaces a conflicting transition in place if `latest` is unchanged in what it relied on. Its
- * successor keeps its outdated version, so that it conflicts in turn and is judged by itself.
- */
-export function requeueTransition(
-  waiting: PendingChange[],
-  change: PendingChange,
-  latest: Order,
-): PendingChange[] | undefined {
-  const {payload, order_fingerprint} = change;
-  if (payload.type !== 'order.transition' || order_fingerprint !== getOrderFingerprint(latest)) {
-    return undefined;
-  }
-  const change_id = createUuid();
-  const successors = waiting
-    .filter(later => later.depends_on_change_id === change.change_id)
-    .map(later => ({...later, depends_on_change_id: change_id}));
-  return [
-    {...change, change_id, attempts: 0, payload: {...payload, version: latest.version}},
-    ...successors,
-  ];
-}
-
-/** Counts an attempt against `change`. The last one moves it and its dependants out of the way. */
+/** Counts an attempt against `change`. The last one marks it and its dependants `unanswered`. */
 export function countAttempt(
   waiting: PendingChange[],
   change: PendingChange,
@@ -74,4 +47,26 @@ export function countAttempt(
   const outcome: ChangeOutcome = {status: 'unanswered', is_deferred};
   const dependants = listDependants(change, waiting, dependsOnUnanswered);
   return [...dependants.reverse(), attempted].map(entry => ({...entry, outcome}));
+}
+
+export function markForRetry(change: PendingChange): PendingChange {
+  return {...change, attempts: 0, outcome: {status: 'waiting', is_retried: true}};
+}
+
+/** Marks the changes in `syncVersionsById` as applied, and retries those that they were blocking. */
+export function resolveUnanswered(
+  changes: PendingChange[],
+  syncVersionsById: Map<string, number>,
+): PendingChange[] {
+  const unapplied = changes.filter(({change_id}) => !syncVersionsById.has(change_id));
+  const applied = changes.flatMap((change): PendingChange[] => {
+    const sync_version = syncVersionsById.get(change.change_id);
+    return sync_version === undefined
+      ? []
+      : [{...change, outcome: {status: 'applied', sync_version}}];
+  });
+  const unblocked = applied
+    .filter(({attempts}) => attempts >= MAX_ATTEMPT_COUNT)
+    .flatMap(change => listDependants(change, unapplied, dependsOnUnanswered));
+  return [...applied, ...unblocked.map(markForRetry)];
 }

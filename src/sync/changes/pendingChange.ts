@@ -5,7 +5,8 @@ export type QueuedPayload = ChangePayload<QueuedChangeType>;
 export type PredictedEffects = Omit<ChangeEffects, 'ledger'>;
 
 export type ChangeOutcome =
-  | {status: 'waiting'}
+  /** `is_retried` marks a change that was `unanswered` before. */
+  | {status: 'waiting'; is_retried?: boolean}
   /** Stays in the queue until a pull has delivered the records that it changed. */
   | {status: 'applied'; sync_version: number}
   | {status: 'rejected'; error: ApiError}
@@ -37,6 +38,13 @@ export function isWaiting({outcome}: PendingChange): boolean {
 
 export function needsAttention({outcome}: PendingChange): boolean {
   return outcome.status === 'rejected' || outcome.status === 'unanswered';
+}
+
+/** Whether the queue has gone on without this change's result, so that a record may contain it. */
+export function isIndeterminate({outcome}: PendingChange): boolean {
+  return outcome.status === 'waiting'
+    ? outcome.is_retried === true
+    : outcome.status === 'unanswered';
 }
 
 /** Returns the id of the order, audit, product or driver that the change is about. */

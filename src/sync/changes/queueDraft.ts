@@ -18,6 +18,7 @@ import {
 import {selectCurrentRole} from '../selectors/statusSelectors';
 import {changesSaved} from '../state/queueSlice';
 import {syncReducer, type StateWithSync} from '../state/syncReducer';
+import {dependsOnUnanswered} from './dependants';
 import {getOrderFingerprint} from './orderFingerprint';
 import {
   isCountOf,
@@ -76,6 +77,18 @@ function assertNoFailedCount(state: StateWithSync, auditId: string): void {
   }
 }
 
+/** An unanswered change is not displayed, so a new one could repeat it or be overwritten on Retry. */
+function assertNoUnansweredDependency(state: StateWithSync, payload: QueuedPayload): void {
+  const unanswered = selectFailedChanges(state).find(
+    change => change.outcome.status === 'unanswered' && dependsOnUnanswered({payload}, change),
+  );
+  if (unanswered) {
+    throw new DomainError('dependency_failed', `change ${unanswered.change_id} has no result`, {
+      field: 'attempts',
+    });
+  }
+}
+
 /** Drops the ledger and an applied audit's copy of its counts, which could exceed a storage value. */
 function toPredictedEffects({order, products, audit, member}: ChangeEffects): PredictedEffects {
   const fields = {...audit?.fields};
@@ -94,6 +107,7 @@ export function createQueueDraft({owner, clock, getState}: SyncContext): QueueDr
       if (payload.type === 'audit.apply') {
         assertNoFailedCount(state, payload.audit_id);
       }
+      assertNoUnansweredDependency(state, payload);
       const actor = {...owner, role: selectCurrentRole(state)};
       const records = createRecordReader(state);
       const effects = decideChange(payload, {actor, change_id, at: created_at, records});

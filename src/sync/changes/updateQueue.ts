@@ -1,17 +1,28 @@
 import type {SyncContext} from '../engine/syncContext';
-import {changesSaved} from '../state/queueSlice';
+import {changesRemoved, changesSaved} from '../state/queueSlice';
 import type {StateWithSync} from '../state/syncReducer';
 import type {PendingChange} from './pendingChange';
 
-/** Replaces queue entries with those that `listUpdates` derives: in storage, then in the store. */
+/** Replaces queue entries: in storage, then in the store. Requires the queue lock. */
+export async function saveChanges(context: SyncContext, changes: PendingChange[]): Promise<void> {
+  await context.queueStorage.update(changes);
+  context.dispatch(changesSaved(changes));
+}
+
+/** Requires the queue lock. */
+export async function removeChanges(context: SyncContext, ids: string[]): Promise<void> {
+  await context.queueStorage.remove(ids);
+  context.dispatch(changesRemoved(ids));
+}
+
+/** Takes the queue lock, and saves the entries that `listUpdates` derives. */
 export function updateQueue(
-  {lockQueue, getState, dispatch, queueStorage}: SyncContext,
+  context: SyncContext,
   listUpdates: (state: StateWithSync) => PendingChange[],
 ): Promise<PendingChange[]> {
-  return lockQueue(async () => {
-    const changes = listUpdates(getState());
-    await queueStorage.update(changes);
-    dispatch(changesSaved(changes));
+  return context.lockQueue(async () => {
+    const changes = listUpdates(context.getState());
+    await saveChanges(context, changes);
     return changes;
   });
 }

@@ -16,7 +16,7 @@ import {
   selectProducts,
   syncNow,
 } from '..';
-import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+import {buildPayment, buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
 
 const product = buildProduct({stock: 10});
 const order = buildOrder();
@@ -201,13 +201,7 @@ describe('the cache window', () => {
     await app.store.dispatch(loadOrder(oldOrder.id));
     await app.store.dispatch(syncNow());
 
-    await queueAndFlush(app, {
-      type: 'payment.record',
-      order_id: oldOrder.id,
-      payment_id: 'payment-1',
-      amount_cents: 1000,
-      method: 'card',
-    });
+    await queueAndFlush(app, buildPayment(oldOrder));
 
     expect(selectOrderById(app.store.getState(), oldOrder.id)?.amount_due_cents).toBe(0);
   });

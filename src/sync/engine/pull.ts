@@ -4,11 +4,12 @@ import type {SyncPage} from '../../services/generatedApi';
 import {selectAppliedChanges} from '../selectors/queueSelectors';
 import {recordsEvicted, recordsReceived} from '../state/recordsSlice';
 import {statusUpdated} from '../state/statusSlice';
+import {lookUpAppliedChanges} from './appliedLookup';
 import {listExpiredIds, listUnassignedIds} from './eviction';
 import type {SyncContext} from './syncContext';
 
 export interface Puller {
-  /** Call only when every sent change has a stored result. Resumes after a failed page. */
+  /** Call only when no change is waiting. Resumes after a failed page. */
   pullRecords(): Promise<void>;
   /** True from the first request of a pull until its last page has been merged. */
   isDownloading(): boolean;
@@ -86,6 +87,7 @@ export function createPuller(context: SyncContext, storedCursor: string | undefi
       do {
         page = await downloadPage(download);
       } while (page.has_more);
+      await lookUpAppliedChanges(context);
       mergeDownload(download, page);
       download = undefined;
       await storeDownload(page);

@@ -1,4 +1,9 @@
-import {isWaiting, needsAttention, type PendingChange} from '../changes/pendingChange';
+import {
+  isIndeterminate,
+  isWaiting,
+  needsAttention,
+  type PendingChange,
+} from '../changes/pendingChange';
 import type {PendingPhoto} from '../state/queueSlice';
 import type {StateWithSync} from '../state/syncReducer';
 import {createListSelector} from '../tables/createListSelector';
@@ -26,6 +31,7 @@ function createPhotoListSelector(filter: (photo: PendingPhoto) => boolean) {
 
 export const selectWaitingChanges = createChangeListSelector(isWaiting);
 export const selectFailedChanges = createChangeListSelector(needsAttention);
+export const selectIndeterminateChanges = createChangeListSelector(isIndeterminate);
 export const selectAppliedChanges = createChangeListSelector(
   ({outcome}) => outcome.status === 'applied',
 );
@@ -35,6 +41,11 @@ export const selectFailedPhotos = createPhotoListSelector(photo => Boolean(photo
 /** Whether any change is waiting, or applied but not yet delivered by a pull. */
 export function selectHasUnconfirmedChanges(state: StateWithSync): boolean {
   return selectWaitingChanges(state).length + selectAppliedChanges(state).length > 0;
+}
+
+/** While this is true, only a pull may merge records. */
+export function selectHasIndeterminateChanges(state: StateWithSync): boolean {
+  return selectIndeterminateChanges(state).length > 0;
 }
 
 export function selectWaitingCount(state: StateWithSync): number {

@@ -27,6 +27,16 @@ export function buildScan(order: Order, lineIndex = 0): ChangePayload<'order.pac
   return {type: 'order.pack', order_id: order.id, line_id: order.lines[lineIndex]!.id, delta: 1};
 }
 
+export function buildPayment(order: Order): ChangePayload<'payment.record'> {
+  return {
+    type: 'payment.record',
+    order_id: order.id,
+    payment_id: createUuid(),
+    amount_cents: 1000,
+    method: 'card',
+  };
+}
+
 export function buildReceipt(product: Product, delta = 1): ChangePayload<'stock.adjust'> {
   return {type: 'stock.adjust', product_id: product.id, delta, reason: 'received'};
 }

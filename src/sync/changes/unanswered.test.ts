@@ -1,0 +1,88 @@
+import {buildProduct, createTestStore, type TestStore} from '../../testing';
+import {retryChanges, selectFailedChanges, selectProductById, selectUnsentCount} from '..';
+import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+
+/** Past the fifth attempt, and before the next backoff or poll would end. */
+const ALL_ATTEMPTS_MS = 23_000;
+
+const product = buildProduct({stock: 10});
+const otherProduct = buildProduct();
+
+/** Queues receipts of one unit while every POST loses its request or its response. */
+async function exhaustAttempts(
+  lostPart: 'request' | 'response',
+  receiptCount = 1,
+): Promise<TestStore> {
+  const app = await createTestStore({products: [product, otherProduct]});
+  let {stock} = product;
+  app.server.answerChanges(() => {
+    stock += 1;
+    return {status: 'applied', records: {products: [{...product, stock}]}};
+  });
+  const {fetch} = app.server;
+  jest.spyOn(app.server, 'fetch').mockImplementation(async (url, init) => {
+    if (init.method !== 'POST') {
+      return fetch(url, init);
+    }
+    if (lostPart === 'response') {
+      await fetch(url, init);
+    }
+    throw new TypeError('Network request failed');
+  });
+  await queueAndFlush(app, ...Array.from({length: receiptCount}, () => buildReceipt(product)));
+  await app.clock.advanceTime(ALL_ATTEMPTS_MS);
+  return app;
+}
+
+function getStock({store}: TestStore): number | undefined {
+  return selectProductById(store.getState(), product.id)?.stock;
+}
+
+async function retryOffline(app: TestStore): Promise<void> {
+  await setConnected(app, false);
+  const ids = selectFailedChanges(app.store.getState()).map(({id}) => id);
+  await app.store.dispatch(retryChanges(ids));
+}
+
+describe('a change whose responses were all lost', () => {
+  it('leaves the queue without a Retry', async () => {
+    const app = await exhaustAttempts('response');
+
+    expect(selectUnsentCount(app.store.getState())).toBe(0);
+    expect(getStock(app)).toBe(11);
+  });
+
+  it('releases the change that waited for its batch', async () => {
+    const app = await exhaustAttempts('response', 501);
+
+    expect(selectFailedChanges(app.store.getState())).toEqual([]);
+    expect(getStock(app)).toBe(511);
+  });
+});
+
+describe('a change whose requests were all lost', () => {
+  it('refuses a new change to its record', async () => {
+    const app = await exhaustAttempts('request');
+
+    const queueing = queueAndFlush(app, buildReceipt(product));
+
+    await expect(queueing).rejects.toMatchObject({code: 'dependency_failed'});
+  });
+
+  it('allows a new change to another record', async () => {
+    const app = await exhaustAttempts('request');
+
+    await queueAndFlush(app, buildReceipt(otherProduct));
+
+    expect(app.listQueuedPayloads()).toMatchObject([{product_id: otherProduct.id}]);
+  });
+
+  it('allows a new change to its record after an offline Retry', async () => {
+    const app = await exhaustAttempts('request');
+    await retryOffline(app);
+
+    await queueAndFlush(app, buildReceipt(product));
+
+    expect(getStock(app)).toBe(12);
+  });
+});
