@@ -1,85 +1,56 @@
+import {fork} from 'node:child_process';
+import {once} from 'node:events';
 import {parseArgs} from 'node:util';
 
-import type {MemberSession} from '../dev/api/accounts';
-import {createApiClient} from '../dev/api/apiClient';
-import {buildLocalUrl, E2E_PORTS} from '../dev/node/addresses';
-import {buildServerEnvironment} from '../dev/node/services';
-import {getLocalDatabaseUrl, resetDatabase} from '../server/scripts/localDatabase.ts';
 import {exitWithError} from '../server/src/commandLine.ts';
-import {loadConfig} from '../server/src/config.ts';
-import {ROLES, type Role} from '../server/src/domain/index.ts';
-import {startServer} from '../server/src/startServer.ts';
-import {
-  createTestBusiness,
-  createTestSession,
-  type TestUser,
-} from '../server/test/support/testBusiness.ts';
-import type {TestServer} from '../server/test/support/testServer.ts';
-import {runSeed} from './runSeed';
-import type {TestShop} from './testShop';
+import type {SeedResult} from './worker.mts';
 
 const {values} = parseArgs({
-  options: {first: {type: 'string', default: '1'}, count: {type: 'string', default: '100'}},
+  options: {
+    first: {type: 'string', default: '1'},
+    count: {type: 'string', default: '100'},
+    workers: {type: 'string', default: '1'},
+  },
 });
-const firstSeed = Number(values.first);
-const seedCount = Number(values.count);
-if (![firstSeed, seedCount].every(value => Number.isSafeInteger(value) && value >= 1)) {
-  exitWithError(
-    new Error(
-      `--first and --count must be positive integers, received ${values.first} and ${values.count}`,
-    ),
+
+function readPositiveInteger(name: keyof typeof values): number {
+  const value = Number(values[name]);
+  if (!Number.isSafeInteger(value) || value < 1) {
+    exitWithError(new Error(`--${name} must be a positive integer, received ${values[name]}`));
+  }
+  return value;
+}
+
+const firstSeed = readPositiveInteger('first');
+const seeds = Array.from({length: readPositiveInteger('count')}, (_, index) => firstSeed + index);
+const workerCount = Math.min(readPositiveInteger('workers'), seeds.length);
+const outcomeCounts = new Map<string, number>();
+let passCount = 0;
+
+function recordResult(result: SeedResult): void {
+  if ('error' in result) {
+    console.error(`Seed ${result.seed} failed: ${result.error}`);
+    return;
+  }
+  passCount += 1;
+  result.labels.forEach(label => outcomeCounts.set(label, (outcomeCounts.get(label) ?? 0) + 1));
+  console.log(`Seed ${result.seed} passed`);
+}
+
+async function runWorker(workerIndex: number): Promise<void> {
+  const workerSeeds = seeds.filter((_, index) => index % workerCount === workerIndex);
+  const worker = fork(
+    new URL('worker.mts', import.meta.url),
+    [workerIndex, ...workerSeeds].map(String),
   );
-}
-
-const databaseUrl = getLocalDatabaseUrl('_simulation');
-await resetDatabase(databaseUrl).catch(exitWithError);
-const server = await startServer(
-  loadConfig(buildServerEnvironment({...E2E_PORTS, server: 0}, databaseUrl)),
-);
-const serverUrl = buildLocalUrl(server.port);
-
-const testServer = {...server, url: serverUrl} as TestServer;
-
-function getTokens({accessToken, refreshToken}: TestUser): MemberSession['tokens'] {
-  return {access_token: accessToken, refresh_token: refreshToken};
-}
-
-async function createShop(): Promise<TestShop> {
-  const business = await createTestBusiness(testServer);
-  const buildSession = (role: Role): MemberSession => {
-    const {memberId, email, accessToken} = business[role];
-    const tokens = getTokens(business[role]);
-    const api = createApiClient(serverUrl, accessToken);
-    return {name: role, email, password: '', tokens, api, memberId, businessId: business.id};
-  };
-  return {
-    serverUrl,
-    members: Object.fromEntries(
-      ROLES.map(role => [role, buildSession(role)]),
-    ) as TestShop['members'],
-    createSession: async role => getTokens(await createTestSession(testServer, business[role])),
-    replaceEpoch: () => server.context.pool.query('update database_epoch set id = default'),
-    queryRows: async sql => (await server.context.pool.query(sql, [business.id])).rows,
-  };
+  worker.on('message', recordResult);
+  await once(worker, 'close');
 }
 
 const startMs = performance.now();
-const outcomeCounts = new Map<string, number>();
-let failureCount = 0;
-for (let seed = firstSeed; seed < firstSeed + seedCount; seed += 1) {
-  try {
-    for (const label of await runSeed(seed, await createShop())) {
-      outcomeCounts.set(label, (outcomeCounts.get(label) ?? 0) + 1);
-    }
-    console.log(`Seed ${seed} passed`);
-  } catch (error) {
-    failureCount += 1;
-    console.error(`Seed ${seed} failed: ${error instanceof Error ? error.stack : error}`);
-  }
-}
+await Promise.all(Array.from({length: workerCount}, (_, index) => runWorker(index)));
 
 const seconds = Math.round((performance.now() - startMs) / 1000);
 console.table(Object.fromEntries([...outcomeCounts].sort()));
-console.log(`${seedCount - failureCount} of ${seedCount} seeds passed in ${seconds} s`);
-await server.stop();
-process.exitCode = failureCount > 0 ? 1 : 0;
+console.log(`${passCount} of ${seeds.length} seeds passed in ${seconds} s`);
+process.exitCode = passCount === seeds.length ? 0 : 1;

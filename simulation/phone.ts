@@ -16,6 +16,8 @@ export interface Phone {
   platform: FakePlatform;
   link: Link;
   journal: Journal;
+  /** The photos that the app accepted. */
+  photoUrls: string[];
   /** The orders that showed one change twice at some moment. */
   doubledOrderIds: string[];
   clockSkewMs: number;
@@ -47,7 +49,7 @@ export function createPhone(
   function startApp(): AppProcess {
     const app = startAppProcess({platform, transport, clock, random});
     recordChanges(app.store, journal);
-    watchDisplay(app.store, journal, id => doubledOrderIds.push(id));
+    watchDisplay(app.store, id => doubledOrderIds.push(id));
     return app;
   }
 
@@ -56,6 +58,7 @@ export function createPhone(
     platform,
     link,
     journal,
+    photoUrls: [],
     doubledOrderIds,
     clockSkewMs: 0,
     app: startApp(),

@@ -1,4 +1,4 @@
-import {createHash} from 'node:crypto';
+import {hash} from 'node:crypto';
 import {v4 as createUuid} from 'uuid';
 
 export interface Random {
@@ -14,7 +14,7 @@ export interface Random {
 
 export function createRandom(seed: string): Random {
   let drawCount = 0;
-  const drawBytes = () => createHash('md5').update(`${seed}:${drawCount++}`).digest();
+  const drawBytes = () => hash('md5', `${seed}:${drawCount++}`, 'buffer');
   const getFraction = () => drawBytes().readUInt32BE() / 2 ** 32;
   const getInteger = (min: number, max: number) =>
     min + Math.floor(getFraction() * (max - min + 1));

@@ -11,7 +11,7 @@ export function createScheduler(): Scheduler {
   const startMs = Date.now();
   const operations: Promise<unknown>[] = [];
 
-  async function settle(): Promise<void> {
+  async function waitUntilIdle(): Promise<void> {
     do {
       await Promise.all(operations.splice(0));
       await setImmediate();
@@ -19,7 +19,7 @@ export function createScheduler(): Scheduler {
   }
 
   return {
-    ...createVirtualClock(() => startMs, settle),
+    ...createVirtualClock(() => startMs, waitUntilIdle),
     pauseUntil: operation => operations.push(operation),
   };
 }

@@ -9,6 +9,7 @@ import {
   getSubjectId,
   queueChange,
   retryChanges,
+  savePhoto,
   selectFailedChanges,
   selectMembers,
   selectOrders,
@@ -30,6 +31,8 @@ export interface StepContext {
 type Step = (context: StepContext) => unknown;
 
 const MAX_PROPOSAL_COUNT = 12;
+const ONE_PIXEL_PNG_BASE64 =
+  'iVBORw0KGgoAAAANSUhEUgAAAAEAAAABCAIAAACQd1PeAAAACXBIWXMAAAPoAAAD6AG1e1JrAAAADElEQVQImWP4//8/AAX+Av5Y8msOAAAAAElFTkSuQmCC';
 
 /** A refusal is what a user would see. Anything else is a defect, and ends the run. */
 function ignoreRefusal(error: unknown): false {
@@ -48,6 +51,10 @@ async function makeChanges({phone, random}: StepContext): Promise<void> {
       remainingCount -= 1;
     }
   }
+}
+
+async function takePhoto({phone}: StepContext): Promise<void> {
+  phone.photoUrls.push(await phone.app.store.dispatch(savePhoto(ONE_PIXEL_PNG_BASE64)));
 }
 
 async function assignDriver({phone, random}: StepContext): Promise<void> {
@@ -100,6 +107,7 @@ function fillStorage({phone: {platform, link}, random}: StepContext): void {
 
 const WEIGHTED_STEPS: [weight: number, step: Step][] = [
   [60, makeChanges],
+  [2, takePhoto],
   [8, assignDriver],
   [8, resolveFailure],
   [2, ({phone}) => phone.app.store.dispatch(syncNow())],

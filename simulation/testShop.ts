@@ -10,6 +10,7 @@ export interface TestShop {
   serverUrl: string;
   members: Record<Role, MemberSession>;
   createSession(member: Role): Promise<Tokens>;
+  restartServer(): Promise<void>;
   /** Invalidates every cursor, as restoring a backup does. */
   replaceEpoch(): Promise<unknown>;
   /** Runs SQL in which $1 is the business id. */

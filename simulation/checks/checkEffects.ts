@@ -1,5 +1,6 @@
 // Counts effects in the server's records, without relying on the results that it stored.
 import assert from 'node:assert/strict';
+import {validate as isUuid} from 'uuid';
 
 import {
   sumBy,
@@ -74,9 +75,7 @@ function checkOrderEffects(
 ): void {
   const transitionReasons = filterByType(payloads, 'order.transition').map(({reason}) => reason);
   // Every generated transition has an id as its reason.
-  const eventReasons = order.events
-    .map(({reason}) => reason)
-    .filter(reason => /^[\da-f-]{36}$/.test(reason ?? ''));
+  const eventReasons = order.events.map(({reason}) => reason).filter(isUuid);
   assertSameItems('transitions', eventReasons, transitionReasons);
   assertSameItems(
     'payments',
