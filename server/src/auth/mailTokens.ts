@@ -23,8 +23,8 @@ type MailTokenScope = Pick<MailToken, 'purpose' | 'email' | 'business_id'>;
 
 export type IssuedMailToken = MailTokenScope & {token: string; code: string};
 
-/** The token of a mailed link, or the code that the recipient typed. */
-export type MailCredential = {token: string} | {email: string; code: string};
+/** The token of a mailed link, or the code that was typed. `email` must be the recipient. */
+export type MailCredential = {email?: string; token: string} | {email: string; code: string};
 
 function hashCode(keys: ServerKeys, email: string, code: string): string {
   return createHmac('sha256', keys.codeHash).update(`${email} ${code}`).digest('base64url');
@@ -61,7 +61,8 @@ export async function issueMailToken(
   return {...scope, token, code};
 }
 
-function findMailToken(
+/** Ignores expired tokens. */
+export function findMailToken(
   database: Database,
   filter: Partial<MailToken>,
 ): Promise<MailToken | undefined> {
@@ -102,7 +103,23 @@ async function verifyCode(
   throw createInvalidCodeError({remaining_attempt_count: remainingCount});
 }
 
-/** Returns the unexpired token that `credential` matches, without consuming it. */
+/** Returns the unexpired token of a link, and changes nothing. */
+export async function readLinkToken(
+  database: Database,
+  purpose: MailTokenPurpose,
+  token: string,
+): Promise<MailToken> {
+  const mailToken = await findMailToken(database, {purpose, token_hash: hashToken(token)});
+  if (!mailToken) {
+    throw createInvalidCodeError();
+  }
+  return mailToken;
+}
+
+/**
+ * Returns the unexpired token that `credential` matches, without consuming it. Success resets the
+ * address's count of wrong codes, so only the addressee may succeed.
+ */
 export async function verifyMailCredential(
   context: ServerContext,
   purpose: MailTokenPurpose,
@@ -110,10 +127,10 @@ export async function verifyMailCredential(
 ): Promise<MailToken> {
   const mailToken =
     'token' in credential
-      ? await findMailToken(context.database, {purpose, token_hash: hashToken(credential.token)})
+      ? await readLinkToken(context.database, purpose, credential.token)
       : await verifyCode(context, purpose, credential.email, credential.code);
-  if (!mailToken) {
-    throw createInvalidCodeError();
+  if (credential.email !== undefined && credential.email !== mailToken.email) {
+    throw new DomainError('wrong_recipient', 'token was mailed to another address');
   }
   await resetRateLimit(context, 'codeAttempts', mailToken.email);
   return mailToken;

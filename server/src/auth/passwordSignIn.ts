@@ -18,6 +18,7 @@ export async function signUp(
   context: ServerContext,
   {email, password, name, device_id}: NewUser,
 ): Promise<Tokens> {
+  await consumeRateLimit(context, 'mailMessages', `signup ${email}`);
   const passwordHash = await hashPassword(password);
   const tokens = await context.database.transaction().execute(async transaction => {
     const user = await transaction

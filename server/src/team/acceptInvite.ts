@@ -3,7 +3,7 @@ import {CONFIRMED_EMAIL_VALUES} from '../auth/mailSignIn.ts';
 import {
   consumeMailToken,
   createInvalidCodeError,
-  verifyMailCredential,
+  readLinkToken,
   type MailToken,
 } from '../auth/mailTokens.ts';
 import type {TokenOrCode} from '../auth/schemas.ts';
@@ -25,7 +25,7 @@ async function readInvite(
 }
 
 export async function previewInvite(context: ServerContext, token: string): Promise<InviteSummary> {
-  return readInvite(context, await verifyMailCredential(context, 'invite', {token}));
+  return readInvite(context, await readLinkToken(context.database, 'invite', token));
 }
 
 export async function acceptInvite(

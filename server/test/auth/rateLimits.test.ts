@@ -1,7 +1,7 @@
 import type {Test} from 'supertest';
 import {describe, expect, it} from 'vitest';
 import {createUniqueEmail, setUpTestServer} from '../support/index.ts';
-import {requestLogin, signUp} from './accountRequests.ts';
+import {PASSWORD, requestLogin, signUp} from './accountRequests.ts';
 
 const server = await setUpTestServer();
 const proxiedServer = await setUpTestServer({
@@ -46,6 +46,20 @@ describe('rate limits', () => {
     await repeatRequest(10, () => server.api.post('/auth/magic').send({email}).expect(204));
 
     expect((await server.api.post('/auth/magic').send({email})).status).toBe(429);
+  });
+
+  it('refuse an 11th sign-up mail to an address whose account is deleted each time', async () => {
+    const email = createUniqueEmail();
+    for (let signUpCount = 0; signUpCount < 10; signUpCount++) {
+      const {api} = await signUp(server, {email});
+      await api.post('/me/deletion').send({current_password: PASSWORD}).expect(204);
+    }
+
+    const response = await server.api
+      .post('/auth/signup')
+      .send({email, password: PASSWORD, name: 'Shop owner'});
+
+    expect(response.status).toBe(429);
   });
 
   it('count the client address that the proxy appended, not one that the client claims', async () => {
