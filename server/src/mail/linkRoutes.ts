@@ -2,6 +2,7 @@ import {z} from 'zod';
 import {defineRoute} from '../http/defineRoute.ts';
 import {codeTextSchema} from '../http/schemas.ts';
 import {renderHtml} from './renderHtml.ts';
+import {formatServerNote} from './templates.ts';
 
 export const linkRoutes = [
   // Mail clients remove links with a custom scheme, so mail links to this page instead. It reads
@@ -23,12 +24,15 @@ export const linkRoutes = [
       response.send(
         renderHtml({
           heading: 'Continue in the app',
-          introduction: 'This link opens Packrun on your phone.',
+          introduction: 'This button works on a phone that has Packrun installed.',
           action: {
             label: 'Open Packrun',
             url: `packrun://${params.purpose}?${parameters.toString()}`,
           },
-          footnote: 'Not on your phone? Open Packrun there and type the code from the e-mail.',
+          footnotes: [
+            'Not on your phone? Open Packrun there and type the code from the e-mail.',
+            formatServerNote(context.config.PUBLIC_URL),
+          ],
         }),
       );
     },

@@ -12,6 +12,8 @@ export interface MailMessage {
   subject: string;
   text: string;
   html: string;
+  /** Identifies the row of the message's link and code in mail_tokens. */
+  tokenHash: string;
 }
 
 export interface Mailer {
@@ -44,9 +46,9 @@ export function createMailer({
   });
   const pendingSends = new Set<Promise<void>>();
 
-  async function deliver(message: MailMessage): Promise<void> {
+  async function deliver({to, subject, text, html}: MailMessage): Promise<void> {
     await transport
-      .sendMail({from: config.MAIL_FROM, ...message})
+      .sendMail({from: config.MAIL_FROM, to, subject, text, html})
       .catch((error: {code?: string; responseCode?: number}) => {
         // The original message can quote the recipient, which must stay out of logs.
         throw new Error(

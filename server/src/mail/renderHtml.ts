@@ -3,9 +3,9 @@ import {escapeUTF8 as escapeHtml} from 'entities';
 export interface BrandedContent {
   heading: string;
   introduction: string;
-  action?: {label: string; url: string};
-  code?: string;
-  footnote: string;
+  action: {label: string; url: string};
+  code?: {instruction: string; digits: string};
+  footnotes: string[];
 }
 
 // Mail clients drop style sheets, so every style is inline.
@@ -20,15 +20,13 @@ const STYLES = {
   note: 'margin:8px 0 0;color:#5B6B82;font-size:14px;line-height:20px',
 };
 
-export const CODE_INSTRUCTION = 'Or type this code in the app:';
-
 /** Renders a mail or a link page. All content is escaped. */
 export function renderHtml({
   heading,
   introduction,
   action,
   code,
-  footnote,
+  footnotes,
 }: BrandedContent): string {
   return [
     '<!doctype html><html lang="en"><head><meta charset="utf-8">',
@@ -38,11 +36,10 @@ export function renderHtml({
     `<div style="${STYLES.brand}">Packrun</div><div style="padding:24px">`,
     `<h1 style="${STYLES.heading}">${escapeHtml(heading)}</h1>`,
     `<p style="margin:0">${escapeHtml(introduction)}</p>`,
-    action &&
-      `<a href="${escapeHtml(action.url)}" style="${STYLES.button}">${escapeHtml(action.label)}</a>`,
-    code && `<p style="${STYLES.note}">${CODE_INSTRUCTION}</p>`,
-    code && `<p style="${STYLES.code}">${escapeHtml(code)}</p>`,
-    `<p style="${STYLES.note}">${escapeHtml(footnote)}</p>`,
+    `<a href="${escapeHtml(action.url)}" style="${STYLES.button}">${escapeHtml(action.label)}</a>`,
+    code && `<p style="${STYLES.note}">${escapeHtml(code.instruction)}</p>`,
+    code && `<p style="${STYLES.code}">${escapeHtml(code.digits)}</p>`,
+    ...footnotes.map(footnote => `<p style="${STYLES.note}">${escapeHtml(footnote)}</p>`),
     '</div></div></body></html>',
   ].join('\n');
 }

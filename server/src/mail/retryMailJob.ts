@@ -1,4 +1,5 @@
 import {decryptText} from '../auth/encryption.ts';
+import {findMailToken} from '../auth/mailTokens.ts';
 import {defineJob} from '../jobs/defineJob.ts';
 import type {MailMessage} from './mailer.ts';
 
@@ -7,7 +8,11 @@ export const retryMailJob = defineJob<{encryptedMessage: string}>({
   name: 'retry-mail',
   // Exponential backoff from 5 seconds keeps retrying for more than a day.
   options: {retryLimit: 15, retryDelay: 5, retryBackoff: true},
-  async run({keys, mailer}, {encryptedMessage}) {
-    await mailer.deliver(JSON.parse(await decryptText(keys, encryptedMessage)) as MailMessage);
+  async run({database, keys, mailer}, {encryptedMessage}) {
+    const message = JSON.parse(await decryptText(keys, encryptedMessage)) as MailMessage;
+    // The token may have expired, or been replaced, revoked or deleted with its business.
+    if (await findMailToken(database, {token_hash: message.tokenHash})) {
+      await mailer.deliver(message);
+    }
   },
 });

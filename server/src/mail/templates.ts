@@ -1,13 +1,17 @@
 import {MAIL_TOKEN_LIFETIMES, type IssuedMailToken} from '../auth/mailTokens.ts';
+import {hashToken} from '../auth/secretTokens.ts';
 import type {Role} from '../domain/index.ts';
 import type {MailMessage} from './mailer.ts';
-import {CODE_INSTRUCTION, renderHtml} from './renderHtml.ts';
+import {renderHtml} from './renderHtml.ts';
 
 export interface MailWording {
   subject: string;
   introduction: string;
   actionLabel: string;
+  codeInstruction?: string;
 }
+
+const DEFAULT_CODE_INSTRUCTION = 'Or type this code in the app:';
 
 export const ACCOUNT_MAIL_WORDING = {
   magic: {
@@ -42,29 +46,37 @@ export function getInviteWording(businessName: string, role: Role): MailWording 
     subject: `Join ${singleLineName} on Packrun`,
     introduction: `You are invited to join ${singleLineName} as ${ROLE_PHRASES[role]}. Install Packrun on your phone, then open this link there.`,
     actionLabel: 'Accept invite',
+    codeInstruction:
+      'Or sign up in the app with this e-mail address, choose "I have an invite" and type this code:',
   };
+}
+
+/** Has no full stop, which the reader would copy with the address. */
+export function formatServerNote(publicUrl: string): string {
+  return `Server address, if the app asks: ${publicUrl.replace('https://', '')}`;
 }
 
 export function createTokenMail(
   publicUrl: string,
   {purpose, email, token, code}: IssuedMailToken,
-  {subject, introduction, actionLabel}: MailWording,
+  {subject, introduction, actionLabel, codeInstruction = DEFAULT_CODE_INSTRUCTION}: MailWording,
 ): MailMessage {
   const url = `${publicUrl}/links/${purpose}?token=${token}`;
-  const footnote =
-    `The link and code work once, for ${MAIL_TOKEN_LIFETIMES[purpose]}. ` +
-    `If the app asks for a server address, enter ${publicUrl.replace('https://', '')}. ` +
-    'If you did not expect this e-mail, you can ignore it.';
+  const footnotes = [
+    formatServerNote(publicUrl),
+    `The link and code work once, for ${MAIL_TOKEN_LIFETIMES[purpose]}. If you did not expect this e-mail, you can ignore it.`,
+  ];
   return {
     to: email,
+    tokenHash: hashToken(token),
     subject,
-    text: `${introduction}\n\n${url}\n\n${CODE_INSTRUCTION}\nCode: ${code}\n\n${footnote}\n`,
+    text: [introduction, url, `${codeInstruction}\nCode: ${code}`, ...footnotes].join('\n\n'),
     html: renderHtml({
       heading: subject,
       introduction,
       action: {label: actionLabel, url},
-      code,
-      footnote,
+      code: {instruction: codeInstruction, digits: code},
+      footnotes,
     }),
   };
 }

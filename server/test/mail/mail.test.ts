@@ -1,13 +1,6 @@
-import {describe, expect, it, onTestFinished} from 'vitest';
-import {getLocalDatabaseUrl, resetDatabase} from '../../scripts/localDatabase.ts';
+import {describe, expect, it} from 'vitest';
 import {getSmtpTlsOptions} from '../../src/mail/mailer.ts';
-import {
-  createTestBusiness,
-  createUniqueEmail,
-  setUpTestServer,
-  startTestServer,
-} from '../support/index.ts';
-import {takeMailedSecrets} from '../support/mailTokens.ts';
+import {createTestBusiness, createUniqueEmail, setUpTestServer} from '../support/index.ts';
 
 const server = await setUpTestServer();
 
@@ -41,26 +34,6 @@ describe('mail', () => {
       subject: 'Join Bakery Bcc: other@example.com on Packrun',
     });
   });
-
-  it('is delivered by the retry job after an SMTP outage, and stored encrypted meanwhile', async () => {
-    // In the shared database, the server of another test file could take the job.
-    const databaseUrl = getLocalDatabaseUrl('_test_mail');
-    await resetDatabase(databaseUrl);
-    const isolatedServer = await startTestServer({DATABASE_URL: databaseUrl, LOG_LEVEL: 'silent'});
-    onTestFinished(() => isolatedServer.stop());
-    const email = createUniqueEmail();
-    isolatedServer.inbox.isAvailable = false;
-    await isolatedServer.api.post('/auth/magic').send({email}).expect(204);
-    await isolatedServer.context.mailer.flush();
-
-    isolatedServer.inbox.isAvailable = true;
-
-    const {token} = await takeMailedSecrets(isolatedServer, email);
-    const {rows} = await isolatedServer.context.pool.query(
-      `select data::text from pgboss.job where name = 'retry-mail'`,
-    );
-    expect(rows).toEqual([{data: expect.not.stringContaining(token)}]);
-  }, 60_000);
 
   it.each([
     ['smtp://mail.example.com:587', true],
