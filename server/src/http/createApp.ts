@@ -22,7 +22,9 @@ export function createApp(context: ServerContext, routes: Route[]): Express {
     compression({threshold: COMPRESSION_THRESHOLD_BYTES}),
   );
   app.use((request, response, next) => {
-    if (isForwardedCleartext(context.config, request)) {
+    // A load balancer's own health check is not a forwarded request.
+    const isHealthProbe = request.path === '/health' && !request.headers['x-forwarded-proto'];
+    if (!isHealthProbe && isForwardedCleartext(context.config, request)) {
       throw new DomainError('validation_failed', 'Requests must use HTTPS');
     }
     response.set('Cache-Control', 'no-store');

@@ -83,6 +83,13 @@ describe('behind a proxy', () => {
     expect(response.status).toBe(expectedStatus);
   });
 
+  it.each([
+    ['/health', 200],
+    ['/me', 400],
+  ])('answers %s without X-Forwarded-Proto with %i', async (requestPath, expectedStatus) => {
+    expect((await proxiedServer.api.get(requestPath)).status).toBe(expectedStatus);
+  });
+
   it('accepts a socket that was forwarded from HTTPS', async () => {
     const {admin} = await createTestBusiness(proxiedServer);
 
