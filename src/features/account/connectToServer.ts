@@ -1,19 +1,20 @@
+import {RequestError} from '../../services/apiError';
+import type {GetHealthApiResponse} from '../../services/generatedApi';
+import {createHttpClient} from '../../services/httpClient';
 import type {AppThunk} from '../../store';
-import {selectServerUrl, setServerUrl} from '../session';
+import {setServerUrl} from '../session';
 
-/** Switches to `serverUrl` if a server answers there, and otherwise rejects and keeps the current one. */
+/** Switches to `serverUrl` only after a Packrun server has answered there, and otherwise rejects. */
 export function connectToServer(serverUrl: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState, {sendRequest}) => {
-    const previousUrl = selectServerUrl(getState());
-    dispatch(setServerUrl(serverUrl));
-    try {
-      await sendRequest({url: '/health'});
-    } catch (error) {
-      // The user may have connected to a third address while this request was timing out.
-      if (selectServerUrl(getState()) === serverUrl) {
-        dispatch(setServerUrl(previousUrl));
-      }
-      throw error;
+  return async (dispatch, _getState, {transport, clock}) => {
+    const sendRequest = createHttpClient(transport.fetch, clock, () => serverUrl);
+    const health = await sendRequest<Partial<GetHealthApiResponse> | null>({url: '/health'});
+    if (health?.service !== 'packrun') {
+      throw new RequestError({
+        code: 'unexpected_response',
+        message: `${serverUrl}/health did not return service "packrun"`,
+      });
     }
+    dispatch(setServerUrl(serverUrl));
   };
 }

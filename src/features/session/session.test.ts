@@ -1,3 +1,4 @@
+import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {generatedApi} from '../../services/generatedApi';
 import {selectOrders, selectUnsentCount, syncNow} from '../../sync';
 import {buildReceipt, queueAndFlush} from '../../sync/testing/changeInputs';
@@ -79,6 +80,29 @@ describe('server address', () => {
     expect(selectServerUrl((await app.restart()).store.getState())).toBe(
       'https://orders.example.com',
     );
+  });
+
+  it.each([
+    ['http://192.168.1.20:4000', ''],
+    ['https://Orders.example.com/', 'https://orders.example.com'],
+  ])('in a release build with the default %s is "%s"', async (defaultServerUrl, expectedUrl) => {
+    const appInfo = {version: '1.0.0', defaultServerUrl, allowsCleartext: false};
+
+    const {store} = await createTestStore({
+      session: 'signed_out',
+      platform: createFakePlatform({appInfo}),
+    });
+
+    expect(selectServerUrl(store.getState())).toBe(expectedUrl);
+  });
+
+  it('ends a stored http:// session in a release build', async () => {
+    const app = await createTestStore();
+    app.platform.appInfo = {...app.platform.appInfo, allowsCleartext: false};
+
+    const {store} = await app.restart();
+
+    expect(selectSessionStatus(store.getState())).toBe('expired');
   });
 
   it('cannot change while signed in', async () => {

@@ -4,6 +4,7 @@ import type {AppThunk} from '../../store';
 import {eraseSyncData, startSync, stopSync} from '../../sync/lifecycle';
 import {getOwnerKey} from '../../sync/owner';
 import {storageWriteFailed} from '../../sync/state/statusSlice';
+import {parseServerAddress} from '../account/serverAddress';
 import {
   draftsErased,
   lastSessionUpdated,
@@ -80,10 +81,15 @@ export function restoreSession(): AppThunk<Promise<void>> {
     if (session.status !== 'starting') {
       return;
     }
-    const serverUrl =
-      tokens?.server_url || lastSession.serverUrl || platform.appInfo.defaultServerUrl;
+    const {defaultServerUrl, allowsCleartext} = platform.appInfo;
+    // app.json, or a debug build that this one replaced, can supply an http:// address.
+    const address = parseServerAddress(
+      tokens?.server_url || lastSession.serverUrl || defaultServerUrl,
+      allowsCleartext,
+    );
+    const serverUrl = 'url' in address ? address.url : '';
     dispatch(lastSessionUpdated({serverUrl}));
-    if (tokens) {
+    if (tokens && serverUrl) {
       auth.setTokens(tokens);
       await dispatch(openSession(tokens));
     } else {

@@ -28,8 +28,19 @@ describe('a link to another server', () => {
     expect(app.server.listRequests(VERIFY_ROUTE)).toEqual([]);
   });
 
+  test('keeps the current server when the other is unavailable', async () => {
+    const app = await renderScreen('SignIn', {session: 'signed_out'});
+    app.server.respondWithError('GET /health', 'service_unavailable');
+    await openLink(app, 'magic', OTHER_SERVER_URL);
+
+    await pressButton('Use this server');
+
+    expect(selectServerUrl(app.store.getState())).toBe(app.platform.appInfo.defaultServerUrl);
+  });
+
   test('is used once the user agrees', async () => {
     const app = await renderScreen('SignIn', {session: 'signed_out'});
+    app.server.respond('GET /health', {service: 'packrun'});
     await openLink(app, 'magic', OTHER_SERVER_URL);
 
     await pressButton('Use this server');

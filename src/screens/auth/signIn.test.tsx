@@ -53,14 +53,17 @@ describe('Sign in', () => {
 });
 
 describe('server address in a release build', () => {
-  async function enterAddress(address: string, isReachable: boolean) {
+  async function enterAddress(
+    address: string,
+    {isOnline = true, getHealth = (): object => ({service: 'packrun'})} = {},
+  ): Promise<string> {
     const appInfo = {version: '1.0.0', defaultServerUrl: '', allowsCleartext: false};
     const {server, store} = await renderScreen('SignIn', {
       session,
-      isOnline: isReachable,
+      isOnline,
       platform: createFakePlatform({appInfo}),
     });
-    server.respond('GET /health', {});
+    server.respond('GET /health', getHealth);
     await pressButton('Enter server address');
     await fillField('Server address', address);
     await pressButton('Connect');
@@ -68,15 +71,19 @@ describe('server address in a release build', () => {
   }
 
   test('is saved when a server answers', async () => {
-    expect(await enterAddress('orders.example.com', true)).toBe('https://orders.example.com');
+    expect(await enterAddress('orders.example.com')).toBe('https://orders.example.com');
   });
 
-  test('is not saved when no server answers', async () => {
-    expect(await enterAddress('orders.example.com', false)).toBe('');
+  test.each([
+    ['no server answers', {isOnline: false}],
+    ['another service answers', {getHealth: () => ({status: 'ok'})}],
+    ['the check is still pending', {getHealth: () => new Promise(() => undefined)}],
+  ])('is not saved when %s', async (_condition, options) => {
+    expect(await enterAddress('orders.example.com', options)).toBe('');
   });
 
   test('must use HTTPS', async () => {
-    await enterAddress('http://orders.example.com', true);
+    await enterAddress('http://orders.example.com');
 
     expect(screen.getByRole('alert')).toHaveTextContent(/only connects over HTTPS/);
   });

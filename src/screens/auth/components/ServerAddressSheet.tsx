@@ -43,7 +43,7 @@ export function ServerAddressSheet({onClose}: {onClose: () => void}): ReactEleme
         isOpen
         title="Your server"
         onClose={onClose}
-        footer={<Button label="Connect" onPress={form.submitForm} />}>
+        footer={<Button label="Connect" isLoading={form.isSubmitting} onPress={form.submitForm} />}>
         <FormTextField
           name="address"
           label="Server address"
