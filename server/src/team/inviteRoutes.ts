@@ -6,7 +6,7 @@ import {emailSchema, uuidSchema} from '../http/schemas.ts';
 import {memberSchema, roleSchema} from '../records/schemas.ts';
 import {acceptInvite, previewInvite} from './acceptInvite.ts';
 import {revokeInvite, sendInvite} from './invites.ts';
-import {inviteSummarySchema} from './pendingInvites.ts';
+import {inviteSummarySchema, listExpiredInviteIds} from './pendingInvites.ts';
 
 export const inviteRoutes = [
   defineRoute({
@@ -32,6 +32,17 @@ export const inviteRoutes = [
     responses: {200: z.object({member: memberSchema})},
     handler: async ({context, auth, params}) => ({
       member: await revokeInvite(context, auth.business_id, params.id),
+    }),
+  }),
+  defineRoute({
+    method: 'get',
+    path: '/invites/expired',
+    operationId: 'listExpiredInvites',
+    summary: 'List the invited members whose invite has expired',
+    access: {permission: 'team.manage'},
+    responses: {200: z.object({member_ids: z.array(z.string())})},
+    handler: async ({context, auth}) => ({
+      member_ids: await listExpiredInviteIds(context.database, auth.business_id),
     }),
   }),
   defineRoute({

@@ -37,3 +37,23 @@ export function listPendingInvites(database: Database, email: string): Promise<I
     .orderBy('expires_at', 'desc')
     .execute();
 }
+
+/** Returns the ids of invited members whose link and code no longer work. */
+export async function listExpiredInviteIds(
+  database: Database,
+  businessId: string,
+): Promise<string[]> {
+  const validInviteEmails = database
+    .selectFrom('mail_tokens')
+    .select('email')
+    .where('business_id', '=', businessId)
+    .where('expires_at', '>', sql<string>`now()`);
+  const members = await database
+    .selectFrom('members')
+    .select('id')
+    .where('business_id', '=', businessId)
+    .where('status', '=', 'invited')
+    .where('email', 'not in', validInviteEmails)
+    .execute();
+  return members.map(member => member.id);
+}

@@ -70,6 +70,32 @@ describe('invites', () => {
     expect((await acceptInvite(user, {code})).body.error.code).toBe('invalid_code');
   });
 
+  it.each([
+    ['previewed', (token: string) => server.api.get('/invites/preview').query({token})],
+    [
+      'used by another user',
+      async (token: string) => acceptInvite(await createTestUser(server), {token}),
+    ],
+  ])('keep the count of wrong codes when their link is %s', async (_action, sendLinkRequest) => {
+    const {user, token, code} = await arrangeInvite();
+    await acceptInvite(user, {code: getWrongCode(code)});
+    await sendLinkRequest(token);
+
+    const response = await acceptInvite(user, {code: getWrongCode(code)});
+
+    expect(response.body.error.details).toEqual({remaining_attempt_count: 3});
+  });
+
+  it('are listed as expired after 7 days', async () => {
+    const {business, user, memberId} = await arrangeInvite();
+    await inviteByMail(server, business, createUniqueEmail());
+    await ageMailTokens(server, user.email, '7 days 1 hour');
+
+    const response = await business.admin.api.get('/invites/expired');
+
+    expect(response.body.member_ids).toEqual([memberId]);
+  });
+
   it('stop working when revoked', async () => {
     const {business, user, memberId, token} = await arrangeInvite();
     await business.admin.api.delete(`/invites/${memberId}`).expect(200);

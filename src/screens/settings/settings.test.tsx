@@ -58,6 +58,14 @@ describe('Settings', () => {
     );
   });
 
+  test('warns the last Admin that leaving makes a requested deletion final', async () => {
+    await renderScreen('Settings', {business: {deletion_requested_at: '2027-01-09T12:00:00.000Z'}});
+
+    await pressButton('Leave this business');
+
+    expect(screen.getByText(/nobody can stop the business being deleted/)).toBeOnTheScreen();
+  });
+
   test('lets a user without a business delete their account', async () => {
     const {server, navigation} = await renderScreen('GetStarted', {session: 'no_business'});
     server.respond('POST /me/deletion', {});

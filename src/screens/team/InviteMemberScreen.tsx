@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Card, SectionHeader} from '../../components';
 import type {Role} from '../../domain';
 import {emailSchema} from '../../features/account/fieldSchemas';
-import {useSendInviteMutation} from '../../services/generatedApi';
+import {useSendInviteMutation} from '../../features/team/inviteApi';
 import {useRefresh} from '../../sync/hooks';
 import {EmailField} from '../auth/components/AccountFields';
 import {RequestFormScreen} from '../settings/components/RequestFormScreen';

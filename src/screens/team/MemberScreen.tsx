@@ -1,6 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Banner, Card, EmptyState, Screen, SectionHeader} from '../../components';
 import type {Role} from '../../domain';
+import {useIsInviteExpired} from '../../features/team/inviteApi';
 import {selectIsLastAdmin} from '../../features/team/teamSelectors';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../store';
@@ -15,6 +16,7 @@ export function MemberScreen({navigation, route}: ScreenProps<'Member'>): ReactE
   const member = useAppSelector(state => selectMemberById(state, route.params.memberId));
   const isCurrentMember = useAppSelector(selectCurrentMember)?.id === member?.id;
   const isLastAdmin = useAppSelector(state => selectIsLastAdmin(state, member));
+  const isInviteExpired = useIsInviteExpired(member);
   const [newRole, setNewRole] = useState<Role>();
 
   if (!member || member.status === 'removed') {
@@ -46,6 +48,9 @@ export function MemberScreen({navigation, route}: ScreenProps<'Member'>): ReactE
           icon={isInvited ? 'email-outline' : undefined}
           role={member.role}
         />
+        {isInviteExpired && (
+          <Banner tone="warning" message="This invite has expired. Resend it to let them join." />
+        )}
       </Card>
       <SectionHeader title="Role" />
       {isLastAdmin && (

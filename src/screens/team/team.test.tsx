@@ -1,5 +1,5 @@
-import {screen} from '@testing-library/react-native';
-import {buildMember, buildOrder, TEST_MEMBER_ID} from '../../testing';
+import {act, screen, waitFor} from '@testing-library/react-native';
+import {buildMember, buildOrder, flushPromises, TEST_MEMBER_ID} from '../../testing';
 import {fillField, pressButton, pressControl} from '../../testing/interactions';
 import {renderScreen} from '../../testing/renderScreen';
 
@@ -14,6 +14,15 @@ describe('Team', () => {
 
     expect(screen.getByText('Invited · 1')).toBeOnTheScreen();
     expect(screen.getByText('Members · 3')).toBeOnTheScreen();
+  });
+
+  test('marks an expired invite', async () => {
+    await renderScreen('Team', {
+      members,
+      setUpServer: server => server.respond('GET /invites/expired', {member_ids: [invitee.id]}),
+    });
+
+    expect(await screen.findByText('Expired')).toBeOnTheScreen();
   });
 
   test('is not available to a manager', async () => {
@@ -70,6 +79,39 @@ describe('Member', () => {
     expect(server.listRequests(`POST /members/${driver.id}/remove`)).toMatchObject([
       {body: {replacement_driver_id: courier.id}},
     ]);
+  });
+
+  test('clears the expiry warning when the invite is resent', async () => {
+    const {server} = await renderScreen('Member', {
+      params: {memberId: invitee.id},
+      members,
+      setUpServer: ({respond}) => respond('GET /invites/expired', {member_ids: [invitee.id]}),
+    });
+    await screen.findByText(/invite has expired/);
+    server.respond('POST /invites', {member: invitee});
+    server.respond('GET /invites/expired', {member_ids: []});
+
+    await pressButton('Resend invite');
+
+    await waitFor(() => expect(screen.queryByText(/invite has expired/)).not.toBeOnTheScreen());
+  });
+
+  test('leaves Team open when a removal completes after the user went back', async () => {
+    const {server, navigation} = await renderScreen('Team', {members});
+    let sendResponse = (_body: object): void => undefined;
+    server.respond(
+      'POST /members/:id/remove',
+      () => new Promise(resolve => (sendResponse = resolve)),
+    );
+    await pressButton(/Van driver/);
+    await pressButton('Remove from team');
+    await pressButton('Remove');
+    act(() => navigation.goBack());
+
+    sendResponse({member: driver});
+    await act(flushPromises);
+
+    expect(navigation.getCurrentRoute()?.name).toBe('Team');
   });
 
   test('offers the last Admin no other role', async () => {

@@ -1,5 +1,5 @@
 import {createOrder, createTestBusiness, createUniqueEmail} from '../../support/index.ts';
-import {inviteByMail} from '../../support/mailTokens.ts';
+import {ageMailTokens, inviteByMail} from '../../support/mailTokens.ts';
 import {ADMIN, MEMBERS, type PermissionRow} from '../permissionRow.ts';
 
 /** Of all callers, only the removed member is free to join a business. */
@@ -36,6 +36,16 @@ export const rows: PermissionRow[] = [
     namesRecord: true,
     async arrange({server, business}) {
       return {params: {id: (await inviteByMail(server, business, createUniqueEmail())).memberId}};
+    },
+  },
+  {
+    subject: 'listExpiredInvites',
+    allowed: ADMIN,
+    async arrange({server, business}) {
+      const email = createUniqueEmail();
+      await inviteByMail(server, business, email);
+      await ageMailTokens(server, email, '8 days');
+      return {};
     },
   },
   {

@@ -1,7 +1,8 @@
 import type {ReactElement} from 'react';
 import {Banner} from '../../../components';
-import {selectCanLeaveBusiness} from '../../../features/team/teamSelectors';
+import {selectCanLeaveBusiness, selectIsLastAdmin} from '../../../features/team/teamSelectors';
 import {useAppSelector} from '../../../store';
+import {selectCurrentMember} from '../../../sync';
 import {RequestSheet, type RequestSheetProps} from './RequestSheet';
 import {UnsentWorkWarning} from './UnsentWorkWarning';
 
@@ -12,20 +13,24 @@ export function DepartureSheet({
   ...sheetProps
 }: RequestSheetProps): ReactElement {
   const canLeave = useAppSelector(selectCanLeaveBusiness);
+  const isLastAdmin = useAppSelector(state => selectIsLastAdmin(state, selectCurrentMember(state)));
   return (
     <RequestSheet
       {...sheetProps}
       isDestructive
       disabledReason={canLeave ? disabledReason : "You're the only Admin"}>
       <UnsentWorkWarning consequence="Your team won't receive that work." />
-      {canLeave ? (
-        children
-      ) : (
+      {isLastAdmin && (
         <Banner
           tone="warning"
-          message="First make someone else an Admin in Team, or request data deletion for the business."
+          message={
+            canLeave
+              ? "You're the only Admin. Once you go, nobody can stop the business being deleted."
+              : 'First make someone else an Admin in Team, or request data deletion for the business.'
+          }
         />
       )}
+      {canLeave && children}
     </RequestSheet>
   );
 }

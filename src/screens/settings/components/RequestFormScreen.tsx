@@ -1,9 +1,9 @@
-import {useNavigation} from '@react-navigation/native';
 import {FormikProvider, type FormikContextType, type FormikValues} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import {Button, Screen, useDiscardGuard, useToast} from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {useRequestForm, type RequestFormOptions} from '../../../features/account/useRequestForm';
+import {useCloseScreen} from '../../../navigation/useCloseScreen';
 import {FormErrorBanner} from '../../auth/components/FormErrorBanner';
 
 interface RequestFormScreenProps<Values> extends RequestFormOptions<Values> {
@@ -21,7 +21,7 @@ export function RequestFormScreen<Values extends FormikValues>({
   children,
   ...formOptions
 }: RequestFormScreenProps<Values>): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const offlineReason = useOfflineReason();
   const form = useRequestForm<Values>({
@@ -30,7 +30,7 @@ export function RequestFormScreen<Values extends FormikValues>({
       await formOptions.sendRequest(values);
       showToast(successMessage, {tone: 'success'});
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
   });
   const {discardSheet, allowLeaving} = useDiscardGuard(form.dirty);

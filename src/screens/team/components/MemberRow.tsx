@@ -2,6 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {Avatar, IconTile, ListRow, Row, Stack, Tag, Text} from '../../../components';
 import type {Member} from '../../../domain';
+import {useIsInviteExpired} from '../../../features/team/inviteApi';
 import {useAppSelector} from '../../../store';
 import {selectCurrentMember} from '../../../sync';
 import {RoleTag} from './RoleTag';
@@ -10,6 +11,7 @@ export function MemberRow({member}: {member: Member}): ReactElement {
   const navigation = useNavigation();
   const isCurrentMember = useAppSelector(selectCurrentMember)?.id === member.id;
   const isInvited = member.status === 'invited';
+  const isInviteExpired = useIsInviteExpired(member);
   return (
     <ListRow
       title={isInvited ? member.email : member.name}
@@ -27,6 +29,7 @@ export function MemberRow({member}: {member: Member}): ReactElement {
           </Text>
           <Row gap="xs" wrap>
             <RoleTag role={member.role} />
+            {isInviteExpired && <Tag label="Expired" icon="clock-outline" tone="warning" />}
             {isCurrentMember && <Tag label="You" tone="neutral" />}
           </Row>
         </Stack>

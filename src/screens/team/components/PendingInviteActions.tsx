@@ -1,15 +1,16 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Button, Row, useToast} from '../../../components';
 import type {Member} from '../../../domain';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {useRequestToast} from '../../../features/account/useRequestToast';
-import {useRevokeInviteMutation, useSendInviteMutation} from '../../../services/generatedApi';
+import {useSendInviteMutation} from '../../../features/team/inviteApi';
+import {useCloseScreen} from '../../../navigation/useCloseScreen';
+import {useRevokeInviteMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
 import {RequestSheet} from '../../settings/components/RequestSheet';
 
 export function PendingInviteActions({member: {id, email, role}}: {member: Member}): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const reportRequest = useRequestToast();
   const refresh = useRefresh();
@@ -38,7 +39,7 @@ export function PendingInviteActions({member: {id, email, role}}: {member: Membe
           onClose={() => setIsRevoking(false)}
           sendRequest={async () => {
             await revokeInvite({id}).unwrap();
-            navigation.goBack();
+            closeScreen();
             showToast('Invite revoked', {tone: 'success'});
             await refresh();
           }}

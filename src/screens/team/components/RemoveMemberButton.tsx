@@ -1,13 +1,13 @@
-import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {Button, useToast} from '../../../components';
 import type {Member} from '../../../domain';
+import {useCloseScreen} from '../../../navigation/useCloseScreen';
 import {useRemoveMemberMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
 import {MemberChangeSheet} from './MemberChangeSheet';
 
 export function RemoveMemberButton({member}: {member: Member}): ReactElement {
-  const navigation = useNavigation();
+  const closeScreen = useCloseScreen();
   const showToast = useToast();
   const refresh = useRefresh();
   const [isConfirming, setIsConfirming] = useState(false);
@@ -30,7 +30,7 @@ export function RemoveMemberButton({member}: {member: Member}): ReactElement {
           onClose={() => setIsConfirming(false)}
           sendRequest={async body => {
             await removeMember({id: member.id, body}).unwrap();
-            navigation.goBack();
+            closeScreen();
             showToast(`${member.name} was removed`, {tone: 'success'});
             await refresh();
           }}
