@@ -5,7 +5,7 @@ import {deleteBusinessesJob} from '../../src/business/deleteBusinessesJob.ts';
 import {connectStore} from '../channels/channelRequests.ts';
 import {importFile} from '../imports/importRequests.ts';
 import {uploadPhoto} from '../photos/photoRequests.ts';
-import {readBusinessRows} from '../support/businessRows.ts';
+import {listBusinessTableNames, readBusinessRows} from '../support/businessRows.ts';
 import {
   commitChange,
   createOrder,
@@ -30,10 +30,12 @@ const SHARED_TABLE_NAMES = [
   'users',
 ];
 
+/** Must put a row in every table of a business. */
 async function createTradingBusiness(): Promise<TestBusiness> {
   const business = await createTestBusiness(server);
   const {id: product_id} = await createProduct(business, {barcode: '036000291452'});
   const {id: order_id} = await createOrder(business, {status: 'delivered'});
+  const openOrder = await createOrder(business);
   const [audit_id, driver_member_id] = [randomUUID(), business.driver.memberId];
   const payloads: QueuedPayload[] = [
     {
@@ -46,12 +48,19 @@ async function createTradingBusiness(): Promise<TestBusiness> {
     },
     {type: 'cash.hand_in', driver_member_id, expected_cents: 500, received_cents: 500},
     {type: 'order.proof', order_id, recipient_name: 'Receptionist'},
+    {
+      type: 'order.update',
+      order_id: openOrder.id,
+      version: openOrder.version,
+      customer_name: 'Station Deli',
+    },
     {type: 'audit.start', audit_id},
     {type: 'audit.count', audit_id, product_id, delta: 4},
   ];
   for (const payload of payloads) {
     await commitChange(business.admin, payload);
   }
+  await business.admin.api.get('/customers').expect(200);
   await uploadPhoto(business.admin);
   await business.admin.api.post(`/orders/${order_id}/tracking-link`).expect(200);
   await inviteByMail(server, business, createUniqueEmail());
@@ -112,9 +121,11 @@ describe('business deletion', () => {
 
   it('leaves no row of the business in any table', async () => {
     const business = await createTradingBusiness();
-    expect(await listTablesContaining(business.id)).toEqual(
-      expect.arrayContaining(['payments', 'users']),
+    const populatedTableNames = await listTablesContaining(business.id);
+    const emptyTableNames = [...(await listBusinessTableNames(server)), 'users', 'job'].filter(
+      name => !populatedTableNames.includes(name),
     );
+    expect(emptyTableNames, 'tables that createTradingBusiness leaves empty').toEqual([]);
 
     await completeDeletion(business);
 
