@@ -36,7 +36,7 @@ const firstRows = titledRows.filter(
   ([, row], index) => titledRows.findIndex(([, {subject}]) => subject === row.subject) === index,
 );
 
-it.each(firstRows)(
+it.concurrent.each(firstRows)(
   '%s: no malformed value causes a server error',
   {timeout: TEST_TIMEOUT_MS},
   async (_title, row) => {

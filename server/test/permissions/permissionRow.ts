@@ -12,11 +12,12 @@ export const MEMBERS: Role[] = [...STAFF, 'driver'];
 
 export type CallerName = Role | 'removed member' | 'another business' | 'no token';
 
+/** Least privileged first, so that a row's refusals share one fixture. */
 export const CALLER_NAMES: CallerName[] = [
-  ...MEMBERS,
-  'removed member',
-  'another business',
   'no token',
+  'another business',
+  'removed member',
+  ...MEMBERS.toReversed(),
 ];
 
 export type Outcome = 'allowed' | ErrorCode;
@@ -24,7 +25,10 @@ export type Outcome = 'allowed' | ErrorCode;
 export interface RowFixture {
   server: TestServer;
   business: TestBusiness;
-  /** Who will send the request; for 'no token', the Admin. */
+  /**
+   * Who will send the request; for 'no token', the Admin. A row that lists roles must not use this,
+   * because its callers share requests.
+   */
   caller: TestUser;
 }
 

@@ -11,7 +11,13 @@ import {
 } from '../support/index.ts';
 import {CALLER_NAMES, getExpectedOutcome, type CallerName} from './permissionRow.ts';
 import {titledRows} from './permissionRows.ts';
-import {getOutcome, sendOperationRequest, toOperationRequest} from './sendRowRequest.ts';
+import {
+  getOutcome,
+  getRoute,
+  sendOperationRequest,
+  toOperationRequest,
+  type OperationRequest,
+} from './sendRowRequest.ts';
 
 const server = await setUpTestServer();
 
@@ -46,15 +52,21 @@ it('has a row for every route and change type', () => {
   expect(missingSubjects, 'subjects without a row in test/permissions/rows').toEqual([]);
 });
 
-describe.each(titledRows)('%s', (_title, row) => {
+describe.concurrent.each(titledRows)('%s', (_title, row) => {
+  // Arranging takes most of the time, so a case that changes nothing passes its fixture to the next.
+  let unchangedFixture: {business: TestBusiness; request: OperationRequest} | undefined;
   const cases = CALLER_NAMES.map(
     callerName => [callerName, getExpectedOutcome(row, callerName)] as const,
   );
 
-  it.each(cases)('%s: %s', async (callerName, expectedOutcome) => {
-    const business = await createTestBusiness(server);
+  it.each(cases)('%s: %s', {concurrent: false}, async (callerName, expectedOutcome) => {
+    const fixture = unchangedFixture;
+    unchangedFixture = undefined;
+    const business = fixture?.business ?? (await createTestBusiness(server));
     const caller = await createCaller(business, callerName);
-    const request = toOperationRequest(row.subject, await row.arrange({server, business, caller}));
+    const request =
+      fixture?.request ??
+      toOperationRequest(row.subject, await row.arrange({server, business, caller}));
     const rowsBefore = await readBusinessRows(server, business.id);
 
     const response = await sendOperationRequest(
@@ -64,12 +76,17 @@ describe.each(titledRows)('%s', (_title, row) => {
 
     expect(getOutcome(response), response.text).toBe(expectedOutcome);
     const isOutsider = callerName === 'another business' && row.allowed !== 'anyone';
-    if ((expectedOutcome !== 'allowed' && !row.recordsRefusal) || isOutsider) {
+    const mustChangeNothing = (expectedOutcome !== 'allowed' && !row.recordsRefusal) || isOutsider;
+    if (mustChangeNothing) {
       expect(await readBusinessRows(server, business.id)).toEqual(rowsBefore);
     }
     if (isOutsider) {
       const secretIds = listIds(rowsBefore).filter(id => !listIds(request).includes(id));
       expect(listIds(response.text).filter(id => secretIds.includes(id))).toEqual([]);
+    }
+    const isRead = getRoute(request.operationId).method === 'get';
+    if ((mustChangeNothing || isRead) && Array.isArray(row.allowed)) {
+      unchangedFixture = {business, request};
     }
   });
 });

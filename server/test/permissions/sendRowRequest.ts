@@ -1,10 +1,15 @@
 import type {Response} from 'supertest';
+import type {Route} from '../../src/http/defineRoute.ts';
 import {routes} from '../../src/routes.ts';
 import {buildChange, type ApiClient} from '../support/index.ts';
 import type {Outcome, RouteRequest, RowRequest} from './permissionRow.ts';
 
 export interface OperationRequest extends RouteRequest {
   operationId: string;
+}
+
+export function getRoute(operationId: string): Route {
+  return routes.find(route => route.operationId === operationId)!;
 }
 
 /** A change is sent as a batch of one. */
@@ -27,7 +32,7 @@ export async function sendOperationRequest(
   api: ApiClient,
   {operationId, params = {}, query = {}, headers = {}, body, file}: OperationRequest,
 ): Promise<Response> {
-  const route = routes.find(candidate => candidate.operationId === operationId)!;
+  const route = getRoute(operationId);
   const path = route.path.replace(/:(\w+)/g, (_match, name) => encodeUrlPart(params[name]));
   const search = Object.entries(query).map(([name, value]) => `${name}=${encodeUrlPart(value)}`);
   const request = api[route.method](`${path}?${search.join('&')}`);

@@ -1,4 +1,3 @@
-import {sql} from 'kysely';
 import type {TestServer} from './testServer.ts';
 
 /** A refused change stores its result and takes a version, so neither counts as business data. */
@@ -25,14 +24,16 @@ export async function readBusinessRows(
     name => name !== CHANGE_RESULTS_TABLE && !DERIVED_TABLES.includes(name),
   );
   const selections = tableNames.map(
-    name =>
-      sql`select ${sql.lit(name)}, to_jsonb(item) from ${sql.table(name)} item where business_id = ${businessId}`,
+    name => `select '${name}', to_jsonb(item) from ${name} item where business_id = $1`,
   );
-  const {rows} = await sql<{table_name: string; data: object}>`
-    select 'businesses' as table_name, to_jsonb(businesses) - 'sync_version' as data
-    from businesses where id = ${businessId}
-    union all ${sql.join(selections, sql` union all `)}
-    order by 1, 2
-  `.execute(server.context.database);
+  // The statement is named, because planning it takes longer than running it.
+  const {rows} = await server.context.pool.query({
+    name: 'read-business-rows',
+    text: `select 'businesses' as table_name, to_jsonb(businesses) - 'sync_version' as data
+      from businesses where id = $1
+      union all ${selections.join(' union all ')}
+      order by 1, 2`,
+    values: [businessId],
+  });
   return rows;
 }
