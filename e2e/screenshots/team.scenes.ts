@@ -1,3 +1,4 @@
+import type {SendInviteApiResponse} from '../../src/services/generatedApi';
 import {chooseOption, openMember} from '../accountSteps';
 import {buildAccount, defineScenes, type Scene} from '../support';
 
@@ -34,6 +35,20 @@ defineScenes('team', [
     async steps({phone, business}) {
       await business.admin.api.post('/invites', {email: buildAccount().email, role: 'sales'});
       await openMember(phone, 'Not accepted yet');
+    },
+  },
+  {
+    name: 'expired-invite',
+    ...NEW_ADMIN,
+    async steps({phone, business}) {
+      const {member} = await business.admin.api.post<SendInviteApiResponse>('/invites', {
+        email: buildAccount().email,
+        role: 'sales',
+      });
+      await phone.page.route('**/invites/expired', route =>
+        route.fulfill({json: {member_ids: [member.id]}}),
+      );
+      await openMember(phone, 'Expired');
     },
   },
   {
