@@ -10,7 +10,11 @@ export interface ExportScope {
 export interface ExportDefinition<Row> {
   /** Selects the key columns of each record, in the order of the file. */
   selectKeys(scope: ExportScope): RawBuilder<object>;
-  /** Selects the file's rows for a JSON array of those keys, in the same order. */
+  /**
+   * Selects the file's rows for a JSON array of those keys, in the same order. Each lookup is a
+   * lateral subquery with a limit: for a business that is missing from the statistics, as after an
+   * import, a plain join scans all of its rows for each key.
+   */
   selectRows(scope: ExportScope, keysJson: string): RawBuilder<Row>;
   /** The value of each column, by header. */
   columns: Record<string, (row: Row, currency: string) => string | number | null>;

@@ -23,12 +23,15 @@ export const movementExport: ExportDefinition<MovementRow> = {
     select ${formatLocalTime('at', business)} as local_time, products.name, sku, delta, balance,
       reason, movement.note, orders.number as order_number, members.name as member_name
     from json_to_recordset(${keysJson}) as keys (product_id uuid, position bigint)
-    join stock_movements movement using (product_id, position)
-    join products on products.business_id = movement.business_id and products.id = product_id
-    left join orders on orders.business_id = movement.business_id and orders.id = order_id
+    cross join lateral (select * from stock_movements
+      where business_id = ${business.id} and product_id = keys.product_id
+        and position = keys.position limit 1) movement
+    cross join lateral (select name, sku from products
+      where business_id = ${business.id} and id = keys.product_id limit 1) products
+    left join lateral (select number from orders
+      where business_id = ${business.id} and id = movement.order_id limit 1) orders on true
     left join members on members.id = member_id
-    where movement.business_id = ${business.id}
-    order by position`,
+    order by keys.position`,
   columns: {
     Time: row => row.local_time,
     Product: row => escapeText(row.name),

@@ -1,5 +1,10 @@
 import {sql} from 'kysely';
-import {formatPlainAmount, type Order, type OrderLine} from '../domain/index.ts';
+import {
+  formatPlainAmount,
+  MAX_ORDER_LINE_COUNT,
+  type Order,
+  type OrderLine,
+} from '../domain/index.ts';
 import {escapeCode, escapeText} from './csv.ts';
 import {formatLocalTime, type ExportDefinition} from './exportDefinition.ts';
 
@@ -27,7 +32,7 @@ function getPaymentStatus({paid_cents, amount_due_cents}: LineRow): string {
 /** One row for each order line. */
 export const orderExport: ExportDefinition<LineRow> = {
   selectKeys: ({business, since}) => sql`
-    select number from orders
+    select id from orders
     where business_id = ${business.id} and created_at >= ${since} order by number`,
   selectRows: ({business}, keysJson) => sql`
     select orders.id, number, external_number, orders.status, channel, customer_name,
@@ -36,11 +41,12 @@ export const orderExport: ExportDefinition<LineRow> = {
       amount_due_cents, line.name, sku, qty, unit_price_cents, returned_qty,
       driver.name as driver_name, ${formatLocalTime('orders.created_at', business)} as local_time,
       row_number() over (partition by number order by position) = 1 as is_first_line
-    from json_to_recordset(${keysJson}) as keys (number integer)
-    join orders using (number)
-    join order_lines line on line.business_id = orders.business_id and order_id = orders.id
+    from json_to_recordset(${keysJson}) as keys (id uuid)
+    cross join lateral (select * from orders
+      where business_id = ${business.id} and id = keys.id limit 1) orders
+    cross join lateral (select * from order_lines
+      where business_id = ${business.id} and order_id = keys.id limit ${MAX_ORDER_LINE_COUNT}) line
     left join members driver on driver.id = driver_member_id
-    where orders.business_id = ${business.id}
     order by number, position`,
   columns: {
     'Order number': row => row.number,

@@ -7,8 +7,10 @@ export const productExport: ExportDefinition<Product> = {
   selectKeys: ({business}) => sql`
     select id from products where business_id = ${business.id} order by lower(name), id`,
   selectRows: ({business}, keysJson) => sql`
-    select products.* from json_to_recordset(${keysJson}) as keys (id uuid)
-    join products using (id) where business_id = ${business.id} order by lower(name), id`,
+    select products.* from json_to_recordset(${keysJson}) as keys (id uuid),
+      lateral (select * from products
+        where business_id = ${business.id} and id = keys.id limit 1) products
+    order by lower(name), products.id`,
   columns: {
     Name: product => escapeText(product.name),
     SKU: product => escapeCode(product.sku),

@@ -1,5 +1,6 @@
+import {sql} from 'kysely';
 import Papa from 'papaparse';
-import {describe, expect, it} from 'vitest';
+import {beforeAll, describe, expect, it} from 'vitest';
 import {importFile} from '../imports/importRequests.ts';
 import {
   buildLine,
@@ -127,6 +128,41 @@ describe('the stock movement export', () => {
       {Change: '10', 'Stock after': '10', Reason: 'received'},
       {Change: '-2', 'Stock after': '8', Reason: 'sale', 'Order number': '1'},
     ]);
+  });
+});
+
+describe('an export of more than 25,000 records', () => {
+  const skus = Array.from({length: 25_001}, (_, index) => `p${100_000 + index}`);
+  let business: TestBusiness;
+
+  async function downloadSkus(query: string): Promise<(string | undefined)[]> {
+    return (await downloadRows(business, `products${query}`)).map(row => row.SKU);
+  }
+
+  beforeAll(async () => {
+    business = await createTestBusiness(server);
+    await sql`
+      insert into products (business_id, id, name, sku, sku_key, alternate_barcodes, price_cents,
+        stock, low_stock_threshold, available, is_stock_tracked, is_archived, updated_at, sync_version)
+      select ${business.id}, gen_random_uuid(), sku, sku, sku, '{}', 100,
+        0, 0, true, false, false, now(), 1
+      from unnest(${skus}::text[]) sku`.execute(server.context.database);
+  });
+
+  it('is counted as two parts', async () => {
+    const response = await business.manager.api.get('/exports');
+
+    expect(response.body.exports[0]).toMatchObject({record_count: 25_001, part_count: 2});
+  });
+
+  it('has each record in exactly one part', async () => {
+    const parts = [await downloadSkus('?part=1'), await downloadSkus('?part=2')];
+
+    expect(parts).toEqual([skus.slice(0, 25_000), skus.slice(25_000)]);
+  });
+
+  it('has every record without `part`', async () => {
+    expect(await downloadSkus('')).toEqual(skus);
   });
 });
 
