@@ -47,7 +47,7 @@ const STEPS_BY_NAME: Record<string, Scene['steps']> = {
     await phone.pressButton('Name: Title');
   },
   async 'ambiguous-number'({phone}) {
-    await chooseFile(phone, 'Products', 'Name;Price\nGrinder;1.250');
+    await chooseFile(phone, 'Products', 'Name;Price;Supplier\nGrinder;1.250;Mill Works');
     await phone.waitForText('Decimal comma');
   },
   'product-preview': openPreview,

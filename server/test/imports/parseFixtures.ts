@@ -45,6 +45,9 @@ function buildCellXml(value: string | number | Date, reference: string): string 
   if (value instanceof Date) {
     return `<c r="${reference}" s="1"><v>${UNIX_EPOCH_SERIAL + value.getTime() / 86_400_000}</v></c>`;
   }
+  if (value === '#N/A') {
+    return `<c r="${reference}" t="e"><v>${value}</v></c>`;
+  }
   return typeof value === 'number'
     ? `<c r="${reference}"><v>${value}</v></c>`
     : `<c r="${reference}" t="inlineStr"><is><t>${value}</t></is></c>`;

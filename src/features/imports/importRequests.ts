@@ -67,6 +67,16 @@ export function countImportedItems({created, updated, waiting}: ImportReport['co
   return created + updated + waiting;
 }
 
+/** Returns the headers of the columns that have values and belong to no field. */
+export function listUnusedHeaders(
+  columns: ImportPreview['columns'],
+  fields: FieldMapping[],
+): string[] {
+  return columns
+    .filter(({header, sample}) => sample && !fields.some(mapping => mapping.header === header))
+    .map(({header}) => header);
+}
+
 /** Gives `header` to one field, and takes it from any other. */
 export function assignColumn(
   fields: FieldMapping[],

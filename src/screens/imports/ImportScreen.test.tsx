@@ -1,8 +1,8 @@
-import {act, fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import {DomainError} from '../../domain';
 import type {ImportJob, ImportPreview, ImportReport} from '../../services/generatedApi';
-import {pressButton} from '../../testing/interactions';
+import {pressButton, pressControl} from '../../testing/interactions';
 import {renderScreen, type RenderedApp} from '../../testing/renderScreen';
 
 const REPORT: ImportReport = {
@@ -86,7 +86,7 @@ describe('ImportScreen', () => {
   it('moves a column from one field to another', async () => {
     const app = await renderWithFile();
     await pressButton('Price: no column');
-    fireEvent.press(screen.getByRole('radio', {name: /Qty/}));
+    await pressControl('radio', /Qty/);
 
     await pressButton('Continue');
 
@@ -95,10 +95,16 @@ describe('ImportScreen', () => {
     );
   });
 
+  it("names a sheet's column that no field uses", async () => {
+    await renderWithFile({columns: [...PREVIEW.columns, {header: 'Hinta', sample: '3.20'}]});
+
+    expect(screen.getByText('Hinta')).toBeOnTheScreen();
+  });
+
   it('sends the answer to an ambiguous number', async () => {
     const app = await renderWithFile({problem: {code: 'ambiguous_number', message: 'Choose one.'}});
 
-    await act(async () => fireEvent.press(screen.getByRole('radio', {name: /Decimal comma/})));
+    await pressControl('radio', /Decimal comma/);
 
     expect(getLastFormValue(app, 'decimal_separator')).toBe('comma');
   });
@@ -114,7 +120,7 @@ describe('ImportScreen', () => {
   it('imports with update_stock once the user asks for it', async () => {
     const app = await renderWithFile();
     await pressButton('Continue');
-    await act(async () => fireEvent.press(screen.getByRole('switch', {name: 'Update stock too'})));
+    await pressControl('switch', 'Update stock too');
 
     await pressButton('Import 2 products');
 

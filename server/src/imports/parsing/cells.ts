@@ -13,6 +13,7 @@ export interface SheetRow {
 const SPREADSHEET_PRECISION = 15;
 // Most cells are plain ASCII, which needs none of the slower normalisation.
 const IRREGULAR_TEXT_PATTERN = /[^ -~]|^[ ']| $| {2}/;
+const FORMULA_ERROR_PATTERN = /^#(?:N\/A|NAME\?|(?:REF|VALUE|DIV\/0|NUM|NULL|SPILL|ERROR)!|#{3,})$/;
 
 export function formatCell(cell: Cell): string {
   if (typeof cell === 'number') {
@@ -28,6 +29,15 @@ export function formatCell(cell: Cell): string {
   }
   // An export puts an apostrophe before text that a spreadsheet would evaluate as a formula.
   return normalizeMultilineText(cell).replace(/^'(?='*[=+\-@])/, '');
+}
+
+/** Whether the cell holds what people type for "none". */
+export function isPlaceholder(cell: Cell): boolean {
+  return typeof cell === 'string' && /^\s*(?:[-–—]+|n\/a)\s*$/i.test(cell);
+}
+
+export function isFormulaError(cell: Cell): boolean {
+  return typeof cell === 'string' && FORMULA_ERROR_PATTERN.test(cell.trim());
 }
 
 /** Whether `text` labels a row of totals. */

@@ -9,11 +9,14 @@ import {
 /** The header of each field's column. Null leaves a field out. */
 export type ColumnMapping = Partial<Record<ImportField, string | null>>;
 
+// "Price (GBP)" is the price, but "Price (cost)" is not, and "VAT (%)" is no amount.
+const SIGNIFICANT_SUFFIX_PATTERN = /\((?:%|percent|rate|cost|buy|purchase|supplier)/i;
+
 function normalizeHeader(header: string): string {
-  return header
+  const name = SIGNIFICANT_SUFFIX_PATTERN.test(header) ? header : header.replace(/[[(].*/, '');
+  return name
     .normalize('NFKD')
     .toLowerCase()
-    .replace(/[[(].*/, '')
     .replace(/[^\p{L}\p{N}%?]/gu, '');
 }
 

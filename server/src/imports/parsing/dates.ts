@@ -9,6 +9,8 @@ const TIME_PATTERN =
 const YEAR_FIRST_PATTERN = /^(?<year>\d{4}) (?<month>\d\d?) (?<day>\d\d?)$/;
 const DAY_FIRST_PATTERN = /^(?<day>\d\d?) (?<month>\d\d?|[a-z]{3,}) (?<year>\d\d|\d{4})$/;
 const MONTH_FIRST_PATTERN = /^(?<month>\d\d?|[a-z]{3,}) (?<day>\d\d?) (?<year>\d\d|\d{4})$/;
+const WEEKDAY_PATTERN = /^(?:mon|tue|wed|thu|fri|sat|sun)[a-z]*/;
+const ORDINAL_SUFFIX_PATTERN = /(?<=\d)(?:st|nd|rd|th)\b/;
 const MONTH_NAMES = Info.months('long', {locale: 'en'}).map(name => name.toLowerCase());
 
 function matchDay(words: string, order: DateOrder): RegExpExecArray | null {
@@ -24,6 +26,8 @@ function matchDay(words: string, order: DateOrder): RegExpExecArray | null {
 function parseDay(text: string, order: DateOrder): string | null {
   const words = text
     .toLowerCase()
+    .replace(WEEKDAY_PATTERN, '')
+    .replace(ORDINAL_SUFFIX_PATTERN, '')
     .replace(/[-/., ]+/g, ' ')
     .trim();
   const {year, month, day} = matchDay(words, order)?.groups ?? {};

@@ -1,3 +1,4 @@
+import {DateTime} from 'luxon';
 import {formatCell} from './cells.ts';
 import type {ImportField, ImportSource} from './columnAliases.ts';
 import type {ColumnMapping} from './columnMapping.ts';
@@ -25,6 +26,8 @@ export interface FileFormat {
   source: ImportSource;
   columnIndexes: Map<string, number>;
   currency: string;
+  /** YYYY-MM-DD in the business's time zone. */
+  today: string;
   convertToUtc: (dateTime: string) => string;
   isForeignSign: (sign: string) => boolean;
   parseNumber: ValueParser;
@@ -43,7 +46,14 @@ const NUMBER_FIELDS: ImportField[] = [
   'tax',
   'grand_total',
 ];
-const DATE_FIELDS: ImportField[] = ['created_at', 'due_date', 'paid_at', 'shipped_at'];
+const DATE_FIELDS: ImportField[] = [
+  'created_at',
+  'due_date',
+  'paid_at',
+  'shipped_at',
+  'sale_starts_at',
+  'sale_ends_at',
+];
 
 function resolveColumnIndexes(headers: string[], mapping: ColumnMapping): Map<string, number> {
   const columnIndexes = new Map<string, number>();
@@ -83,6 +93,7 @@ export function createFileFormat(
     source,
     columnIndexes,
     currency: options.currency,
+    today: DateTime.now().setZone(options.time_zone).toFormat('yyyy-MM-dd'),
     convertToUtc: createUtcConverter(options.time_zone),
     isForeignSign: createForeignSignTest(options.currency),
     parseNumber: createValueParser({

@@ -36,6 +36,10 @@ export function createForeignSignTest(currency: string): (sign: string) => boole
  */
 export function parseDecimal(text: string, separator: DecimalSeparator): string | null {
   const numberText = text.normalize('NFKC').replace('−', '-').replace(CURRENCY_SIGN_PATTERN, '');
+  // The accounting format writes zero as a currency sign and a dash.
+  if (numberText === '-' && findCurrencySign(text)) {
+    return '0';
+  }
   const [, sign, whole = '', fraction = '', exponent = ''] =
     NUMBER_PATTERNS[separator].exec(numberText) ?? [];
   if (whole + fraction === '') {

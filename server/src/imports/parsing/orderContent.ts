@@ -3,16 +3,18 @@ import {
   type IncomingContent,
   type IncomingLine,
 } from '../../channels/intake/incomingOrder.ts';
+import {truncateText} from '../../channels/intake/text.ts';
 import {
   MAX_LINE_QTY,
+  MAX_NAME_LENGTH,
   MAX_ORDER_LINE_COUNT,
   MAX_TEXT_LENGTH,
   UNNAMED_CUSTOMER_NAME,
   MIN_LINE_QTY,
   type OrderChannel,
 } from '../../domain/index.ts';
-import type {OrderField} from './columnAliases.ts';
 import {formatCount, ImportRowError} from './errors.ts';
+import {readGrandTotal, readOrderAmount} from './orderAmounts.ts';
 import {
   listOrderWarnings,
   readChannel,
@@ -20,10 +22,8 @@ import {
   readPaymentMethod,
   readPaymentStatus,
   type OrderRow,
+  type OrderRows,
 } from './orderStates.ts';
-
-/** The rows of one order, one for each line. */
-export type OrderRows = [OrderRow, ...OrderRow[]];
 
 function assertCurrency(row: OrderRow): void {
   const {currency} = row.format;
@@ -60,32 +60,36 @@ function readLine(row: OrderRow): IncomingLine {
   return {sku, name: name || null, qty, unit_price_cents: unitPriceCents};
 }
 
-/** An amount of the whole order stands in one of its rows, or is repeated in each. */
-function readOrderAmount(rows: OrderRows, field: OrderField): number | undefined {
-  let orderCents: number | undefined;
-  for (const row of rows) {
-    const cents = row.readAmount(field, {ignoresSign: field === 'discount'});
-    if (cents && orderCents && cents !== orderCents) {
-      throw row.createError(
+/** Rows that disagree belong to different orders, which must not be merged. */
+function assertSingleOrder([firstRow, ...otherRows]: OrderRows): void {
+  for (const field of ['customer_name', 'address', 'status', 'payment_status'] as const) {
+    const expectedText = firstRow.getRawText(field).toLowerCase();
+    const conflictingRow = otherRows.find(
+      row => !['', expectedText].includes(row.getRawText(field).toLowerCase()),
+    );
+    if (conflictingRow) {
+      throw conflictingRow.createError(
         field,
-        'differs from the order’s other rows. Give one amount for the whole order, or leave that column out',
+        `differs from row ${firstRow.rowNumber} of the same order. Make them agree, or give each order its own number`,
       );
     }
-    orderCents ||= cents ?? orderCents;
   }
-  return orderCents;
 }
 
-/** A plain sheet's "Total" is often each line's own total, which says nothing about the order's. */
-function hasLineTotals(rows: OrderRows, lines: IncomingLine[]): boolean {
+function readCustomerName(row: OrderRow): string {
+  const name = row.readText('customer_name')?.replace(/^(\d+)(?:\.0)?$/, 'Customer $1') ?? '';
+  const lastName = row.readText('last_name') ?? '';
+  const fullName = name.endsWith(` ${lastName}`) ? name : `${name} ${lastName}`.trim();
   return (
-    rows[0].format.source === 'sheet' &&
-    lines.every(
-      ({qty, unit_price_cents}, index) =>
-        unit_price_cents !== null &&
-        rows[index]?.readAmount('grand_total') === qty * unit_price_cents,
-    )
+    truncateText(fullName, MAX_NAME_LENGTH) || row.readText('billing_name') || UNNAMED_CUSTOMER_NAME
   );
+}
+
+function readPhone(row: OrderRow): string | null {
+  const field = (['phone', 'billing_phone'] as const).find(
+    name => row.getRawText(name) && !row.isDamagedCode(name),
+  );
+  return (field && row.readCode(field)) ?? null;
 }
 
 function validateText(text: string | null, label: string): string | null {
@@ -103,6 +107,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
       `It has ${formatCount(rows.length)} lines, and the limit is ${formatCount(MAX_ORDER_LINE_COUNT)}.`,
     );
   }
+  assertSingleOrder(rows);
   const [row] = rows;
   const lines = rows.map(readLine);
   const channel = readChannel(row) ?? defaultChannel;
@@ -119,11 +124,8 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
     created_at: row.readTimestamp('created_at') ?? null,
     fields: {
       channel,
-      customer_name:
-        row.readText('customer_name')?.replace(/^(\d+)(?:\.0)?$/, 'Customer $1') ??
-        row.readText('billing_name') ??
-        UNNAMED_CUSTOMER_NAME,
-      customer_phone: row.readCode('phone') ?? row.readCode('billing_phone') ?? null,
+      customer_name: readCustomerName(row),
+      customer_phone: readPhone(row),
       address: validateText(address, 'address'),
       note: validateText([...notes, ...listOrderWarnings(row)].join('\n'), 'note'),
       fulfilment_method: readFulfilmentMethod(row, channel),
@@ -133,9 +135,7 @@ export function readOrderContent(rows: OrderRows, defaultChannel: OrderChannel):
       tax_cents: readOrderAmount(rows, 'tax') ?? 0,
     },
     lines,
-    grand_total_cents: hasLineTotals(rows, lines)
-      ? null
-      : (readOrderAmount(rows, 'grand_total') ?? null),
+    grand_total_cents: readGrandTotal(rows, lines),
     payment_status: readPaymentStatus(row) ?? 'unpaid',
     payment_method: readPaymentMethod(row),
   };

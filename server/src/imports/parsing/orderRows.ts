@@ -8,8 +8,9 @@ import type {OrderChannel} from '../../domain/index.ts';
 import {isTotalLabel} from './cells.ts';
 import {ImportRowError} from './errors.ts';
 import {readItem, type ImportItem} from './importItems.ts';
-import {readOrderContent, type OrderRows} from './orderContent.ts';
-import {listOrderWarnings, readStoreState, type OrderRow} from './orderStates.ts';
+import {listChargeWarnings} from './orderAmounts.ts';
+import {readOrderContent} from './orderContent.ts';
+import {listOrderWarnings, readStoreState, type OrderRow, type OrderRows} from './orderStates.ts';
 
 export interface ImportedOrder extends IncomingOrder {
   content: IncomingContent;
@@ -18,7 +19,7 @@ export interface ImportedOrder extends IncomingOrder {
 }
 
 function getGroupKey(row: OrderRow): string {
-  const customerName = row.getRawText('customer_name');
+  const customerName = row.getRawText('customer_name') + row.getRawText('last_name');
   return (
     row.getRawText('order_number') ||
     (customerName &&
@@ -61,8 +62,11 @@ function readOrder(rows: OrderRows, channel: OrderChannel, warnings: string[]): 
   const [row] = rows;
   const content = readOrderContent(rows, channel);
   warnings.push(...listOrderWarnings(row));
+  if (content.grand_total_cents === null) {
+    warnings.push(...listChargeWarnings(rows));
+  }
   const unpricedRow = rows.find(lineRow => !lineRow.getRawText('unit_price'));
-  if (unpricedRow && row.format.columnIndexes.has('unit_price')) {
+  if (unpricedRow && row.getHeader('unit_price')) {
     warnings.push(`Row ${unpricedRow.rowNumber} has no price, so your catalogue price is used.`);
   }
   return {

@@ -10,10 +10,16 @@ import type {RowReader} from './rowReader.ts';
 
 export type OrderRow = RowReader<OrderField>;
 
-const CANCELLED_PATTERN = /^(cancell?ed|voided|refunded|restocked|expired)$/i;
-const FULFILLED_PATTERN = /^(fulfilled|shipped|dispatched|delivered|completed?|collected)$/i;
+/** The rows of one order, one for each line. */
+export type OrderRows = [OrderRow, ...OrderRow[]];
+
+const CANCELLED_PATTERN = /^(cancell?ed\b.*|void(ed)?|refunded|restocked|expired)$/i;
+const FULFILLED_PATTERN =
+  /^(fulfilled|shipped|d[ie]spatched|sent|posted|delivered|completed?|done|collected|picked up)$/i;
+const OPEN_PATTERN =
+  /^(|unfulfilled|partial.*|new|open|ordered|pending|processing|confirmed|to (do|pack)|(un)?paid)$/i;
 // An authorised card is charged by the store, so nothing is left to collect.
-const PAID_PATTERN = /^(paid|authori[sz]ed|partially.refunded|y|yes|true|1|x)$/i;
+const PAID_PATTERN = /^(paid|authori[sz]ed|partially.refunded|y|yes|true|1|x|✓|✔)$/i;
 const UNPAID_PATTERN = /^(|unpaid|not paid|pending|due|cod|voided|expired|n|no|false|0)$/i;
 
 const CHANNELS_BY_SOURCE: Partial<Record<ImportSource, OrderChannel>> = {
@@ -34,13 +40,13 @@ export function readChannel(row: OrderRow): OrderChannel | undefined {
 export function readStoreState(row: OrderRow): StoreState {
   const status = row.getRawText('status');
   if (
-    row.getRawText('cancelled_at') ||
+    row.hasDate('cancelled_at') ||
     CANCELLED_PATTERN.test(status) ||
     CANCELLED_PATTERN.test(row.getRawText('payment_status'))
   ) {
     return 'cancelled';
   }
-  return row.getRawText('shipped_at') || FULFILLED_PATTERN.test(status) ? 'fulfilled' : 'open';
+  return FULFILLED_PATTERN.test(status) || row.hasDate('shipped_at') ? 'fulfilled' : 'open';
 }
 
 /** Returns undefined for a status, such as "partially_paid", that does not say what is owed. */
@@ -49,7 +55,10 @@ export function readPaymentStatus(row: OrderRow): IncomingContent['payment_statu
   if (status.toLowerCase() === 'refunded') {
     return 'refunded';
   }
-  if (status ? PAID_PATTERN.test(status) : row.getRawText('paid_at')) {
+  const isPaid = status
+    ? PAID_PATTERN.test(status)
+    : row.getRawText('status').toLowerCase() === 'paid' || row.hasDate('paid_at');
+  if (isPaid) {
     return 'paid';
   }
   return UNPAID_PATTERN.test(status) ? 'unpaid' : undefined;
@@ -85,6 +94,12 @@ export function listOrderWarnings(row: OrderRow): string[] {
   }
   if (/^partial/i.test(row.getRawText('status'))) {
     warnings.push('Part of this order was already sent. Check what is left to pack.');
+  }
+  if (readStoreState(row) === 'open' && !OPEN_PATTERN.test(row.getRawText('status'))) {
+    warnings.push(`Its status was “${row.readText('status')}”. Check that it still needs packing.`);
+  }
+  if (row.isDamagedCode('phone')) {
+    warnings.push('The phone number was shortened by a spreadsheet, so it is left out.');
   }
   return warnings;
 }

@@ -1,17 +1,46 @@
 import {
+  computeGtinCheckDigit,
   MAX_ALTERNATE_BARCODE_COUNT,
   MAX_CODE_LENGTH,
   normalizeBarcode,
 } from '../../domain/index.ts';
+import {isFormulaError} from './cells.ts';
 import type {ProductField} from './columnAliases.ts';
-import type {RowReader} from './rowReader.ts';
+import type {ProductRow} from './productValues.ts';
 
 interface ProductBarcodes {
   barcode?: string;
   alternate_barcodes?: string[];
 }
 
-function readAlternateBarcodes(row: RowReader<ProductField>): string[] | undefined {
+const BARCODE_LIST_PATTERN = /^\d{8,14}(?:[,;|/ ]+\d{8,14})+$/;
+
+/** Whether `code` is a valid UPC-A once the zero that a spreadsheet drops is put back. */
+function lacksLeadingZero(code: string): boolean {
+  return /^\d{11}$/.test(code) && computeGtinCheckDigit(code.slice(0, -1)) === Number(code.at(-1));
+}
+
+/** Returns the codes of the barcode cell, the main one first. */
+function readBarcodeCell(row: ProductRow, warnings: string[]): string[] {
+  const code = row.readCode('barcode');
+  if (code === undefined) {
+    return [];
+  }
+  if (row.format.source === 'packrun') {
+    return [code];
+  }
+  if (BARCODE_LIST_PATTERN.test(code)) {
+    return code.split(/\D+/);
+  }
+  if (lacksLeadingZero(code)) {
+    warnings.push(`Barcode ${code} seems to have lost its first zero, so 0${code} is added too.`);
+    return [code, `0${code}`];
+  }
+  // A lookup formula returns 0 for a blank cell.
+  return code === '0' ? [] : [code];
+}
+
+function readAlternateBarcodes(row: ProductRow): string[] | undefined {
   const codes = row
     .readMultilineText('alternate_barcodes')
     ?.replace(/^'(?=\d)/, '')
@@ -32,11 +61,15 @@ function readAlternateBarcodes(row: RowReader<ProductField>): string[] | undefin
 
 /** Leaves out, with a warning, a damaged barcode and one that an earlier row has. */
 export function readBarcodes(
-  row: RowReader<ProductField>,
+  row: ProductRow,
   rowNumbersByBarcode: Map<string, number>,
   warnings: string[],
 ): ProductBarcodes {
   function checkIntact(field: ProductField): boolean {
+    if (isFormulaError(row.getRawText(field))) {
+      warnings.push(`${row.describeCell(field)} is a spreadsheet error, so it is left out.`);
+      return false;
+    }
     if (row.isDamagedCode(field)) {
       warnings.push(
         `${row.describeCell(field)} was shortened by a spreadsheet, so it is left out.`,
@@ -57,10 +90,11 @@ export function readBarcodes(
     return true;
   }
 
-  const barcode = checkIntact('barcode') ? row.readCode('barcode') : undefined;
-  const alternates = checkIntact('alternate_barcodes') ? readAlternateBarcodes(row) : undefined;
+  const [barcode, ...extraBarcodes] = checkIntact('barcode') ? readBarcodeCell(row, warnings) : [];
+  const listedBarcodes = checkIntact('alternate_barcodes') ? readAlternateBarcodes(row) : [];
+  const alternates = [...extraBarcodes, ...(listedBarcodes ?? [])];
   return {
     barcode: barcode && reserveBarcode(barcode) ? barcode : undefined,
-    alternate_barcodes: alternates?.filter(reserveBarcode),
+    alternate_barcodes: alternates.length > 0 ? alternates.filter(reserveBarcode) : undefined,
   };
 }

@@ -11,9 +11,7 @@ import type {ProductField} from './columnAliases.ts';
 import {ImportRowError, quoteValue} from './errors.ts';
 import {readItem, type ImportItem} from './importItems.ts';
 import {readBarcodes} from './productBarcodes.ts';
-import type {RowReader} from './rowReader.ts';
-
-type ProductRow = RowReader<ProductField>;
+import {readPrice, readStock, type ProductRow} from './productValues.ts';
 
 /** A field is undefined where its cell is blank, and then leaves an existing product's value. */
 export interface ImportedProduct {
@@ -53,6 +51,7 @@ function assertProductRow(row: ProductRow, name: string): void {
   if (containerType) {
     throw new ImportRowError(`Rows of the type “${containerType}” are not products that you pack.`);
   }
+  row.assertNoFormulaError('name');
   if (name.length > MAX_NAME_LENGTH) {
     throw new ImportRowError(`The name is longer than ${MAX_NAME_LENGTH} characters.`);
   }
@@ -64,19 +63,6 @@ function assertProductRow(row: ProductRow, name: string): void {
   }
 }
 
-function readPrice(row: ProductRow, warnings: string[]): number | undefined {
-  const field = row.readAmount('sale_price') ? 'sale_price' : 'price';
-  if (row.getRawText(field).toLowerCase() === 'variable') {
-    warnings.push('Its price is variable, so it is set to 0.');
-    return 0;
-  }
-  const cents = row.readAmount(field);
-  if (row.hasForeignSign(field)) {
-    warnings.push(`${row.describeCell(field)} is taken as ${row.format.currency}, not converted.`);
-  }
-  return cents;
-}
-
 function readProduct(
   row: ProductRow,
   parentRow: ProductRow,
@@ -86,7 +72,7 @@ function readProduct(
   assertProductRow(row, name);
   const sku = row.readCode('sku');
   const handle = row.getRawText('handle');
-  const stock = row.readInteger('stock', -MAX_STOCK_QTY, MAX_STOCK_QTY);
+  const stock = readStock(row, warnings);
   const category = row.readText('category') ?? parentRow.readText('category');
   return {
     sku: sku ?? deriveSku(handle ? [handle, ...listOptions(row)].join(' ') : name),

@@ -5,7 +5,7 @@ import type {ImportKind} from './columnAliases.ts';
 import {formatCount, ImportFileError} from './errors.ts';
 import {findBestHeader, HEADER_SEARCH_ROW_COUNT, MAX_COLUMN_COUNT} from './findHeader.ts';
 import {readCsv} from './readCsv.ts';
-import {isWorkbook, readWorkbook} from './readWorkbook.ts';
+import {isWorkbook, listFormulaErrorNotices, readWorkbook} from './readWorkbook.ts';
 
 export interface Table {
   /** Distinct and not blank. */
@@ -58,5 +58,8 @@ export async function readTable(bytes: Uint8Array, kind: ImportKind): Promise<Ta
         `Only sheet ${sheetIndex + 1} of this workbook is read. Save any other sheet as a file of its own.`,
       ]
     : [];
+  if (!isDelimited) {
+    notices.push(...listFormulaErrorNotices(bytes));
+  }
   return {headers: buildHeaders(headerRow), rows, isDelimited, notices};
 }

@@ -4,6 +4,7 @@ import {buildSheetRows, type Cell, type SheetRow} from './cells.ts';
 import {ImportFileError} from './errors.ts';
 
 const MAX_EXPANDED_MB = 200;
+const ERROR_CELL_PATTERN = /<c r="([A-Z]{1,3}\d{1,7})"[^<>]* t="e"/;
 
 export function isWorkbook(bytes: Uint8Array): boolean {
   return Buffer.from(bytes.subarray(0, 4)).toString('latin1') === 'PK\x03\x04';
@@ -25,11 +26,24 @@ function assertExpandedSize(bytes: Uint8Array): void {
   }
 }
 
+/** read-excel-file returns a cell with a formula error as blank, and reports nothing. */
+export function listFormulaErrorNotices(bytes: Uint8Array): string[] {
+  const sheets = unzipSync(bytes, {filter: entry => entry.name.startsWith('xl/worksheets/sheet')});
+  const reference = Object.values(sheets)
+    .map(xml => ERROR_CELL_PATTERN.exec(Buffer.from(xml).toString('latin1'))?.[1])
+    .find(Boolean);
+  return reference
+    ? [`Cell ${reference} has a formula error, such as #N/A. Every such cell is read as blank.`]
+    : [];
+}
+
 function convertCell(value: unknown): Cell {
   if (typeof value === 'boolean') {
- return String(value);
- }
- return typeof value === 'string' || typeof value === 'number' || value instanceof Date ? value : '';
+    return String(value);
+  }
+  return typeof value === 'string' || typeof value === 'number' || value instanceof Date
+    ? value
+    : '';
 }
 
 /** Returns the rows of each sheet. */

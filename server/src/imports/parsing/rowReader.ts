@@ -5,7 +5,7 @@ import {
   MAX_TEXT_LENGTH,
   parseAmount,
 } from '../../domain/index.ts';
-import {formatCell, type Cell, type SheetRow} from './cells.ts';
+import {formatCell, isFormulaError, isPlaceholder, type Cell, type SheetRow} from './cells.ts';
 import type {ImportField} from './columnAliases.ts';
 import {formatCount, ImportFileError, ImportRowError, quoteValue} from './errors.ts';
 import type {FileFormat} from './fileFormat.ts';
@@ -27,15 +27,24 @@ export class RowReader<Field extends ImportField> {
     this.format = format;
   }
 
-  /** Returns the cell as unvalidated text, which is empty for a blank or unmapped cell. */
+  /** Returns the cell as unvalidated text, which is empty for a blank cell or a placeholder. */
   getRawText(field: Field): string {
     const cell = this.getCell(field);
-    return cell === '' ? '' : formatCell(cell);
+    return cell === '' || isPlaceholder(cell) ? '' : formatCell(cell);
+  }
+
+  hasPlaceholder(field: Field): boolean {
+    return isPlaceholder(this.getCell(field));
+  }
+
+  /** Returns undefined for a field without a column. */
+  getHeader(field: Field): string | undefined {
+    return this.format.table.headers[this.format.columnIndexes.get(field) ?? -1];
   }
 
   describeCell(field: Field): string {
-    const header = this.format.table.headers[this.format.columnIndexes.get(field) ?? -1];
-    return `${header} ${quoteValue(this.getRawText(field))} in row ${this.rowNumber}`;
+    const value = quoteValue(formatCell(this.getCell(field)));
+    return `${this.getHeader(field)} ${value} in row ${this.rowNumber}`;
   }
 
   createError(field: Field, reason: string): ImportRowError {
@@ -51,7 +60,14 @@ export class RowReader<Field extends ImportField> {
     }
   }
 
+  assertNoFormulaError(field: Field): void {
+    if (isFormulaError(this.getCell(field))) {
+      throw this.createError(field, 'is a spreadsheet error. Correct that cell');
+    }
+  }
+
   readMultilineText(field: Field, maxLength = MAX_TEXT_LENGTH): string | undefined {
+    this.assertNoFormulaError(field);
     const text = this.getRawText(field);
     if (text.length > maxLength) {
       throw this.createError(field, `is longer than ${formatCount(maxLength)} characters`);
@@ -72,6 +88,9 @@ export class RowReader<Field extends ImportField> {
   readCode(field: Field): string | undefined {
     if (this.isDamagedCode(field)) {
       throw this.createError(field, 'was shortened by a spreadsheet. Format that column as text');
+    }
+    if (this.getCell(field) instanceof Date) {
+      throw this.createError(field, 'was turned into a date. Format that column as text');
     }
     return this.readText(field, MAX_CODE_LENGTH)
       ?.replace(/^'(?=\d)/, '')
@@ -125,6 +144,11 @@ export class RowReader<Field extends ImportField> {
     return cents;
   }
 
+  /** Whether the cell holds a date, which may be ambiguous. */
+  hasDate(field: Field): boolean {
+    return this.readDateCandidates(field).length > 0;
+  }
+
   /** Returns the day as the file has it, as YYYY-MM-DD. */
   readDay(field: Field): string | undefined {
     return this.readDateTime(field)?.slice(0, 10);
@@ -136,15 +160,17 @@ export class RowReader<Field extends ImportField> {
     return dateTime && this.format.convertToUtc(dateTime);
   }
 
-  private readDateTime(field: Field): string | undefined {
+  private readDateCandidates(field: Field): string[] {
     const text = this.readText(field);
-    if (text === undefined) {
-      return undefined;
-    }
-    const [value, otherValue] = this.format.parseDate(text);
-    if (value === undefined) {
+    const values = text ? this.format.parseDate(text) : [];
+    if (text && values.length === 0) {
       throw this.createError(field, 'is not a date. Write it like 2027-01-31');
     }
+    return values;
+  }
+
+  private readDateTime(field: Field): string | undefined {
+    const [value, otherValue] = this.readDateCandidates(field);
     if (otherValue) {
       throw new ImportFileError(
         'ambiguous_date',

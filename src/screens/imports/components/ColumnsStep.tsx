@@ -10,6 +10,7 @@ import {
   useBackHandler,
 } from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {listUnusedHeaders} from '../../../features/imports/importRequests';
 import {formatCount, joinDetails} from '../../../formatting';
 import {SOURCE_LABELS} from '../labels';
 import {FieldList} from './FieldList';
@@ -30,6 +31,9 @@ export function ColumnsStep({
   const [fields, setFields] = useState(request.options.fields);
   const hasEdits = fields !== request.options.fields;
   const problemReason = preview.problem && 'See the message at the top';
+  // A store's export has dozens of columns that Packrun knowingly leaves out.
+  const unusedHeaders =
+    preview.source === 'sheet' ? listUnusedHeaders(preview.columns, fields ?? preview.fields) : [];
   useBackHandler(true, onBack);
 
   async function confirmColumns(): Promise<void> {
@@ -66,6 +70,12 @@ export function ColumnsStep({
       {preview.problem && <Banner tone="warning" message={preview.problem.message} />}
       <FormatQuestions draft={draft} onAnswer={answer => onChangeOptions({...answer, fields})} />
       <SectionHeader title="Check the columns" />
+      {unusedHeaders.length > 0 && (
+        <Banner
+          title={`${formatCount(unusedHeaders.length, 'column is', 'columns are')} left out`}
+          message={unusedHeaders.join(', ')}
+        />
+      )}
       <FieldList fields={fields ?? preview.fields} columns={preview.columns} onChange={setFields} />
     </Screen>
   );
