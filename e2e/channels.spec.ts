@@ -19,8 +19,8 @@ test('shows an order live that a store sends with a new API key', async ({busine
 
 test('adds a waiting order once its product is picked', async ({business, openPhone}) => {
   const product = await business.createProduct({name: 'Wildflower honey'});
-  await sendStoreOrder((await connectStore(business)).secret);
   const phone = await openPhone('manager');
+  await sendStoreOrder((await connectStore(business)).secret);
 
   await phone.pressButton(/Orders to match/);
   await phone.pressButton(/^Pick product/);
@@ -29,6 +29,22 @@ test('adds a waiting order once its product is picked', async ({business, openPh
 
   await phone.waitForText('Everything is matched');
   expect(await business.listOrders()).toMatchObject([{lines: [{product_id: product.id}]}]);
+});
+
+test('clears a rejected order from every Home when it is handled', async ({
+  business,
+  openPhone,
+}) => {
+  const {secret} = await connectStore(business);
+  const phone = await openPhone('manager');
+  const adminPhone = await openPhone('admin');
+  await expect(sendStoreOrder(secret, {currency: 'CHF'})).rejects.toThrow();
+  await adminPhone.waitForText(/It is in CHF/);
+
+  await phone.pressButton(/Store order 5012 not accepted/);
+  await phone.pressButton('Mark as handled');
+
+  await expect(adminPhone.getText('From your stores')).toBeHidden();
 });
 
 test("clears a store's late change from Home when it is dismissed", async ({

@@ -24,8 +24,7 @@ async function receiveStoreOrders({business, phone}: SceneContext): Promise<void
     headers: {'Content-Type': 'application/json'},
     body: '{}',
   });
-  await phone.restartApp();
-  await phone.waitForText('Orders to match');
+  await phone.waitForText(/can't send orders/);
 }
 
 /** Returns steps that start from Home, with store orders received, and press each button. */
@@ -52,6 +51,7 @@ const STEPS_BY_NAME: Record<string, Scene['steps']> = {
   'wrong-secret': createSteps(...CHANNELS_PATH, /Wholesale site/),
   revoke: createSteps(...CHANNELS_PATH, /Online shop/, 'Revoke'),
   home: createSteps(),
+  'rejected-order': createSteps(/not accepted/),
   'order-alert': createSteps(/The store changed/),
   'products-to-match': createSteps(/Orders to match/),
   'pick-product': createSteps(/Orders to match/, /^Pick product: Raw/),

@@ -18,5 +18,6 @@ export const baseApi = createApi({
   // Other phones change the data at any time, so a cached response is only a first paint.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
+  tagTypes: ['Intake'],
   endpoints: () => ({}),
 });

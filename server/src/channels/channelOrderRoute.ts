@@ -8,16 +8,12 @@ import {defineRoute} from '../http/defineRoute.ts';
 import {parseInput} from '../http/parseInput.ts';
 import {channelOrderSchema, convertChannelOrder} from './channelOrderSchema.ts';
 import {findActiveConnection, type ActiveConnection} from './connections.ts';
-import {
-  describeDelivery,
-  describeFailedDelivery,
-  insertDelivery,
-  isInvalidDelivery,
-  MAX_DELIVERY_BYTES,
-  parseJsonObject,
-} from './deliveries.ts';
+import {insertDelivery, MAX_DELIVERY_BYTES, parseJsonObject} from './deliveries.ts';
+import {acceptDelivery, rejectDelivery} from './deliveryResults.ts';
 import {OUTCOMES} from './intake/plan.ts';
 import {receiveChannelOrder} from './intake/receiveOrders.ts';
+import {publishIntakeUpdate} from './publishIntakeUpdate.ts';
+import {isInvalidDelivery} from './rejections.ts';
 
 const resultSchema = z.object({
   outcome: z.enum(OUTCOMES),
@@ -60,17 +56,17 @@ export const channelOrderRoute = defineRoute({
       const incoming = convertChannelOrder(parseInput(channelOrderSchema, body), currency);
       return await runBusinessTransaction(context, business_id, async transaction => {
         const plan = await receiveChannelOrder(transaction, `api:${id}`, currency, incoming);
-        await insertDelivery(transaction.database, connection, describeDelivery(incoming, plan));
+        const result = await acceptDelivery(transaction.database, connection, incoming, plan);
+        await insertDelivery(transaction.database, connection, result);
         const {outcome, detail, warnings, record} = plan;
         return {outcome, detail, warnings, order_id: record.order_id};
       });
     } catch (error) {
       if (isInvalidDelivery(error)) {
-        await insertDelivery(
-          context.database,
-          connection,
-          describeFailedDelivery(error, body.external_id),
-        );
+        const identifiers = {id: body.external_id, number: body.external_number};
+        const result = await rejectDelivery(context.database, connection, error, identifiers);
+        await insertDelivery(context.database, connection, result);
+        publishIntakeUpdate(context, business_id);
       }
       throw error;
     }

@@ -1,6 +1,5 @@
 import {z} from 'zod';
 import {
-  DomainError,
   FULFILMENT_METHODS,
   MAX_AMOUNT_CENTS,
   MAX_LINE_QTY,
@@ -18,6 +17,7 @@ import {
   timestampSchema,
 } from '../http/schemas.ts';
 import {STORE_STATES, type IncomingOrder} from './intake/incomingOrder.ts';
+import {assertCurrency} from './rejections.ts';
 
 const centsSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
 
@@ -61,15 +61,6 @@ export const channelOrderSchema = z
     payment_method: z.enum(PAYMENT_METHODS).default('online'),
   })
   .meta({id: 'ChannelOrder'});
-
-export function assertCurrency(currency: string, expectedCurrency: string): void {
-  if (currency !== expectedCurrency) {
-    throw new DomainError(
-      'validation_failed',
-      `currency must be ${expectedCurrency}, received ${currency}`,
-    );
-  }
-}
 
 export function convertChannelOrder(
   order: z.output<typeof channelOrderSchema>,

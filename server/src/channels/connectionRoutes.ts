@@ -1,11 +1,13 @@
 import type {Updateable} from 'kysely';
 import {z} from 'zod';
+import type {ServerContext} from '../context.ts';
 import type {Database} from '../database/database.ts';
 import type {ChannelConnections} from '../database/generatedSchema.ts';
 import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
 import {nameSchema} from '../http/schemas.ts';
 import {describeConnection, generateSecret, type ConnectionRow} from './connections.ts';
+import {publishIntakeUpdate} from './publishIntakeUpdate.ts';
 import {
   connectionKindSchema,
   connectionSchema,
@@ -36,17 +38,19 @@ async function requireConnection(
   return connection;
 }
 
-function updateConnection(
-  database: Database,
+async function updateConnection(
+  context: ServerContext,
   id: string,
   values: Updateable<ChannelConnections>,
 ): Promise<ConnectionRow> {
-  return database
+  const row = await context.database
     .updateTable('channel_connections')
     .set({...values, signature_failed_at: null})
     .where('id', '=', id)
     .returningAll()
     .executeTakeFirstOrThrow();
+  publishIntakeUpdate(context, row.business_id);
+  return row;
 }
 
 export const connectionRoutes = [
@@ -94,7 +98,7 @@ export const connectionRoutes = [
     async handler({context, auth, params}) {
       const {id, kind} = await requireConnection(context.database, auth.business_id, params.id);
       const {secret, columns} = await generateSecret(context, kind);
-      const row = await updateConnection(context.database, id, {...columns, revoked_at: null});
+      const row = await updateConnection(context, id, {...columns, revoked_at: null});
       return {connection: await describeConnection(context, row), secret};
     },
   }),
@@ -106,9 +110,13 @@ export const connectionRoutes = [
     access,
     params: idParamsSchema,
     responses: {204: null},
-    async handler({context: {database}, auth, params}) {
-      const {id, revoked_at} = await requireConnection(database, auth.business_id, params.id);
-      await updateConnection(database, id, {
+    async handler({context, auth, params}) {
+      const {id, revoked_at} = await requireConnection(
+        context.database,
+        auth.business_id,
+        params.id,
+      );
+      await updateConnection(context, id, {
         revoked_at: revoked_at ?? new Date().toISOString(),
         api_key_hash: null,
         encrypted_webhook_secret: null,

@@ -1,16 +1,16 @@
 import type {Insertable} from 'kysely';
 import type {ChannelDeliveries} from '../database/generatedSchema.ts';
 import type {Database} from '../database/database.ts';
-import {MAX_CODE_LENGTH, MAX_TEXT_LENGTH, DomainError} from '../domain/index.ts';
-import type {IncomingOrder} from './intake/incomingOrder.ts';
-import type {OrderPlan} from './intake/planIncomingOrder.ts';
-import {normalizeText, truncateText} from './intake/text.ts';
+import {DomainError} from '../domain/index.ts';
 import type {ChannelDelivery} from './schemas.ts';
 
 export const MAX_DELIVERY_BYTES = 2 * 1024 * 1024;
 const LISTED_DELIVERY_COUNT = 20;
 
-export type DeliveryResult = Omit<ChannelDelivery, 'id' | 'received_at'>;
+export interface ConnectionKey {
+  id: string;
+  business_id: string;
+}
 
 export function parseJsonObject(content: Buffer): Record<string, unknown> {
   try {
@@ -20,40 +20,9 @@ export function parseJsonObject(content: Buffer): Record<string, unknown> {
   }
 }
 
-/** Whether the fault is in the delivery itself, so that trying it again cannot help. */
-export function isInvalidDelivery(error: unknown): error is DomainError {
-  return error instanceof DomainError && error.code === 'validation_failed';
-}
-
-export function describeDelivery(incoming: IncomingOrder, plan: OrderPlan): DeliveryResult {
-  return {
-    outcome: plan.outcome,
-    detail: [plan.detail, ...plan.warnings].join('\n'),
-    external_number:
-      (incoming.content ?? plan.record.latest.content)?.external_number ?? incoming.external_id,
-    order_id: plan.record.order_id,
-  };
-}
-
-/** `externalNumber` comes from a body that failed validation, so it can be anything. */
-export function describeFailedDelivery(
-  error: DomainError,
-  externalNumber: unknown,
-): DeliveryResult {
-  return {
-    outcome: 'failed',
-    detail: truncateText(normalizeText(error.message), MAX_TEXT_LENGTH),
-    external_number:
-      typeof externalNumber === 'string'
-        ? truncateText(normalizeText(externalNumber), MAX_CODE_LENGTH)
-        : null,
-    order_id: null,
-  };
-}
-
 export async function insertDelivery(
   database: Database,
-  connection: {id: string; business_id: string},
+  connection: ConnectionKey,
   values: Partial<Insertable<ChannelDeliveries>>,
 ): Promise<string> {
   const {id} = await database

@@ -11,12 +11,12 @@ export const deliveryMaintenanceJob = defineJob({
   async run(context) {
     const deliveries = await context.database
       .selectFrom('channel_deliveries')
-      .select(['id', 'business_id'])
+      .select(['id', 'business_id', 'connection_id'])
       .where('outcome', '=', 'received')
       .orderBy('received_at')
       .execute();
-    for (const {id, business_id} of deliveries) {
-      await processDelivery(context, business_id, id);
+    for (const {id, business_id, connection_id} of deliveries) {
+      await processDelivery(context, {id: connection_id, business_id}, id);
     }
     await context.database
       .deleteFrom('channel_deliveries')

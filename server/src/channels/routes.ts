@@ -1,5 +1,6 @@
 import {channelOrderRoute} from './channelOrderRoute.ts';
 import {connectionRoutes} from './connectionRoutes.ts';
+import {intakeStatusRoutes} from './intakeStatusRoutes.ts';
 import {matchingRoutes} from './matching/routes.ts';
 import {webhookRoute} from './woocommerce/webhookRoute.ts';
 
@@ -7,5 +8,6 @@ export const channelRoutes = [
   ...connectionRoutes,
   channelOrderRoute,
   webhookRoute,
+  ...intakeStatusRoutes,
   ...matchingRoutes,
 ];

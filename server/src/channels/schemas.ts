@@ -40,5 +40,15 @@ export const credentialsSchema = z
   })
   .meta({id: 'ChannelCredentials'});
 
+export const rejectedOrderSchema = z
+  .object({
+    id: z.string(),
+    connection_name: z.string(),
+    external_number: z.string(),
+    reason: z.string(),
+  })
+  .meta({id: 'RejectedOrder'});
+
+export type RejectedOrder = z.output<typeof rejectedOrderSchema>;
 export type ChannelConnection = z.output<typeof connectionSchema>;
 export type ChannelDelivery = z.output<typeof deliverySchema>;

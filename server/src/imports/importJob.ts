@@ -37,10 +37,15 @@ async function applyChunk(
 
 async function setStatus(
   {database}: ServerContext,
-  importId: string,
+  {import_id, settings}: ImportJobData,
   status: ImportStatus,
 ): Promise<void> {
-  await database.updateTable('imports').set({status}).where('id', '=', importId).execute();
+  await database
+    .updateTable('imports')
+    .set({status})
+    .where('business_id', '=', settings.business_id)
+    .where('id', '=', import_id)
+    .execute();
 }
 
 /** A job that a crash interrupted expires, and its retry continues at the first unapplied chunk. */
@@ -58,11 +63,11 @@ export const importJob = defineJob<ImportJobData>({
       if (kind === 'products' || create_products) {
         await retryWaitingOrders(context, business_id);
       }
-      await setStatus(context, data.import_id, 'completed');
+      await setStatus(context, data, 'completed');
     } catch (error) {
       // The user decides whether to import the rest, so the job does not fail and retry.
       context.logger.error({err: error, importId: data.import_id}, 'Import failed');
-      await setStatus(context, data.import_id, 'failed');
+      await setStatus(context, data, 'failed');
     }
   },
 });

@@ -11,6 +11,8 @@ export class ChangedRecords {
   /** For each order that was assigned, the driver who had it before. */
   readonly previousDriverIds = new Map<string, string | null>();
   business: Business | undefined;
+  /** Deliveries, waiting orders and rejected orders are not synced; phones fetch them again. */
+  hasIntakeChanged = false;
 
   constructor(readonly businessId: string) {}
 

@@ -52,5 +52,8 @@ export function buildBroadcasts(records: ChangedRecords): Broadcast[] {
   if (business) {
     broadcasts.push([[staffRoom, getDriversRoom(businessId)], 'business:updated', business]);
   }
+  if (records.hasIntakeChanged) {
+    broadcasts.push([[staffRoom], 'intake:updated', {}]);
+  }
   return broadcasts;
 }

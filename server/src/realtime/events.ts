@@ -18,6 +18,9 @@ export const socketEventsSchema = z
     'member:updated': memberSchema,
     'audit:updated': auditSchema,
     'business:updated': businessSchema,
+    'intake:updated': z
+      .object({})
+      .meta({description: 'A delivery, a waiting order or a rejected order changed'}),
     'sync:available': z
       .object({})
       .meta({description: 'Too many records changed to send; call /sync'}),

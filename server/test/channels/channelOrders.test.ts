@@ -58,7 +58,11 @@ describe('POST /channel-orders', () => {
     await sendOrder({currency: 'EUR'}).expect(400);
 
     expect((await getConnection()).deliveries).toMatchObject([
-      {outcome: 'failed', external_number: '501', detail: 'currency must be GBP, received EUR'},
+      {
+        outcome: 'failed',
+        external_number: '501',
+        detail: 'It is in EUR, and your business uses GBP.',
+      },
     ]);
   });
 });

@@ -2,6 +2,7 @@ import {createHmac} from 'node:crypto';
 import type supertest from 'supertest';
 import type {z} from 'zod';
 import type {channelOrderSchema} from '../../src/channels/channelOrderSchema.ts';
+import type {IntakeStatus} from '../../src/channels/intakeStatusRoutes.ts';
 import type {ChannelConnection} from '../../src/channels/schemas.ts';
 import type {Order} from '../../src/domain/index.ts';
 import {
@@ -31,6 +32,10 @@ export async function getOnlyOrder(business: TestBusiness): Promise<Order> {
     throw new Error(`Expected 1 order, found ${orders.length}`);
   }
   return orders[0]!;
+}
+
+export async function getIntakeStatus({manager}: TestBusiness): Promise<IntakeStatus> {
+  return (await manager.api.get('/intake-status').expect(200)).body;
 }
 
 export async function connectStore(

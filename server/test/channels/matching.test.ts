@@ -1,6 +1,12 @@
 import {describe, expect, it} from 'vitest';
 import {createProduct, createTestBusiness, setUpTestServer} from '../support/index.ts';
-import {createTestStore, getOnlyOrder, listOrders, type TestStore} from './channelRequests.ts';
+import {
+  createTestStore,
+  getIntakeStatus,
+  getOnlyOrder,
+  listOrders,
+  type TestStore,
+} from './channelRequests.ts';
 
 const server = await setUpTestServer();
 const JAM_LINE = {sku: 'WEB-JAM', name: 'Plum jam', qty: 2, unit_price_cents: 450};
@@ -92,9 +98,7 @@ describe('orders to match', () => {
 
     await sendOrder({lines: [JAM_LINE], status: 'cancelled'});
 
-    expect((await business.manager.api.get('/orders-to-match/count')).body).toEqual({
-      order_count: 0,
-    });
+    expect((await getIntakeStatus(business)).waiting_count).toBe(0);
   });
 
   it('does not create a discarded order when its product is matched', async () => {

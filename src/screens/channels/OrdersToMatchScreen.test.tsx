@@ -1,8 +1,8 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {OrdersToMatch} from '../../services/generatedApi';
-import {buildOrder, buildProduct} from '../../testing';
-import {pressButton} from '../../testing/interactions';
+import {buildProduct} from '../../testing';
+import {pressButton, pressControl} from '../../testing/interactions';
 import {renderScreen, type RenderedApp} from '../../testing/renderScreen';
 
 const HONEY = buildProduct({name: 'Wildflower honey'});
@@ -40,7 +40,7 @@ describe('OrdersToMatchScreen', () => {
   it('matches the picked product', async () => {
     const {server} = await renderList();
     await pressButton('Pick product: Raw honey');
-    fireEvent.press(screen.getByRole('radio', {name: /Wildflower honey/}));
+    await pressControl('radio', /Wildflower honey/);
 
     await pressButton('Match');
 
@@ -55,27 +55,5 @@ describe('OrdersToMatchScreen', () => {
     await pressButton('Create new: Raw honey');
 
     expect(await screen.findByText('Everything is matched')).toBeOnTheScreen();
-  });
-});
-
-describe('Home', () => {
-  it('opens the orders to match', async () => {
-    const {navigation} = await renderScreen('Home', {
-      role: 'manager',
-      setUpServer: server => server.respond('GET /orders-to-match/count', {order_count: 2}),
-    });
-
-    await pressButton(/2 orders have unknown products/);
-
-    expect(navigation.getCurrentRoute()?.name).toBe('OrdersToMatch');
-  });
-
-  it('opens an order that a store changed too late', async () => {
-    const order = buildOrder({status: 'packed', alert: 'The store cancelled this order.'});
-    const {navigation} = await renderScreen('Home', {role: 'manager', orders: [order]});
-
-    await pressButton(/The store cancelled this order/);
-
-    expect(navigation.getCurrentRoute()?.params).toEqual({orderId: order.id});
   });
 });

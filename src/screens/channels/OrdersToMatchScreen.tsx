@@ -10,10 +10,10 @@ import {
   SkeletonList,
   Stack,
 } from '../../components';
+import {useGetOrdersToMatchQuery} from '../../features/channels/intakeApi';
 import {navigateToTab} from '../../navigation/navigateToTab';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorText} from '../../services/errorText';
-import {useGetOrdersToMatchQuery} from '../../services/generatedApi';
 import {spacing} from '../../theme';
 import {CreateAllButton} from './matching/CreateAllButton';
 import {UnmatchedProductList} from './matching/UnmatchedProductList';

@@ -9,7 +9,7 @@ import {
   SectionHeader,
   SkeletonList,
 } from '../../components';
-import {useConnections} from '../../features/channels/useConnections';
+import {useListChannelConnectionsQuery} from '../../features/channels/intakeApi';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorText} from '../../services/errorText';
 import {ConnectionActions} from './components/ConnectionActions';
@@ -19,8 +19,8 @@ import {DeliveryRow} from './components/DeliveryRow';
 import {KIND_APPEARANCE} from './labels';
 
 export function SalesChannelScreen({route}: ScreenProps<'SalesChannel'>): ReactElement {
-  const {connections, error, refetch} = useConnections();
-  const connection = connections?.find(({id}) => id === route.params.connectionId);
+  const {data, error, refetch} = useListChannelConnectionsQuery();
+  const connection = data?.connections.find(({id}) => id === route.params.connectionId);
   if (!connection) {
     return (
       <Screen title="Channel">

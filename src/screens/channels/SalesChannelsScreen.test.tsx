@@ -1,7 +1,7 @@
-import {fireEvent, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 
 import type {ChannelConnection} from '../../services/generatedApi';
-import {pressButton} from '../../testing/interactions';
+import {fillField, pressButton} from '../../testing/interactions';
 import {renderScreen, type RenderedApp} from '../../testing/renderScreen';
 
 const TIMESTAMP = '2025-03-01T09:00:00.000Z';
@@ -43,7 +43,7 @@ describe('SalesChannelsScreen', () => {
 
   it("shows a new connection's secret", async () => {
     await openNewConnection();
-    fireEvent.changeText(screen.getByLabelText('Store name'), 'Online shop');
+    await fillField('Store name', 'Online shop');
 
     await pressButton('Create connection');
 

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, EmptyState, ErrorState, Screen, SkeletonList} from '../../components';
-import {useConnections} from '../../features/channels/useConnections';
+import {useListChannelConnectionsQuery} from '../../features/channels/intakeApi';
 import type {ScreenProps} from '../../navigation/routes';
 import {getErrorText} from '../../services/errorText';
 import type {ChannelCredentials} from '../../services/generatedApi';
@@ -10,7 +10,8 @@ import {CredentialsSheet} from './components/CredentialsSheet';
 import {NewConnectionSheet} from './components/NewConnectionSheet';
 
 export function SalesChannelsScreen({navigation}: ScreenProps<'SalesChannels'>): ReactElement {
-  const {connections, error, refetch} = useConnections();
+  const {data, error, refetch} = useListChannelConnectionsQuery();
+  const connections = data?.connections;
   const [isAdding, setIsAdding] = useState(false);
   const [credentials, setCredentials] = useState<ChannelCredentials>();
 

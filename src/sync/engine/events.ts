@@ -1,4 +1,5 @@
 import type {Business, Order} from '../../domain';
+import {baseApi} from '../../services/baseApi';
 import {selectHasUnconfirmedChanges} from '../selectors/queueSelectors';
 import {
   recordsReceived,
@@ -39,6 +40,10 @@ export function handleSocketEvent(
   name: string,
   payload: unknown,
 ): void {
+  if (name === 'intake:updated') {
+    dispatch(baseApi.util.invalidateTags(['Intake']));
+    return;
+  }
   const state = getState();
   // The record may already contain a queued change whose result has not arrived.
   const canMerge = !selectHasUnconfirmedChanges(state) && !loop.isDownloading();

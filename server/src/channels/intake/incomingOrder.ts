@@ -1,8 +1,19 @@
 import type {OrderFields, PaymentMethod} from '../../domain/index.ts';
 
-/** In the order in which a store's order passes through them. */
-export const STORE_STATES = ['awaiting_payment', 'open', 'fulfilled', 'cancelled'] as const;
+/** In the order in which a store's order passes through them. A draft is an unfinished checkout. */
+export const STORE_STATES = [
+  'draft',
+  'awaiting_payment',
+  'open',
+  'fulfilled',
+  'cancelled',
+] as const;
 export type StoreState = (typeof STORE_STATES)[number];
+
+/** Whether the customer has placed the order and still waits for it. */
+export function isActiveState(state: StoreState): state is 'awaiting_payment' | 'open' {
+  return state === 'awaiting_payment' || state === 'open';
+}
 
 /** Has a SKU, a name or both. */
 export interface IncomingLine {
@@ -32,7 +43,7 @@ export interface IncomingOrder {
   external_id: string;
   state: StoreState;
   modified_at: string | null;
-  /** Null when the store deleted the order and sent only its id. */
+  /** Null for an order that is not active, when the store sent only its id or invalid details. */
   content: IncomingContent | null;
 }
 

@@ -6,15 +6,18 @@ import {
   type Order,
 } from '../../domain/index.ts';
 import {
+  isActiveState,
   STORE_STATES,
   type IncomingContent,
   type IncomingOrder,
   type IntakeRecord,
   type UnmatchedLine,
 } from './incomingOrder.ts';
+import {mergePlans} from './partialPlan.ts';
 import {createPlan, type Plan} from './plan.ts';
+import {planEdit} from './planEdit.ts';
 import {computeNewPayment, planPayment} from './planPayment.ts';
-import {mergePlans, planEdit, planStateChange} from './planStoreChange.ts';
+import {planHoldRelease, planInitialAlert, planStateChange} from './planStateChange.ts';
 import {resolveContent, type ProductFinder, type ResolvedContent} from './resolveContent.ts';
 
 export interface IntakeContext {
@@ -31,7 +34,7 @@ export interface OrderPlan extends Plan {
 }
 
 const SKIP_REASONS = {
-  awaiting_payment: 'Not paid yet. It is added once the store marks it as ready.',
+  draft: 'The customer has not finished paying. It is added once they do.',
   fulfilled: 'Already fulfilled.',
   cancelled: 'Cancelled.',
 };
@@ -86,6 +89,7 @@ function planCreation(
       at,
     },
     ...planPayment(order_id, content, paid_cents, at),
+    ...planInitialAlert(order_id, incoming.state),
   ];
   const detail = `${fields.customer_name} · ${formatGroupedAmount(grandTotalCents, currency)} ${currency} · ${content.payment_status}`;
   return {
@@ -117,7 +121,8 @@ function planUpdate(
           cents > 0 ? 'Payment recorded.' : 'Refund recorded.',
           planPayment(order.id, content, cents),
         );
-  const plans = [editPlan, statePlan, paymentPlan].filter(plan => plan !== undefined);
+  const releasePlan = planHoldRelease(order, latest.state);
+  const plans = [editPlan, statePlan, paymentPlan, releasePlan].filter(plan => plan !== undefined);
 
   const isWaiting = editPlan?.outcome === 'waiting';
   const isEditPending = isWaiting || latest.state === 'cancelled';
@@ -144,11 +149,11 @@ export function planIncomingOrder(incoming: IncomingOrder, context: IntakeContex
   const content = incoming.content ?? record?.latest.content;
   // An order that Packrun does not take leaves no customer details behind.
   const emptyRecord = createRecord({...incoming, content: null});
-  if (!order && incoming.state !== 'open') {
+  if (!order && !isActiveState(incoming.state)) {
     return {...createPlan('skipped', SKIP_REASONS[incoming.state]), record: emptyRecord};
   }
   if (!content) {
-    throw new Error(`content of open order ${incoming.external_id} must not be null`);
+    throw new Error(`content of active order ${incoming.external_id} must not be null`);
   }
   const resolved = resolveContent(content, findProduct, currency);
   if (resolved.grandTotalCents + resolved.charges.discount_cents > MAX_AMOUNT_CENTS) {

@@ -1,5 +1,5 @@
 import {randomUUID} from 'node:crypto';
-import type {Order} from '../../domain/index.ts';
+import {sumBy, type Order} from '../../domain/index.ts';
 import type {IncomingContent} from './incomingOrder.ts';
 import type {PlannedChange} from './plan.ts';
 
@@ -18,6 +18,12 @@ export function computeNewPayment(
   }
   if (content.payment_status === 'refunded') {
     return -Math.min(recordedCents, order.paid_cents);
+  }
+  if (content.payment_method === 'transfer') {
+    // The merchant confirms a bank transfer by hand, and may have done so here first.
+    const transfers = order.payments.filter(payment => payment.method === 'transfer');
+    const transferCents = sumBy(transfers, payment => payment.amount_cents);
+    return Math.max(0, grandTotalCents - Math.max(recordedCents, transferCents));
   }
   const cents = grandTotalCents - recordedCents;
   // Cash that a store reports is the cash that the team took, and may have recorded already.

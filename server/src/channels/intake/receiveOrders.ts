@@ -109,6 +109,7 @@ export async function receiveOrders(
     intake.source,
     plans.map(plan => plan.record),
   );
+  transaction.changedRecords.hasIntakeChanged = true;
   return plans;
 }
 

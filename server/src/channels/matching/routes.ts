@@ -3,8 +3,9 @@ import {DomainError} from '../../domain/index.ts';
 import {defineRoute} from '../../http/defineRoute.ts';
 import {createTextSchema, uuidSchema} from '../../http/schemas.ts';
 import {saveMatches} from '../intake/productMatches.ts';
+import {publishIntakeUpdate} from '../publishIntakeUpdate.ts';
 import {idParamsSchema} from '../schemas.ts';
-import {countWaitingOrders, ordersToMatchSchema, readOrdersToMatch} from './readOrdersToMatch.ts';
+import {ordersToMatchSchema, readOrdersToMatch} from './readOrdersToMatch.ts';
 import {retryWaitingOrders} from './waitingOrders.ts';
 
 const access = {permission: 'data.import'} as const;
@@ -20,17 +21,6 @@ export const matchingRoutes = [
     access,
     responses: {200: ordersToMatchSchema},
     handler: ({context, auth}) => readOrdersToMatch(context.database, auth.business_id),
-  }),
-  defineRoute({
-    method: 'get',
-    path: '/orders-to-match/count',
-    operationId: 'countOrdersToMatch',
-    summary: 'Count the waiting orders',
-    access,
-    responses: {200: z.object({order_count: z.int()})},
-    handler: async ({context, auth}) => ({
-      order_count: await countWaitingOrders(context.database, auth.business_id),
-    }),
   }),
   defineRoute({
     method: 'post',
@@ -82,8 +72,8 @@ export const matchingRoutes = [
     access,
     params: idParamsSchema,
     responses: {200: ordersToMatchSchema},
-    async handler({context: {database}, auth: {business_id}, params: {id}}) {
-      await database
+    async handler({context, auth: {business_id}, params: {id}}) {
+      await context.database
         .updateTable('incoming_orders')
         .set('unmatched_lines', null)
         .where('business_id', '=', business_id)
@@ -92,7 +82,8 @@ export const matchingRoutes = [
         .executeTakeFirstOrThrow(
           () => new DomainError('not_found', `Waiting order ${id} does not exist`),
         );
-      return readOrdersToMatch(database, business_id);
+      publishIntakeUpdate(context, business_id);
+      return readOrdersToMatch(context.database, business_id);
     },
   }),
 ];

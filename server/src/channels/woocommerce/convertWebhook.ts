@@ -1,31 +1,22 @@
-import {
-  DomainError,
-  getMinorUnitDigits,
-  MAX_NAME_LENGTH,
-  MAX_TEXT_LENGTH,
-  UNNAMED_CUSTOMER_NAME,
-  prorateAmount,
-  type PaymentMethod,
-} from '../../domain/index.ts';
+import {MAX_LINE_QTY} from '../../domain/index.ts';
 import {parseInput} from '../../http/parseInput.ts';
-import {assertCurrency} from '../channelOrderSchema.ts';
-import {truncateText} from '../intake/text.ts';
 import {
-  formatAddress,
+  isActiveState,
   type IncomingContent,
-  type IncomingLine,
   type IncomingOrder,
   type StoreState,
 } from '../intake/incomingOrder.ts';
+import {assertCurrency, isInvalidDelivery, RejectionError} from '../rejections.ts';
+import {convertContent} from './convertContent.ts';
 import {wooCommerceIdSchema, wooCommerceOrderSchema, type WooCommerceOrder} from './orderSchema.ts';
 
 // "processing" is open, and so is any status that a plugin adds: such an order is never dropped.
 const STATES_BY_STATUS = new Map<string, StoreState>([
-  ['auto-draft', 'awaiting_payment'],
-  ['checkout-draft', 'awaiting_payment'],
-  ['pending', 'awaiting_payment'],
+  ['auto-draft', 'draft'],
+  ['checkout-draft', 'draft'],
+  ['pending', 'draft'],
+  ['failed', 'draft'],
   ['on-hold', 'awaiting_payment'],
-  ['failed', 'awaiting_payment'],
   ['completed', 'fulfilled'],
   ['shipped', 'fulfilled'],
   ['delivered', 'fulfilled'],
@@ -33,86 +24,44 @@ const STATES_BY_STATUS = new Map<string, StoreState>([
   ['refunded', 'cancelled'],
   ['trash', 'cancelled'],
 ]);
-const PAYMENT_METHODS_BY_GATEWAY = new Map<string, PaymentMethod>([
-  ['cod', 'cash'],
-  ['bacs', 'transfer'],
-]);
-const COLLECTION_METHOD_IDS = ['local_pickup', 'pickup_location'];
 
-/** Rounds to minor units, since a store can be set to more decimals than its currency has. */
-function convertAmount(amount: string, currency: string): number {
-  const digitCount = getMinorUnitDigits(currency) + 1;
-  const [whole, fraction = ''] = amount.split('.');
-  const tenthsOfCent = Number(whole + fraction.padEnd(digitCount, '0').slice(0, digitCount));
-  return prorateAmount(Math.max(0, tenthsOfCent), 1, 10);
+function assertQuantity({name, quantity}: WooCommerceOrder['line_items'][number]): void {
+  if (!Number.isInteger(quantity) || quantity > MAX_LINE_QTY) {
+    throw new RejectionError(
+      `quantity must be an integer of at most ${MAX_LINE_QTY}, received ${quantity}`,
+      `It has ${quantity} × “${name}”, and Packrun takes whole quantities up to ${MAX_LINE_QTY.toLocaleString('en')}.`,
+    );
+  }
 }
 
-function convertLines({line_items, currency}: WooCommerceOrder): IncomingLine[] {
-  return line_items
-    .filter(item => item.quantity > 0)
-    .map(item => ({
-      sku: item.sku || null,
-      name: item.name || 'Unnamed product',
-      ...(item.variation_id ? {variant_id: String(item.variation_id)} : {}),
-      qty: item.quantity,
-      // `subtotal` is before the discount, which the order carries as a whole.
-      unit_price_cents: prorateAmount(convertAmount(item.subtotal, currency), 1, item.quantity),
-    }));
-}
-
-/** Completing a cash-on-delivery order sets its paid date, whether or not a driver has the cash. */
-function getPaymentStatus(
+/** Returns null for invalid content that nobody has to pack, so that its state still applies. */
+function readContent(
   order: WooCommerceOrder,
   state: StoreState,
-): IncomingContent['payment_status'] {
-  if (order.status === 'refunded') {
-    return 'refunded';
+  currency: string,
+): IncomingContent | null {
+  try {
+    assertCurrency(order.currency, currency);
+    order.line_items.forEach(assertQuantity);
+    if (order.line_items.every(item => item.quantity === 0)) {
+      throw new RejectionError('line_items must have at least 1 item', 'It has no products.');
+    }
+    return convertContent(order, state);
+  } catch (error) {
+    if (isInvalidDelivery(error) && !isActiveState(state)) {
+      return null;
+    }
+    throw error;
   }
-  const isPaid = order.date_paid_gmt || ['processing', 'completed'].includes(order.status);
-  return isPaid && state !== 'awaiting_payment' && order.payment_method !== 'cod'
-    ? 'paid'
-    : 'unpaid';
 }
 
-function buildNote({customer_note, refunds, currency}: WooCommerceOrder): string | null {
-  const refundNotes = refunds.map(
-    ({total}) => `${total.replace('-', '')} ${currency} was refunded in the store.`,
-  );
-  return truncateText([...refundNotes, customer_note].join('\n').trim(), MAX_TEXT_LENGTH) || null;
-}
-
-function convertContent(order: WooCommerceOrder, state: StoreState): IncomingContent {
-  const {billing, shipping, currency} = order;
-  const contact = shipping.address_1 ? shipping : billing;
-  const isCollection = order.shipping_lines.some(line =>
-    COLLECTION_METHOD_IDS.includes(line.method_id),
-  );
-  const name = `${contact.first_name} ${contact.last_name}`.trim() || contact.company;
-  const streetLines = contact.address_1
-    ? [contact.company, contact.address_1, contact.address_2]
-    : [];
-  return {
-    external_number: order.number || String(order.id),
-    created_at: order.date_created_gmt ?? null,
-    fields: {
-      channel: 'web',
-      customer_name: truncateText(name, MAX_NAME_LENGTH) || UNNAMED_CUSTOMER_NAME,
-      customer_phone: shipping.phone || billing.phone || null,
-      address: isCollection
-        ? null
-        : formatAddress({...contact, streetLines, region: contact.state}),
-      note: buildNote(order),
-      fulfilment_method: isCollection ? 'collection' : 'delivery',
-      due_date: null,
-      delivery_fee_cents: convertAmount(order.shipping_total, currency),
-      discount_cents: convertAmount(order.discount_total, currency),
-      tax_cents: convertAmount(order.total_tax, currency),
-    },
-    lines: convertLines(order),
-    grand_total_cents: convertAmount(order.total, currency),
-    payment_status: getPaymentStatus(order, state),
-    payment_method: PAYMENT_METHODS_BY_GATEWAY.get(order.payment_method) ?? 'online',
-  };
+export function assertOrderTopic(topic: string): void {
+  if (!topic.startsWith('order.')) {
+    throw new RejectionError(
+      `Webhook topic must be an order topic, received "${topic}"`,
+      'This is not an order. Change the webhook’s topic in WooCommerce.',
+    );
+  }
 }
 
 /** Throws `validation_failed` for an order that Packrun cannot take. */
@@ -122,27 +71,16 @@ export function convertWebhook(
   currency: string,
   receivedAt: string,
 ): IncomingOrder {
-  if (!topic.startsWith('order.')) {
-    throw new DomainError(
-      'validation_failed',
-      `Webhook topic must be an order topic, received "${topic}"`,
-    );
-  }
   if (topic === 'order.deleted') {
     const {id} = parseInput(wooCommerceIdSchema, body);
     return {external_id: String(id), state: 'cancelled', modified_at: receivedAt, content: null};
   }
   const order = parseInput(wooCommerceOrderSchema, body);
-  assertCurrency(order.currency, currency);
   const state = STATES_BY_STATUS.get(order.status) ?? 'open';
-  const content = convertContent(order, state);
-  if (state === 'open' && content.lines.length === 0) {
-    throw new DomainError('validation_failed', 'line_items must have at least 1 item');
-  }
   return {
     external_id: String(order.id),
     state,
     modified_at: order.date_modified_gmt ?? order.date_created_gmt ?? null,
-    content,
+    content: readContent(order, state, currency),
   };
 }

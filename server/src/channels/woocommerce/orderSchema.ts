@@ -2,7 +2,6 @@ import {decodeHTMLStrict} from 'entities';
 import {z} from 'zod';
 import {
   MAX_CODE_LENGTH,
-  MAX_LINE_QTY,
   MAX_NAME_LENGTH,
   MAX_ORDER_LINE_COUNT,
   MAX_TEXT_LENGTH,
@@ -66,7 +65,7 @@ export const wooCommerceOrderSchema = wooCommerceIdSchema.extend({
         name,
         sku: code,
         variation_id: z.int().nullish(),
-        quantity: z.int().min(0).max(MAX_LINE_QTY),
+        quantity: z.number().min(0),
         subtotal: amount,
       }),
     )

@@ -4,14 +4,12 @@ import {
   type BusinessTransaction,
 } from '../../changes/businessTransaction.ts';
 import type {ServerContext} from '../../context.ts';
-import {
-  describeDelivery,
-  describeFailedDelivery,
-  isInvalidDelivery,
-  parseJsonObject,
-} from '../deliveries.ts';
+import {parseJsonObject, type ConnectionKey} from '../deliveries.ts';
+import {acceptDelivery, rejectDelivery} from '../deliveryResults.ts';
 import {receiveChannelOrder} from '../intake/receiveOrders.ts';
-import {convertWebhook} from './convertWebhook.ts';
+import {publishIntakeUpdate} from '../publishIntakeUpdate.ts';
+import {isInvalidDelivery} from '../rejections.ts';
+import {assertOrderTopic, convertWebhook} from './convertWebhook.ts';
 
 /**
  * Interprets a stored webhook. WooCommerce never retries and disables a failing webhook, so an
@@ -19,7 +17,7 @@ import {convertWebhook} from './convertWebhook.ts';
  */
 export async function processDelivery(
   context: ServerContext,
-  businessId: string,
+  connection: ConnectionKey,
   deliveryId: string,
 ): Promise<void> {
   let body: Record<string, unknown> = {};
@@ -37,27 +35,31 @@ export async function processDelivery(
       return;
     }
     const {source, topic, currency, received_at} = delivery;
+    assertOrderTopic(topic);
     body = parseJsonObject(delivery.body);
     const incoming = convertWebhook(topic, body, currency, received_at);
     const plan = await receiveChannelOrder(transaction, source, currency, incoming);
+    const result = await acceptDelivery(transaction.database, connection, incoming, plan);
     await transaction.database
       .updateTable('channel_deliveries')
-      .set({...describeDelivery(incoming, plan), body: null})
+      .set({...result, body: null})
       .where('id', '=', deliveryId)
       .execute();
   }
 
   try {
-    await runBusinessTransaction(context, businessId, applyDelivery);
+    await runBusinessTransaction(context, connection.business_id, applyDelivery);
   } catch (error) {
     if (!isInvalidDelivery(error)) {
       context.logger.error({err: error, deliveryId}, 'Webhook delivery failed');
       return;
     }
+    const result = await rejectDelivery(context.database, connection, error, body);
     await context.database
       .updateTable('channel_deliveries')
-      .set(describeFailedDelivery(error, body.number))
+      .set(result)
       .where('id', '=', deliveryId)
       .execute();
+    publishIntakeUpdate(context, connection.business_id);
   }
 }

@@ -6,6 +6,7 @@ import {DomainError, MAX_NAME_LENGTH} from '../../domain/index.ts';
 import {defineRoute} from '../../http/defineRoute.ts';
 import {findActiveConnection, type ActiveConnection} from '../connections.ts';
 import {insertDelivery, MAX_DELIVERY_BYTES} from '../deliveries.ts';
+import {publishIntakeUpdate} from '../publishIntakeUpdate.ts';
 import {idParamsSchema} from '../schemas.ts';
 import {processDelivery} from './processDelivery.ts';
 
@@ -17,17 +18,18 @@ function isValidSignature(secret: string, content: Buffer, signature: string): b
 
 /** A mistyped secret would otherwise lose every order without a sign in the app. */
 async function recordSignatureResult(
-  {database}: ServerContext,
+  context: ServerContext,
   connection: ActiveConnection,
   isValid: boolean,
 ): Promise<void> {
   const wasValid = connection.signature_failed_at === null;
   if (isValid !== wasValid) {
-    await database
+    await context.database
       .updateTable('channel_connections')
       .set('signature_failed_at', isValid ? null : new Date().toISOString())
       .where('id', '=', connection.id)
       .execute();
+    publishIntakeUpdate(context, connection.business_id);
   }
 }
 
@@ -67,6 +69,6 @@ export const webhookRoute = defineRoute({
       topic: request.get('X-WC-Webhook-Topic') ?? '',
       body: content,
     });
-    await processDelivery(context, connection.business_id, deliveryId);
+    await processDelivery(context, connection, deliveryId);
   },
 });

@@ -1,5 +1,5 @@
 import {createHmac} from 'node:crypto';
-import {connectStore} from '../../channels/channelRequests.ts';
+import {connectStore, getIntakeStatus} from '../../channels/channelRequests.ts';
 import {createProduct, createTestBusiness} from '../../support/index.ts';
 import {
   ADMIN,
@@ -119,7 +119,17 @@ export const rows: PermissionRow[] = [
     },
   },
   buildMatchingRow('getOrdersToMatch', () => ({})),
-  buildMatchingRow('countOrdersToMatch', () => ({})),
+  buildMatchingRow('getIntakeStatus', () => ({})),
+  {
+    subject: 'dismissRejectedOrder',
+    allowed: MANAGERS,
+    namesRecord: true,
+    async arrange({server, business}) {
+      const store = await connectStore(server, business, 'api');
+      await store.sendOrder({currency: 'CHF'}).expect(400);
+      return {params: {id: (await getIntakeStatus(business)).rejected_orders[0]!.id}};
+    },
+  },
   buildMatchingRow('createUnmatchedProducts', () => ({body: {}})),
   buildMatchingRow(
     'matchProduct',

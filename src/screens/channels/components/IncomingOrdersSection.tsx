@@ -3,13 +3,17 @@ import {useState, type ReactElement} from 'react';
 
 import {RowGroup, SectionHeader, SettingsRow} from '../../../components';
 import {formatOrderNumber} from '../../../domain';
+import {useGetIntakeStatusQuery} from '../../../features/channels/intakeApi';
 import {selectFlaggedOrders} from '../../../features/channels/selectFlaggedOrders';
 import {formatCount, formatNumber, joinDetails} from '../../../formatting';
-import {useCountOrdersToMatchQuery} from '../../../services/generatedApi';
+import type {RejectedOrder} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
 import {selectIsOnline} from '../../../sync';
+import {FailingConnectionRow} from './FailingConnectionRow';
+import {RejectedOrderSheet} from './RejectedOrderSheet';
 
-const POLLING_INTERVAL_MS = 15_000;
+/** Covers a lost `intake:updated` event. */
+const POLLING_INTERVAL_MS = 60_000;
 const VISIBLE_ORDER_COUNT = 3;
 
 /** Home's list of the store orders that wait for a manager. */
@@ -19,27 +23,42 @@ export function IncomingOrdersSection(): ReactElement | null {
   const isOnline = useAppSelector(selectIsOnline);
   const flaggedOrders = useAppSelector(selectFlaggedOrders);
   const [isExpanded, setIsExpanded] = useState(false);
-  const {data} = useCountOrdersToMatchQuery(undefined, {
+  const [selectedOrder, setSelectedOrder] = useState<RejectedOrder>();
+  const {data} = useGetIntakeStatusQuery(undefined, {
     skip: !isFocused || !isOnline,
     pollingInterval: POLLING_INTERVAL_MS,
   });
-  const waitingCount = data?.order_count ?? 0;
-  if (waitingCount + flaggedOrders.length === 0) {
+  const waitingCount = data?.waiting_count ?? 0;
+  const rejectedOrders = data?.rejected_orders ?? [];
+  const failingConnections = data?.failing_connections ?? [];
+  const orderCount = rejectedOrders.length + flaggedOrders.length;
+  if (waitingCount + failingConnections.length + orderCount === 0) {
     return null;
   }
 
-  const visibleOrders = isExpanded ? flaggedOrders : flaggedOrders.slice(0, VISIBLE_ORDER_COUNT);
+  const visibleCount = isExpanded ? orderCount : VISIBLE_ORDER_COUNT;
+  const hasHiddenOrders = Math.max(rejectedOrders.length, flaggedOrders.length) > visibleCount;
   const expandAction = {
-    label: `See all ${formatNumber(flaggedOrders.length)}`,
+    label: `See all ${formatNumber(orderCount)}`,
     onPress: () => setIsExpanded(true),
   };
   return (
     <>
-      <SectionHeader
-        title="From your stores"
-        action={visibleOrders.length < flaggedOrders.length ? expandAction : undefined}
-      />
+      <SectionHeader title="From your stores" action={hasHiddenOrders ? expandAction : undefined} />
       <RowGroup>
+        {failingConnections.map(connection => (
+          <FailingConnectionRow key={connection.id} {...connection} />
+        ))}
+        {rejectedOrders.slice(0, visibleCount).map(order => (
+          <SettingsRow
+            key={order.id}
+            icon="alert-circle-outline"
+            tone="danger"
+            title={`Store order ${order.external_number} not accepted`}
+            subtitle={order.reason}
+            onPress={() => setSelectedOrder(order)}
+          />
+        ))}
         {waitingCount > 0 && (
           <SettingsRow
             icon="link-variant"
@@ -49,7 +68,7 @@ export function IncomingOrdersSection(): ReactElement | null {
             onPress={() => navigation.navigate('OrdersToMatch')}
           />
         )}
-        {visibleOrders.map(order => (
+        {flaggedOrders.slice(0, visibleCount).map(order => (
           <SettingsRow
             key={order.id}
             icon="alert-outline"
@@ -60,6 +79,9 @@ export function IncomingOrdersSection(): ReactElement | null {
           />
         ))}
       </RowGroup>
+      {selectedOrder && (
+        <RejectedOrderSheet order={selectedOrder} onClose={() => setSelectedOrder(undefined)} />
+      )}
     </>
   );
 }

@@ -1,10 +1,11 @@
 import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
-import {Button, ProductTile, RadioRow, Sheet, Text} from '../../../components';
+import {Button, RadioRow, Sheet, Text} from '../../../components';
 import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {suggestProductIds} from '../../../features/channels/suggestProductIds';
+import {ProductPhoto} from '../../../features/photos';
 import {joinDetails} from '../../../formatting';
 import type {UnmatchedProduct} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
@@ -59,7 +60,7 @@ export function MatchSheet({unmatched, actions, onClose}: MatchSheetProps): Reac
           <RadioRow
             title={product.name}
             subtitle={joinDetails(product.sku, formatMoney(product.price_cents))}
-            leading={<ProductTile name={product.name} />}
+            leading={<ProductPhoto productId={product.id} name={product.name} />}
             isChecked={product.id === productId}
             onPress={() => setProductId(product.id)}
           />

@@ -1,5 +1,5 @@
 import {useToast} from '../../../components';
-import {storeOrdersToMatch} from '../../../features/channels/ordersToMatch';
+import {storeOrdersToMatch} from '../../../features/channels/intakeApi';
 import {formatCount} from '../../../formatting';
 import {
   useCreateUnmatchedProductsMutation,

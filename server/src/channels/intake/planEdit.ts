@@ -1,15 +1,9 @@
 import {isDeepStrictEqual} from 'node:util';
-import {
-  isPackableStatus,
-  MAX_TEXT_LENGTH,
-  ORDER_FIELD_NAMES,
-  type Order,
-  type OrderFields,
-} from '../../domain/index.ts';
-import type {IncomingContent, StoreState} from './incomingOrder.ts';
-import {createPlan, joinLabels, type Plan} from './plan.ts';
+import {ORDER_FIELD_NAMES, type Order, type OrderFields} from '../../domain/index.ts';
+import type {IncomingContent} from './incomingOrder.ts';
+import {planAlert, type PartialPlan} from './partialPlan.ts';
+import {createPlan, joinLabels} from './plan.ts';
 import {getMatchKey, type ResolvedContent} from './resolveContent.ts';
-import {truncateText} from './text.ts';
 
 const FIELD_LABELS: Record<keyof OrderFields, string> = {
   channel: 'channel',
@@ -23,70 +17,6 @@ const FIELD_LABELS: Record<keyof OrderFields, string> = {
   discount_cents: 'total',
   tax_cents: 'total',
 };
-
-/** One part of the response to a delivery. */
-interface PartialPlan extends Plan {
-  alert?: string;
-}
-
-function planAlert(summary: string, details: string[] = []): PartialPlan {
-  return {...createPlan('updated', summary), alert: [summary, ...details].join('\n')};
-}
-
-/** Raises the parts' alerts as one, above any alert that no manager has dismissed yet. */
-export function mergePlans(order: Order, plans: PartialPlan[]): Plan {
-  const details = plans.map(plan => plan.detail);
-  const changes = plans.flatMap(plan => plan.changes);
-  const alerts = plans.flatMap(plan => plan.alert ?? []);
-  if (alerts.length > 0) {
-    const alert = truncateText(
-      [...alerts, order.alert].filter(Boolean).join('\n'),
-      MAX_TEXT_LENGTH,
-    );
-    details.push('Flagged for a manager.');
-    changes.push({payload: {type: 'order.raise_alert', order_id: order.id, alert}});
-  }
-  const outcome = plans.some(plan => plan.outcome === 'waiting') ? 'waiting' : 'updated';
-  return createPlan(
-    outcome,
-    details.join(' '),
-    changes,
-    plans.flatMap(plan => plan.warnings),
-  );
-}
-
-/** Plans the response to a store order that entered `state`, if it needs any. */
-export function planStateChange(order: Order, state: StoreState): PartialPlan | undefined {
-  const {id: order_id, version, status} = order;
-  if (status === 'cancelled') {
-    return state === 'open' ? planAlert('The store reopened this cancelled order.') : undefined;
-  }
-  if (state === 'cancelled' && status === 'new') {
-    return createPlan('updated', 'Cancelled in the store.', [
-      {
-        payload: {
-          type: 'order.transition',
-          order_id,
-          version,
-          to_status: 'cancelled',
-          reason: 'Cancelled in the store',
-        },
-      },
-    ]);
-  }
-  if (state === 'cancelled') {
-    return planAlert('The store cancelled this order.');
-  }
-  if (state === 'awaiting_payment') {
-    return planAlert('The store put this order on hold for payment.');
-  }
-  if (state === 'fulfilled' && (status === 'new' || isPackableStatus(status))) {
-    return planAlert('The store marked this order as fulfilled before it was packed.');
-  }
-  return state === 'open' && order.alert
-    ? planAlert('The store marked this order as ready again.')
-    : undefined;
-}
 
 function listLineValues({lines}: IncomingContent): unknown[] {
   return lines.map(line => [getMatchKey(line), line.qty, line.unit_price_cents]);
