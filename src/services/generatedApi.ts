@@ -251,11 +251,20 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    getIntakeStatus: build.query<GetIntakeStatusApiResponse, GetIntakeStatusApiArg>({
+      query: () => ({url: `/intake-status`}),
+    }),
+    dismissRejectedOrder: build.mutation<
+      DismissRejectedOrderApiResponse,
+      DismissRejectedOrderApiArg
+    >({
+      query: queryArg => ({
+        url: `/rejected-orders/${encodeURIComponent(String(queryArg.id))}`,
+        method: 'DELETE',
+      }),
+    }),
     getOrdersToMatch: build.query<GetOrdersToMatchApiResponse, GetOrdersToMatchApiArg>({
       query: () => ({url: `/orders-to-match`}),
-    }),
-    countOrdersToMatch: build.query<CountOrdersToMatchApiResponse, CountOrdersToMatchApiArg>({
-      query: () => ({url: `/orders-to-match/count`}),
     }),
     matchProduct: build.mutation<MatchProductApiResponse, MatchProductApiArg>({
       query: queryArg => ({url: `/orders-to-match/matches`, method: 'POST', body: queryArg.body}),
@@ -620,7 +629,7 @@ export type ImportProductsApiArg = {
   body: {
     dry_run?: 'true' | 'false';
     decimal_separator?: 'point' | 'comma';
-    /** JSON object of field to column header, or to null to leave the field out. Fields: name, sku, price, sale_price, stock, barcode, category, low_stock_threshold, shelf_location, is_stock_tracked, available, is_archived, alternate_barcodes, handle, option_1, option_2, option_3, row_type, parent_sku */
+    /** JSON object of field to column header, or to null to leave the field out. Fields: name, sku, price, sale_price, sale_starts_at, sale_ends_at, stock, barcode, category, low_stock_threshold, shelf_location, is_stock_tracked, inventory_tracker, available, is_archived, alternate_barcodes, handle, option_1, option_2, option_3, row_type, parent_sku */
     column_mapping?: string;
     update_stock?: 'true' | 'false';
     file: Blob;
@@ -632,7 +641,7 @@ export type ImportOrdersApiArg = {
   body: {
     dry_run?: 'true' | 'false';
     decimal_separator?: 'point' | 'comma';
-    /** JSON object of field to column header, or to null to leave the field out. Fields: order_number, product_name, sku, qty, unit_price, created_at, customer_name, billing_name, phone, billing_phone, address, address_2, city, region, postcode, country, note, variation, due_date, channel, shipping_method, delivery_fee, discount, tax, grand_total, currency, payment_status, payment_method, paid_at, status, shipped_at, cancelled_at, packrun_order_id */
+    /** JSON object of field to column header, or to null to leave the field out. Fields: order_number, product_name, sku, qty, unit_price, created_at, customer_name, last_name, billing_name, phone, billing_phone, address, address_2, city, region, postcode, country, note, variation, due_date, channel, shipping_method, delivery_fee, discount, tax, grand_total, currency, payment_status, payment_method, paid_at, status, shipped_at, cancelled_at, packrun_order_id */
     column_mapping?: string;
     date_order?: 'day_first' | 'month_first';
     channel?: 'in_store' | 'phone' | 'web' | 'marketplace' | 'other';
@@ -677,12 +686,14 @@ export type ReceiveWooCommerceWebhookApiArg = {
   id: string;
   body: Blob;
 };
+export type GetIntakeStatusApiResponse = /** status 200 OK */ IntakeStatus;
+export type GetIntakeStatusApiArg = void;
+export type DismissRejectedOrderApiResponse = unknown;
+export type DismissRejectedOrderApiArg = {
+  id: string;
+};
 export type GetOrdersToMatchApiResponse = /** status 200 OK */ OrdersToMatch;
 export type GetOrdersToMatchApiArg = void;
-export type CountOrdersToMatchApiResponse = /** status 200 OK */ {
-  order_count: number;
-};
-export type CountOrdersToMatchApiArg = void;
 export type MatchProductApiResponse = /** status 200 OK */ OrdersToMatch;
 export type MatchProductApiArg = {
   body: {
@@ -1485,12 +1496,15 @@ export type ImportField =
   | 'sku'
   | 'price'
   | 'sale_price'
+  | 'sale_starts_at'
+  | 'sale_ends_at'
   | 'stock'
   | 'barcode'
   | 'category'
   | 'low_stock_threshold'
   | 'shelf_location'
   | 'is_stock_tracked'
+  | 'inventory_tracker'
   | 'available'
   | 'is_archived'
   | 'alternate_barcodes'
@@ -1506,6 +1520,7 @@ export type ImportField =
   | 'unit_price'
   | 'created_at'
   | 'customer_name'
+  | 'last_name'
   | 'billing_name'
   | 'phone'
   | 'billing_phone'
@@ -1609,7 +1624,7 @@ export type ChannelOrder = {
   external_id: string;
   /** Defaults to external_id */
   external_number?: string | null;
-  status?: 'awaiting_payment' | 'open' | 'fulfilled' | 'cancelled';
+  status?: 'draft' | 'awaiting_payment' | 'open' | 'fulfilled' | 'cancelled';
   created_at?: string | null;
   /** An older version than the last is ignored */
   modified_at?: string | null;
@@ -1635,6 +1650,22 @@ export type ChannelOrder = {
   grand_total_cents?: number | null;
   payment_status?: 'unpaid' | 'paid' | 'refunded';
   payment_method?: 'cash' | 'card' | 'transfer' | 'online';
+};
+export type RejectedOrder = {
+  id: string;
+  connection_name: string;
+  external_number: string;
+  reason: string;
+};
+export type IntakeStatus = {
+  /** The orders that wait for a product to be matched */
+  waiting_count: number;
+  rejected_orders: RejectedOrder[];
+  /** The connections whose latest webhook had a wrong signature */
+  failing_connections: {
+    id: string;
+    name: string;
+  }[];
 };
 export type WaitingOrder = {
   id: string;
@@ -1753,10 +1784,11 @@ export const {
   useRevokeChannelConnectionMutation,
   useSendChannelOrderMutation,
   useReceiveWooCommerceWebhookMutation,
+  useGetIntakeStatusQuery,
+  useLazyGetIntakeStatusQuery,
+  useDismissRejectedOrderMutation,
   useGetOrdersToMatchQuery,
   useLazyGetOrdersToMatchQuery,
-  useCountOrdersToMatchQuery,
-  useLazyCountOrdersToMatchQuery,
   useMatchProductMutation,
   useCreateUnmatchedProductsMutation,
   useDiscardWaitingOrderMutation,

@@ -13,7 +13,7 @@ export interface ExportDefinition<Row> {
   /**
    * Selects the file's rows for a JSON array of those keys, in the same order. Each lookup is a
    * lateral subquery with a limit: for a business that is missing from the statistics, as after an
-   * import, a plain join scans all of its rows for each key.
+   * import, a plain join scans all of its rows for each page.
    */
   selectRows(scope: ExportScope, keysJson: string): RawBuilder<Row>;
   /** The value of each column, by header. */
