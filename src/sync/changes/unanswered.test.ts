@@ -1,4 +1,4 @@
-import {buildProduct, createTestStore, type TestStore} from '../../testing';
+import {buildProduct, createTestStore, flushPromises, type TestStore} from '../../testing';
 import {retryChanges, selectFailedChanges, selectProductById, selectUnsentCount} from '..';
 import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
 
@@ -84,5 +84,16 @@ describe('a change whose requests were all lost', () => {
     await queueAndFlush(app, buildReceipt(product));
 
     expect(getStock(app)).toBe(12);
+  });
+
+  it('is shown once after Retry when an event already contained it', async () => {
+    const app = await exhaustAttempts('request');
+    app.server.respondWithError('GET /sync', 'service_unavailable');
+    app.server.publishRecords({products: [{...product, stock: 11}]});
+    await flushPromises();
+
+    await retryOffline(app);
+
+    expect(getStock(app)).toBe(11);
   });
 });

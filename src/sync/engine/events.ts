@@ -1,6 +1,9 @@
 import type {Business, Order} from '../../domain';
 import {baseApi} from '../../services/baseApi';
-import {selectHasUnconfirmedChanges} from '../selectors/queueSelectors';
+import {
+  selectHasIndeterminateChanges,
+  selectHasUnconfirmedChanges,
+} from '../selectors/queueSelectors';
 import {
   recordsReceived,
   type RecordLists,
@@ -46,7 +49,10 @@ export function handleSocketEvent(
   }
   const state = getState();
   // The record may already contain a queued change whose result has not arrived.
-  const canMerge = !selectHasUnconfirmedChanges(state) && !loop.isDownloading();
+  const canMerge =
+    !selectHasUnconfirmedChanges(state) &&
+    !selectHasIndeterminateChanges(state) &&
+    !loop.isDownloading();
   const replacement = canMerge && getReplacement(state, name, payload);
   if (replacement) {
     dispatch(recordsReceived(replacement));
