@@ -381,6 +381,9 @@ const injectedRtkApi = api.injectEndpoints({
         method: 'DELETE',
       }),
     }),
+    listExpiredInvites: build.query<ListExpiredInvitesApiResponse, ListExpiredInvitesApiArg>({
+      query: () => ({url: `/invites/expired`}),
+    }),
     previewInvite: build.query<PreviewInviteApiResponse, PreviewInviteApiArg>({
       query: queryArg => ({
         url: `/invites/preview`,
@@ -875,6 +878,10 @@ export type RevokeInviteApiResponse = /** status 200 OK */ {
 export type RevokeInviteApiArg = {
   id: string;
 };
+export type ListExpiredInvitesApiResponse = /** status 200 OK */ {
+  member_ids: string[];
+};
+export type ListExpiredInvitesApiArg = void;
 export type PreviewInviteApiResponse = /** status 200 OK */ InviteSummary;
 export type PreviewInviteApiArg = {
   token: string;
@@ -1824,6 +1831,8 @@ export const {
   useLazyListTimeZonesQuery,
   useSendInviteMutation,
   useRevokeInviteMutation,
+  useListExpiredInvitesQuery,
+  useLazyListExpiredInvitesQuery,
   usePreviewInviteQuery,
   useLazyPreviewInviteQuery,
   useAcceptInviteMutation,
