@@ -63,6 +63,18 @@ defineScenes('driver', [
     steps: ({phone}) => phone.waitForText('No deliveries yet'),
   },
   {
+    name: 'home-offline',
+    role: 'driver',
+    data: 'empty',
+    async steps({phone, business}) {
+      await business.createOrder({status: 'out_for_delivery'});
+      await phone.pressButton('Delivered');
+      await phone.setOnline(false);
+      await phone.pressButton('Mark delivered');
+      await phone.waitForText('All delivered');
+    },
+  },
+  {
     name: 'alert',
     role: 'driver',
     data: 'empty',

@@ -1,4 +1,4 @@
-import {payOrder} from '../deliverySteps';
+import {openColumn, payOrder} from '../deliverySteps';
 import {openOrder, pressOrderMenuItem} from '../orderSteps';
 import {defineScenes, type SceneContext} from '../support';
 
@@ -53,6 +53,21 @@ defineScenes('payments', [
     async steps({phone}) {
       await phone.openDrawerItem('Cash in hand');
       await phone.waitForText('No hand-ins yet');
+    },
+  },
+  {
+    name: 'cash-offline',
+    ...NEW_BUSINESS,
+    async steps(context) {
+      const {phone} = context;
+      await createHandIns(context);
+      await openColumn(phone, 'Delivered');
+      await phone.waitForText(/86\.40$/);
+      await phone.setOnline(false);
+      await phone.pressButton(/^Cash in hand/);
+      await phone.pressButton(/^Receive cash/);
+      await phone.pressButton('Record hand-in');
+      await phone.waitForText('Pending');
     },
   },
   {
