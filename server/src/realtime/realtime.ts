@@ -5,6 +5,7 @@ import type {ServerContext} from '../context.ts';
 import {isForwardedCleartext} from '../http/isForwardedCleartext.ts';
 import {readAudit} from '../records/readRecords.ts';
 import {createAdapterPool} from './adapterPool.ts';
+import {createBatcher} from './batcher.ts';
 import {buildBroadcasts} from './buildBroadcasts.ts';
 import type {ChangedRecords} from './ChangedRecords.ts';
 import {handleConnections} from './connections.ts';
@@ -19,6 +20,7 @@ import {
 
 /** NOTIFY refuses 8,000 bytes, which the adapter's default threshold still lets through. */
 const NOTIFY_THRESHOLD_BYTES = 7_000;
+const RELAY_INTERVAL_MS = 20;
 /** Clients send only their handshake. */
 const MAX_CLIENT_MESSAGE_BYTES = 10_000;
 
@@ -60,12 +62,19 @@ export function createRealtime(
     }
   }
 
-  // One message to the other processes for all events, as each message costs a NOTIFY.
+  // Each message to the other processes costs a NOTIFY, which wakes a connection in every process.
+  const relay = createBatcher<Broadcast>(RELAY_INTERVAL_MS, broadcasts =>
+    io.serverSideEmit('broadcasts', broadcasts),
+  );
+
   function emitEverywhere(broadcasts: Broadcast[]): void {
-    if (broadcasts.length > 0) {
-      emitLocally(broadcasts);
-      io.serverSideEmit('broadcasts', broadcasts);
-    }
+    emitLocally(broadcasts);
+    relay.addItems(broadcasts);
+  }
+
+  function disconnectRooms(...rooms: string[]): void {
+    relay.flush();
+    io.in(rooms).disconnectSockets(true);
   }
 
   async function publishAudit(businessId: string, auditId: string): Promise<void> {
@@ -80,13 +89,14 @@ export function createRealtime(
         publishAudit(records.businessId, auditId).catch(logError);
       }
     },
-    disconnectMember: memberId => io.in(getMemberRoom(memberId)).disconnectSockets(true),
-    disconnectSession: sessionId => io.in(getSessionRoom(sessionId)).disconnectSockets(true),
+    disconnectMember: memberId => disconnectRooms(getMemberRoom(memberId)),
+    disconnectSession: sessionId => disconnectRooms(getSessionRoom(sessionId)),
     disconnectBusiness: businessId =>
-      io.in([getBusinessRoom(businessId), getDriversRoom(businessId)]).disconnectSockets(true),
+      disconnectRooms(getBusinessRoom(businessId), getDriversRoom(businessId)),
     attachTo: httpServer => void io.attach(httpServer),
     async stop() {
       await io.close();
+      relay.flush();
       // The pool serves queries in order, so this one ends after every queued NOTIFY.
       await adapterPool.query('select').catch(logError);
       await adapterPool.end();
