@@ -1,6 +1,7 @@
 import type pg from 'pg';
 import type {Logger} from 'pino';
 import type {ServerKeys} from './auth/keys.ts';
+import type {ChangeStateCache} from './changes/ChangeStateCache.ts';
 import type {WriteQueue} from './changes/writeQueue.ts';
 import type {ServerConfig} from './config.ts';
 import type {Database} from './database/database.ts';
@@ -20,4 +21,5 @@ export interface ServerContext {
   mailer: Mailer;
   realtime: Realtime;
   writeQueue: WriteQueue;
+  changeStates: ChangeStateCache;
 }

@@ -1,25 +1,21 @@
 import {once} from 'node:events';
-import {readFileSync} from 'node:fs';
-import http from 'node:http';
-import https from 'node:https';
 import type {AddressInfo} from 'node:net';
 import type {Logger} from 'pino';
 import {createServerKeys} from './auth/keys.ts';
+import {ChangeStateCache} from './changes/ChangeStateCache.ts';
 import {createWriteQueue} from './changes/writeQueue.ts';
 import type {ServerConfig} from './config.ts';
 import type {ServerContext} from './context.ts';
 import {createDatabase} from './database/database.ts';
 import {createPool} from './database/pool.ts';
 import {createApp} from './http/createApp.ts';
+import {createHttpServer} from './http/createHttpServer.ts';
 import {createJobQueue} from './jobs/jobQueue.ts';
 import {jobDefinitions} from './jobs/registry.ts';
 import {createLogger} from './logger.ts';
 import {createMailer} from './mail/mailer.ts';
 import {createRealtime} from './realtime/realtime.ts';
 import {routes} from './routes.ts';
-
-/** Longer than the app's 30-second pull interval and the 60-second idle timeout of most proxies. */
-const KEEP_ALIVE_TIMEOUT_MS = 65_000;
 
 export interface RunningServer {
   context: ServerContext;
@@ -28,23 +24,11 @@ export interface RunningServer {
   stop(): Promise<void>;
 }
 
-function createHttpServer({TLS_CERT_FILE, TLS_KEY_FILE}: ServerConfig): http.Server {
-  const options = {keepAliveTimeout: KEEP_ALIVE_TIMEOUT_MS};
-  return TLS_CERT_FILE && TLS_KEY_FILE
-    ? https.createServer({
-        ...options,
-        cert: readFileSync(TLS_CERT_FILE),
-        key: readFileSync(TLS_KEY_FILE),
-      })
-    : http.createServer(options);
-}
-
 /** Starts the API and the job workers. The database must be migrated. */
 export async function startServer(
   config: ServerConfig,
   logger: Logger = createLogger(config.LOG_LEVEL),
 ): Promise<RunningServer> {
-  const httpServer = createHttpServer(config);
   const keys = await createServerKeys(config.JWT_SECRET);
   const pool = createPool(config.DATABASE_URL, config.DATABASE_POOL_SIZE);
   const database = createDatabase(pool);
@@ -62,10 +46,11 @@ export async function startServer(
     mailer,
     realtime,
     writeQueue,
+    changeStates: new ChangeStateCache(),
   };
 
+  const httpServer = createHttpServer(config, createApp(context, routes));
   await jobs.start(context, jobDefinitions);
-  httpServer.on('request', createApp(context, routes));
   realtime.attachTo(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const {port} = httpServer.address() as AddressInfo;

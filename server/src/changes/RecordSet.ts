@@ -13,9 +13,9 @@ import {
   type Product,
   type RecordReader,
 } from '../domain/index.ts';
+import type {RecordKeys} from './recordKeys.ts';
 
 export interface LoadedRecords {
-  last_order_number: number;
   orders: Order[];
   products: Product[];
   members: Member[];
@@ -31,31 +31,41 @@ export interface ResultRecords {
   member?: Member;
 }
 
-function indexById<Item extends {id: string}>(items: Item[]): Map<string, Item> {
-  return new Map(items.map(item => [item.id, item]));
-}
-
 /** The loaded records of a business. Each applied change updates them for the next one. */
 export class RecordSet implements RecordReader {
-  lastOrderNumber: number;
-  private readonly orders: Map<string, Order>;
-  private readonly products: Map<string, Product>;
-  private readonly members: Map<string, Member>;
-  private readonly audits: Map<string, Audit>;
-  private readonly shelfQtyByProductId: Map<string, number>;
+  private readonly orders = new Map<string, Order>();
+  private readonly products = new Map<string, Product>();
+  private readonly members = new Map<string, Member>();
+  private readonly audits = new Map<string, Audit>();
+  private shelfQtyByProductId = new Map<string, number>();
   private readonly productsBySku = new Map<string, Product | undefined>();
   private readonly productsByBarcode = new Map<string, Product | undefined>();
 
-  constructor(records: LoadedRecords) {
-    this.lastOrderNumber = records.last_order_number;
-    this.orders = indexById(records.orders);
-    this.products = indexById(records.products);
-    this.members = indexById(records.members);
-    this.audits = indexById(records.audits);
-    this.shelfQtyByProductId = records.shelfQtyByProductId;
-    for (const product of this.products.values()) {
+  constructor(public lastOrderNumber: number) {}
+
+  addRecords({orders, products, members, audits, shelfQtyByProductId}: LoadedRecords): void {
+    orders.forEach(order => this.orders.set(order.id, order));
+    members.forEach(member => this.members.set(member.id, member));
+    audits.forEach(audit => this.audits.set(audit.id, audit));
+    this.shelfQtyByProductId = shelfQtyByProductId;
+    for (const product of products) {
+      this.products.set(product.id, product);
       this.setCodeOwner(product, product);
     }
+  }
+
+  /** False also for a record that does not exist, which only the database can tell. */
+  hasRecords(keys: RecordKeys): boolean {
+    const hasLineProducts = (orderId: string): boolean | undefined =>
+      this.orders.get(orderId)?.lines.every(line => this.products.has(line.product_id));
+    return (
+      [...keys.orderIds].every(id => this.orders.has(id)) &&
+      [...keys.stockOrderIds].every(hasLineProducts) &&
+      [...keys.productIds].every(id => this.products.has(id)) &&
+      [...keys.memberIds].every(id => this.members.has(id)) &&
+      [...keys.skuKeys].every(key => this.findProductBySku(key)) &&
+      [...keys.barcodeKeys].every(key => this.findProductByBarcode(key))
+    );
   }
 
   getOrder(orderId: string): Order | undefined {

@@ -2,6 +2,7 @@ import type {Insertable} from 'kysely';
 import type {Database} from '../database/database.ts';
 import type {DB} from '../database/generatedSchema.ts';
 import {executePrepared} from '../database/preparedStatements.ts';
+import type {BusinessCounters} from './types.ts';
 
 /** The primary key, after business_id, of each table whose rows can be replaced or deleted. */
 const KEY_COLUMNS = {
@@ -20,13 +21,6 @@ type AnyRow = Record<string, unknown>;
 type JsonColumn = 'resets' | 'error';
 type Row<Table extends keyof DB> = Omit<Insertable<DB[Table]>, 'business_id' | JsonColumn> &
   Record<JsonColumn & keyof DB[Table], unknown>;
-
-export interface BusinessCounters {
-  /** The write happens only if businesses.sync_version still has this value. */
-  expectedSyncVersion: number;
-  syncVersion: number;
-  lastOrderNumber: number;
-}
 
 interface TableWrite {
   operation: 'insert' | 'upsert' | 'delete';
@@ -57,6 +51,25 @@ function buildWriteSql({operation, table, rows}: TableWrite, parameter: string):
   return `${insert} on conflict (business_id, ${keyColumns.join()}) do update set ${assignments.join()}`;
 }
 
+const statementsByWriteNames = new Map<string, string>();
+
+function getWriteName({operation, table}: TableWrite): string {
+  return `${operation}_${table}`;
+}
+
+function getStatement(writes: TableWrite[]): string {
+  const writeNames = writes.map(getWriteName).join();
+  // Updating the business row first locks it, so sync_version order equals commit order.
+  const statement =
+    statementsByWriteNames.get(writeNames) ??
+    `with business as (update businesses set sync_version = $3, last_order_number = $4
+      where id = $1 and xmin = $2 returning id, xmin)
+    ${writes.map((write, index) => `, ${getWriteName(write)} as (${buildWriteSql(write, `$${index + 5}`)})`).join('')}
+    select xmin from business`;
+  statementsByWriteNames.set(writeNames, statement);
+  return statement;
+}
+
 /** Collects row writes for one business and saves them in one statement. */
 export class RowBatch {
   private readonly insertedRows: [keyof DB, AnyRow][] = [];
@@ -79,35 +92,24 @@ export class RowBatch {
     this.setKeyedWrite('delete', table, key);
   }
 
-  /** Returns false, having written nothing, when another write to the business came first. */
+  /**
+   * Saves the rows and `counters`, and returns the counters with their new row_version. Returns
+   * undefined, having written nothing, when the business no longer has `counters.row_version`.
+   */
   async saveRows(
     database: Database,
     businessId: string,
     counters: BusinessCounters,
-  ): Promise<boolean> {
-    const values: unknown[] = [
+  ): Promise<BusinessCounters | undefined> {
+    const writes = this.groupWrites();
+    const [row] = await executePrepared<{xmin: string}>(database, getStatement(writes), [
       businessId,
-      counters.expectedSyncVersion,
-      counters.syncVersion,
-      counters.lastOrderNumber,
-    ];
-    // Updating the business row first locks it, so sync_version order equals commit order.
-    const clauses = [
-      `business as (update businesses set sync_version = $3, last_order_number = $4
-        where id = $1 and sync_version = $2 returning id)`,
-    ];
-    for (const write of this.groupWrites()) {
-      values.push(JSON.stringify(write.rows));
-      clauses.push(
-        `${write.operation}_${write.table} as (${buildWriteSql(write, `$${values.length}`)})`,
-      );
-    }
-    const rows = await executePrepared(
-      database,
-      `with ${clauses.join()} select id from business`,
-      values,
-    );
-    return rows.length > 0;
+      counters.row_version,
+      counters.sync_version,
+      counters.last_order_number,
+      ...writes.map(write => JSON.stringify(write.rows)),
+    ]);
+    return row && {...counters, row_version: row.xmin};
   }
 
   private setKeyedWrite(operation: 'upsert' | 'delete', table: KeyedTable, row: AnyRow): void {
@@ -115,7 +117,7 @@ export class RowBatch {
     this.keyedWrites.set([table, ...keyValues].join(), [operation, table, row]);
   }
 
-  private groupWrites(): Iterable<TableWrite> {
+  private groupWrites(): TableWrite[] {
     const writes = new Map<string, TableWrite>();
     function addRow(operation: TableWrite['operation'], table: keyof DB, row: AnyRow): void {
       const write = writes.get(operation + table) ?? {operation, table, rows: []};
@@ -124,6 +126,6 @@ export class RowBatch {
     }
     this.keyedWrites.forEach(([operation, table, row]) => addRow(operation, table, row));
     this.insertedRows.forEach(([table, row]) => addRow('insert', table, row));
-    return writes.values();
+    return [...writes.values()];
   }
 }

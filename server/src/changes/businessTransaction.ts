@@ -6,7 +6,8 @@ import {ChangedRecords} from '../realtime/ChangedRecords.ts';
 import {createBusinessDeletedError} from '../records/readRecords.ts';
 import {applyChange} from './applyChange.ts';
 import {addChangeRows} from './changeRows.ts';
-import {loadChangeState} from './loadChangeState.ts';
+import {ChangeState} from './ChangeState.ts';
+import {loadStateRows} from './loadStateRows.ts';
 import type {ResultRecords} from './RecordSet.ts';
 import {RowBatch} from './RowBatch.ts';
 import type {TimedPayload} from './types.ts';
@@ -54,7 +55,7 @@ export async function applyPayloads(
   actor: Actor,
   timedPayloads: TimedPayload[],
 ): Promise<(ResultRecords | DomainError)[]> {
-  const {records} = await loadChangeState(database, actor, timedPayloads);
+  const {counters, records} = new ChangeState(await loadStateRows(database, actor, timedPayloads));
   const batch = new RowBatch();
   const results = timedPayloads.map(({payload, at}) => {
     const change = applyChange(payload, {actor, change_id: randomUUID(), at, records}, syncVersion);
@@ -66,9 +67,8 @@ export async function applyPayloads(
     return change.records;
   });
   await batch.saveRows(database, businessId, {
-    expectedSyncVersion: syncVersion,
-    syncVersion,
-    lastOrderNumber: records.lastOrderNumber,
+    ...counters,
+    last_order_number: records.lastOrderNumber,
   });
   return results;
 }

@@ -1,10 +1,10 @@
 import type {MemberAuth} from '../auth/authenticate.ts';
 import type {ServerContext} from '../context.ts';
-import type {Database} from '../database/database.ts';
+import {isUniqueViolation} from '../database/errors.ts';
 import {DomainError, type ChangePayload} from '../domain/index.ts';
 import {applyChange} from './applyChange.ts';
 import {addChangeRows} from './changeRows.ts';
-import {loadChangeState, type ChangeState} from './loadChangeState.ts';
+import type {ChangeState} from './ChangeState.ts';
 import {RowBatch} from './RowBatch.ts';
 import type {AppliedChange, StoredResult} from './types.ts';
 
@@ -22,12 +22,20 @@ export interface ChangeOutcome {
   appliedChange?: AppliedChange;
 }
 
+interface Attempt extends ChangeOutcome {
+  /** The state after the change. */
+  state: ChangeState;
+}
+
+type AttemptContext = Pick<ServerContext, 'database' | 'changeStates'>;
+
 function decideRequest(
   auth: MemberAuth,
   request: ChangeRequest,
-  {records, results, syncVersion}: ChangeState,
+  state: ChangeState,
 ): AppliedChange | DomainError {
   const {id, payload, at, depends_on_change_id} = request;
+  const {records, counters} = state;
   // The member is read again with the records, as a role can change in the middle of a batch.
   const member = records.getMember(auth.member_id);
   if (member?.status !== 'active') {
@@ -36,40 +44,46 @@ function decideRequest(
   if (payload instanceof DomainError) {
     return payload;
   }
-  if (
-    depends_on_change_id &&
-    !results.some(result => result.change_id === depends_on_change_id && !result.error)
-  ) {
+  if (depends_on_change_id && state.getResult(member.id, depends_on_change_id)?.error !== null) {
     return new DomainError(
       'dependency_failed',
       `depends_on_change_id ${depends_on_change_id} was not applied`,
     );
   }
   const actor = {business_id: auth.business_id, member_id: member.id, role: member.role};
-  return applyChange(payload, {actor, change_id: id, at, records}, syncVersion + 1);
+  return applyChange(payload, {actor, change_id: id, at, records}, counters.sync_version + 1);
 }
 
-/** Reads, decides and writes. Returns undefined if another write committed after the read. */
+/** A cached state can lack the stored result of a repeated change, which a new read will find. */
+function ignoreRepeatedChange(error: unknown): undefined {
+  if (!isUniqueViolation(error, 'change_results_pkey')) {
+    throw error;
+  }
+}
+
+/** Decides and writes. Returns undefined if the state that it decided on was outdated. */
 async function attemptChange(
-  database: Database,
+  {database, changeStates}: AttemptContext,
   auth: MemberAuth,
   request: ChangeRequest,
-): Promise<ChangeOutcome | undefined> {
+): Promise<Attempt | undefined> {
   const {id, payload, at, depends_on_change_id} = request;
-  const state = await loadChangeState(
-    database,
-    auth,
-    payload instanceof DomainError ? [] : [{payload, at}],
-    depends_on_change_id ? [id, depends_on_change_id] : [id],
-  );
-  const storedResult = state.results.find(result => result.change_id === id);
+  const state = await changeStates.takeState(database, {
+    actor: auth,
+    timedPayloads: payload instanceof DomainError ? [] : [{payload, at}],
+    changeId: id,
+    dependencyIds: depends_on_change_id ? [depends_on_change_id] : [],
+  });
+  const storedResult = state.getResult(auth.member_id, id);
   if (storedResult) {
-    return {result: storedResult};
+    return {state, result: storedResult};
   }
 
   const decision = decideRequest(auth, request, state);
-  const outcome: ChangeOutcome = {
-    result: {change_id: id, sync_version: state.syncVersion + 1, error: null},
+  const sync_version = state.counters.sync_version + 1;
+  const outcome: Attempt = {
+    state,
+    result: {member_id: auth.member_id, change_id: id, sync_version, error: null},
   };
   const batch = new RowBatch();
   if (decision instanceof DomainError) {
@@ -82,20 +96,28 @@ async function attemptChange(
     outcome.appliedChange = decision;
     addChangeRows(batch, decision);
   }
-  batch.insertRow('change_results', {...outcome.result, member_id: auth.member_id});
-  const isSaved = await batch.saveRows(database, auth.business_id, {
-    expectedSyncVersion: state.syncVersion,
-    syncVersion: outcome.result.sync_version,
-    lastOrderNumber: state.records.lastOrderNumber,
-  });
-  return isSaved ? outcome : undefined;
+  batch.insertRow('change_results', outcome.result);
+  const counters = {
+    row_version: state.counters.row_version,
+    sync_version,
+    last_order_number: state.records.lastOrderNumber,
+  };
+  const savedCounters = await batch
+    .saveRows(database, auth.business_id, counters)
+    .catch(ignoreRepeatedChange);
+  if (!savedCounters) {
+    return undefined;
+  }
+  state.counters = savedCounters;
+  state.addResult(outcome.result);
+  return outcome;
 }
 
 function executeUnderLock(
-  database: Database,
+  {database, changeStates}: AttemptContext,
   auth: MemberAuth,
   request: ChangeRequest,
-): Promise<ChangeOutcome> {
+): Promise<Attempt> {
   return database.transaction().execute(async transaction => {
     await transaction
       .selectFrom('businesses')
@@ -103,28 +125,30 @@ function executeUnderLock(
       .where('id', '=', auth.business_id)
       .forNoKeyUpdate()
       .execute();
-    const outcome = await attemptChange(transaction, auth, request);
-    if (!outcome) {
-      throw new Error(`sync_version of business ${auth.business_id} changed under its row lock`);
+    const attempt = await attemptChange({database: transaction, changeStates}, auth, request);
+    if (!attempt) {
+      throw new Error(`Business ${auth.business_id} changed under its row lock`);
     }
-    return outcome;
+    return attempt;
   });
 }
 
 /**
  * Applies or rejects one change exactly once, and commits the result with its effects.
  *
- * The first attempt is optimistic and takes two statements. Its write requires the sync_version that
- * it read, so it fails if another process wrote in between; the second attempt locks first.
+ * The first attempt is optimistic: one write, after one read unless the state is cached. It fails
+ * if the business was written since that state. The second attempt locks first, and then reads.
  */
 export function executeChange(
-  {database, writeQueue}: ServerContext,
+  context: ServerContext,
   auth: MemberAuth,
   request: ChangeRequest,
 ): Promise<ChangeOutcome> {
-  return writeQueue.runWrite(
-    auth.business_id,
-    async () =>
-      (await attemptChange(database, auth, request)) ?? executeUnderLock(database, auth, request),
-  );
+  return context.writeQueue.runWrite(auth.business_id, async () => {
+    const {state, result, appliedChange} =
+      (await attemptChange(context, auth, request)) ??
+      (await executeUnderLock(context, auth, request));
+    context.changeStates.storeState(auth.business_id, state);
+    return {result, appliedChange};
+  });
 }

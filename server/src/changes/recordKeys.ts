@@ -5,8 +5,6 @@ export interface RecordKeys {
   orderIds: Set<string>;
   /** Orders for which the product of every line is needed. */
   stockOrderIds: Set<string>;
-  /** Single lines whose product is needed. */
-  lineIds: Set<string>;
   productIds: Set<string>;
   skuKeys: Set<string>;
   barcodeKeys: Set<string>;
@@ -45,11 +43,9 @@ function addPayloadKeys(keys: RecordKeys, payload: ChangePayload): void {
       break;
     case 'order.transition':
     case 'order.return':
+    case 'order.pack':
     case 'order.unpack':
       keys.stockOrderIds.add(payload.order_id);
-      break;
-    case 'order.pack':
-      keys.lineIds.add(payload.line_id);
       break;
     default:
   }
@@ -59,7 +55,6 @@ export function collectRecordKeys(payloads: ChangePayload[]): RecordKeys {
   const keys: RecordKeys = {
     orderIds: new Set(),
     stockOrderIds: new Set(),
-    lineIds: new Set(),
     productIds: new Set(),
     skuKeys: new Set(),
     barcodeKeys: new Set(),

@@ -20,7 +20,15 @@ export interface ChangeError {
   details?: ErrorDetails;
 }
 
+export interface BusinessCounters {
+  /** The business row's xmin, which every write to the business and every restore changes. */
+  row_version: string;
+  sync_version: number;
+  last_order_number: number;
+}
+
 export interface StoredResult {
+  member_id: string;
   change_id: string;
   sync_version: number;
   /** Null when the change was applied. */

@@ -1,3 +1,4 @@
+import {setImmediate} from 'node:timers/promises';
 import pLimit, {type LimitFunction} from 'p-limit';
 
 /**
@@ -11,10 +12,13 @@ export interface WriteQueue {
 export function createWriteQueue(): WriteQueue {
   const limitersByBusinessId = new Map<string, LimitFunction>();
   return {
-    runWrite(businessId, write) {
+    async runWrite(businessId, write) {
       const limiter = limitersByBusinessId.get(businessId) ?? pLimit(1);
       limitersByBusinessId.set(businessId, limiter);
-      return limiter(write);
+      const result = await limiter(write);
+      // Sends the next write first, so that PostgreSQL works on it while this caller responds.
+      await setImmediate();
+      return result;
     },
   };
 }

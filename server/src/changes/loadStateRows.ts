@@ -5,20 +5,16 @@ import type {Actor} from '../domain/index.ts';
 import {createBusinessDeletedError} from '../records/readRecords.ts';
 import {selectMembers, selectOrders, selectProducts} from '../records/selectRecords.ts';
 import {collectRecordKeys} from './recordKeys.ts';
-import {RecordSet, type LoadedRecords} from './RecordSet.ts';
-import type {StoredResult, TimedPayload} from './types.ts';
+import type {LoadedRecords} from './RecordSet.ts';
+import type {BusinessCounters, StoredResult, TimedPayload} from './types.ts';
 
-export interface ChangeState {
-  /** businesses.sync_version when loading began. */
-  syncVersion: number;
+export interface StateRows extends LoadedRecords {
+  /** The counters when loading began. */
+  counters: BusinessCounters;
   results: StoredResult[];
-  records: RecordSet;
 }
 
-type StateRow = Pick<LoadedRecords, 'last_order_number' | 'orders' | 'products' | 'members'> & {
-  sync_version: number;
-  results: StoredResult[];
-};
+type StatementRow = Omit<StateRows, 'audits' | 'shelfQtyByProductId'>;
 
 /**
  * Runs `lookup` once for each `key` of `keySource`. The limit keeps the planner from turning the
@@ -44,51 +40,50 @@ function buildStatement(database: Database): string {
     );
   const results = buildLookupSql(
     buildUnnestSql('$3::uuid[]'),
-    `select change_id, sync_version, error from change_results
+    `select member_id, change_id, sync_version, error from change_results
       where business_id = $1 and member_id = $2 and change_id = key`,
   );
   const productIds = [
-    buildUnnestSql('$8::uuid[]'),
+    buildUnnestSql('$7::uuid[]'),
     `select unnest(array(
-      select product_id from order_lines
-      where business_id = $1 and order_id = key and (key = any($6::uuid[]) or id = any($7::uuid[]))
-    )) from (${buildUnnestSql('$5::uuid[]')}) keys (key)`,
+      select product_id from order_lines where business_id = $1 and order_id = key
+    )) from (${buildUnnestSql('$6::uuid[]')}) keys (key)`,
     buildLookupSql(
-      buildUnnestSql('$9::text[]'),
+      buildUnnestSql('$8::text[]'),
       'select id from products where business_id = $1 and sku_key = key',
     ),
     buildLookupSql(
-      buildUnnestSql('$10::text[]'),
+      buildUnnestSql('$9::text[]'),
       'select product_id from product_barcodes where business_id = $1 and barcode_key = key',
     ),
   ].join(' union ');
-  return `select sync_version, last_order_number,
+  return `select to_json(counters) as counters,
       ${buildJsonArraySql(results)} as results,
       ${selectById(selectMembers(database), buildUnnestSql('$4::uuid[]'))} as members,
       ${selectById(selectOrders(database), buildUnnestSql('$5::uuid[]'))} as orders,
       ${selectById(selectProducts(database), productIds)} as products
-    from businesses where id = $1`;
+    from (select xmin as row_version, sync_version, last_order_number
+      from businesses where id = $1) counters`;
 }
 
 let statement: string | undefined;
 
 /** Loads the records that the payloads need, the actor's member, and their results for changeIds. */
-export async function loadChangeState(
+export async function loadStateRows(
   database: Database,
   actor: Actor,
   timedPayloads: TimedPayload[],
   changeIds: string[] = [],
-): Promise<ChangeState> {
+): Promise<StateRows> {
   const keys = collectRecordKeys(timedPayloads.map(({payload}) => payload));
   statement ??= buildStatement(database);
-  const [row] = await executePrepared<StateRow>(database, statement, [
+  const [row] = await executePrepared<StatementRow>(database, statement, [
     actor.business_id,
     actor.member_id,
     changeIds,
     [actor.member_id, ...keys.memberIds],
     [...keys.orderIds],
     [...keys.stockOrderIds],
-    [...keys.lineIds],
     [...keys.productIds],
     [...keys.skuKeys],
     [...keys.barcodeKeys],
@@ -97,13 +92,5 @@ export async function loadChangeState(
     throw createBusinessDeletedError();
   }
   const auditState = await loadAuditState(database, actor.business_id, timedPayloads);
-  return {
-    syncVersion: row.sync_version,
-    results: row.results,
-    records: new RecordSet({
-      ...row,
-      ...auditState,
-      products: row.products.concat(auditState.products),
-    }),
-  };
+  return {...row, ...auditState, products: row.products.concat(auditState.products)};
 }
