@@ -16,6 +16,7 @@ export type {ConnectionState, SyncStatus} from './state/statusSlice';
 export {changeFailed, orderAssigned} from './state/syncActions';
 export {createIndexSelector} from './tables/createIndexSelector';
 export {createListSelector} from './tables/createListSelector';
+export {createSumSelector} from './tables/createSumSelector';
 export {memoizeByRecord} from './tables/memoizeByRecord';
 export type {RecordTable} from './tables/recordTable';
 export {compareText} from './tables/sortedList';

@@ -1,3 +1,4 @@
+import {RecordTable} from '../../sync/tables/recordTable';
 import {buildOrder} from '../../testing/factories';
 import {filterOrders, type OrderFilter} from './orderFilter';
 import {buildHistoryQuery} from './orderHistory';
@@ -39,7 +40,7 @@ test.each<OrderFilter>([
 });
 
 test("adds an order to the sales of its day in the business's time zone", () => {
-  const days = computeDailyTotals([order], AUCKLAND);
+  const days = computeDailyTotals(new RecordTable<typeof order>().update([order]), AUCKLAND);
 
   expect(days.map(day => day.salesCents)).toEqual([0, 0, 0, 0, 0, 0, 1000]);
 });

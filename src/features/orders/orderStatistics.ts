@@ -1,3 +1,4 @@
+import {createSelector, lruMemoize} from '@reduxjs/toolkit';
 import {
   addDays,
   getDayStart,
@@ -6,7 +7,9 @@ import {
   type Order,
   type OrderLine,
   type OrderStatus,
+  type UtcOffset,
 } from '../../domain';
+import {createSumSelector, type RecordTable} from '../../sync';
 import type {BusinessCalendar} from './orderFilter';
 
 /** Must not exceed CLOSED_RECORD_RETENTION_DAYS, beyond which the cache lacks closed orders. */
@@ -21,36 +24,44 @@ export function countUnits(lines: readonly Pick<OrderLine, 'qty'>[]): number {
   return sumBy(lines, line => line.qty);
 }
 
-/** Counts every open order whatever its date, and the orders closed today. */
+const selectTable = (orders: RecordTable<Order>) => orders;
+
+const getStatusCountsSelector = lruMemoize((today: string, utcOffsets: UtcOffset[]) => {
+  const todayStart = getDayStart(today, utcOffsets);
+  const getCountedStatus = ({status, closed_at}: Order) =>
+    !isClosedStatus(status) || (closed_at ?? '') >= todayStart ? status : undefined;
+  return createSumSelector(selectTable, getCountedStatus, () => 1);
+});
+
+const getDailyTotalsSelector = lruMemoize((today: string, utcOffsets: UtcOffset[]) => {
+  const dayStarts = Array.from({length: TREND_DAY_COUNT}, (_, age) =>
+    getDayStart(addDays(today, -age), utcOffsets),
+  );
+  const findDayStart = (order: Order) => dayStarts.find(start => order.created_at >= start);
+  return createSelector(
+    [
+      createSumSelector(selectTable, findDayStart, order => order.sales_cents),
+      createSumSelector(selectTable, findDayStart, () => 1),
+    ],
+    (sales, counts) =>
+      dayStarts
+        .map(start => ({salesCents: sales[start] ?? 0, orderCount: counts[start] ?? 0}))
+        .reverse(),
+  );
+});
+
+/** Counts every open order whatever its date, and the orders closed today. Memoised. */
 export function countOrdersByStatus(
-  orders: Order[],
+  orders: RecordTable<Order>,
   {today, utcOffsets}: BusinessCalendar,
 ): Partial<Record<OrderStatus, number>> {
-  const todayStart = getDayStart(today, utcOffsets);
-  const counts: Partial<Record<OrderStatus, number>> = {};
-  for (const {status, closed_at} of orders) {
-    if (!isClosedStatus(status) || (closed_at ?? '') >= todayStart) {
-      counts[status] = (counts[status] ?? 0) + 1;
-    }
-  }
-  return counts;
+  return getStatusCountsSelector(today, utcOffsets)(orders);
 }
 
-/** Totals the orders created on each recent day, oldest first and ending with today. */
+/** Totals the orders created on each recent day, oldest first and ending with today. Memoised. */
 export function computeDailyTotals(
-  orders: Order[],
+  orders: RecordTable<Order>,
   {today, utcOffsets}: BusinessCalendar,
 ): DayTotals[] {
-  const days = Array.from({length: TREND_DAY_COUNT}, (_, age) => ({
-    start: getDayStart(addDays(today, -age), utcOffsets),
-    totals: {salesCents: 0, orderCount: 0},
-  }));
-  for (const order of orders) {
-    const day = days.find(({start}) => order.created_at >= start);
-    if (day) {
-      day.totals.salesCents += order.sales_cents;
-      day.totals.orderCount += 1;
-    }
-  }
-  return days.map(day => day.totals).reverse();
+  return getDailyTotalsSelector(today, utcOffsets)(orders);
 }

@@ -1,20 +1,18 @@
 import {useNavigation} from '@react-navigation/native';
-import {useMemo, type ReactElement} from 'react';
+import type {ReactElement} from 'react';
 import {Row, StatCard} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {computeDailyTotals} from '../../../features/orders/orderStatistics';
 import {formatNumber} from '../../../formatting';
 import {navigateToTab} from '../../../navigation/navigateToTab';
 import {useAppSelector} from '../../../store';
-import {selectOrders} from '../../../sync';
+import {selectOrderTable} from '../../../sync';
 
 export function SalesSection(): ReactElement {
   const navigation = useNavigation();
   const {today, utcOffsets, formatMoney} = useFormatter();
-  const orders = useAppSelector(selectOrders);
-  const days = useMemo(
-    () => computeDailyTotals(orders, {today, utcOffsets}),
-    [orders, today, utcOffsets],
+  const days = useAppSelector(state =>
+    computeDailyTotals(selectOrderTable(state), {today, utcOffsets}),
   );
   const {salesCents = 0, orderCount = 0} = days[days.length - 1] ?? {};
 
