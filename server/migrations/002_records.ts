@@ -116,6 +116,8 @@ export async function up(database: Kysely<unknown>): Promise<void> {
     -- Every search scans the pending list, so it is kept small.
     create index on orders using gin (search_text gin_trgm_ops)
       with (gin_pending_list_limit = 256);
+    -- With the default sample, the planner takes some rare names for common and skips that index.
+    alter table orders alter search_text set statistics 1000;
 
     create table order_lines (
       business_id uuid not null,
@@ -270,5 +272,7 @@ export async function up(database: Kysely<unknown>): Promise<void> {
       created_at timestamptz not null default now(),
       payload bytea
     );
+    -- A row lives for a minute at most, so compressing it only costs time.
+    alter table socket_io_attachments alter payload set storage external;
   `.execute(database);
 }
