@@ -68,6 +68,7 @@ export async function addInitialRecords(
   await sendChanges(changes);
   // Only a sales channel raises alerts.
   await queryRows(
-    `update orders set alert = 'Edited in the store' where business_id = $1 and number = 1`,
+    `with business as (update businesses set sync_version = sync_version + 1 where id = $1)
+    update orders set alert = 'Edited in the store' where business_id = $1 and number = 1`,
   );
 }
