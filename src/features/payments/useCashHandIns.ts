@@ -48,6 +48,6 @@ export function useCashHandIns(): CashHandIns {
   return {
     handIns: [...pendingHandIns, ...pages.flatMap(page => page.hand_ins)],
     historyStatus: getHistoryStatus(history, isOnline),
-    loadMore: () => void (history.currentData ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => (history.currentData ? history.fetchNextPage() : history.refetch()),
   };
 }

@@ -4,7 +4,6 @@ import {formatOrderNumber, type Order} from '../../../domain';
 import {ParcelRow} from '../ParcelRow';
 import {usePickUp} from './usePickUp';
 
-/** Key these rows by index: the next order then takes over the button, which ignores a double tap. */
 export function PickUpRow({order}: {order: Order}): ReactElement {
   const pickUpOrder = usePickUp();
   return (
@@ -16,7 +15,7 @@ export function PickUpRow({order}: {order: Order}): ReactElement {
           accessibilityLabel={`Picked up ${formatOrderNumber(order)}`}
           variant="secondary"
           size="small"
-          onPress={() => void pickUpOrder(order)}
+          onPress={() => pickUpOrder(order)}
         />
       }
     />
