@@ -5,6 +5,8 @@ const hermesRules = require('./scripts/eslint/hermesRules');
 const importRules = require('./scripts/eslint/importRules');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'jest.setup.js'];
+// The React Native configuration does not apply its TypeScript section to .mts files.
+const typeScriptConfig = reactNativeConfig.find(({files}) => files?.includes('**/*.ts'));
 
 // No rule needs type information, which keeps a full run to seconds.
 module.exports = defineConfig([
@@ -21,11 +23,12 @@ module.exports = defineConfig([
     'vendor/',
   ]),
   reactNativeConfig,
+  {...typeScriptConfig, files: ['**/*.mts']},
   {
     rules: {'no-void': ['error', {allowAsStatement: true}], 'prefer-const': 'error'},
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     rules: {
       '@typescript-eslint/ban-ts-comment': 'error',
       '@typescript-eslint/consistent-type-imports': [
@@ -36,7 +39,7 @@ module.exports = defineConfig([
     },
   },
   {
-    files: ['**/*.{ts,tsx}'],
+    files: ['**/*.{ts,tsx,mts}'],
     ignores: [...TEST_FILES, '**/*.spec.ts'],
     rules: {'@typescript-eslint/explicit-module-boundary-types': 'error'},
   },
