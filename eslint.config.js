@@ -1,12 +1,11 @@
 const reactNativeConfig = require('@react-native/eslint-config/flat');
 const {defineConfig, globalIgnores} = require('eslint/config');
+const tseslint = require('typescript-eslint');
 
 const hermesRules = require('./scripts/eslint/hermesRules');
 const importRules = require('./scripts/eslint/importRules');
 
 const TEST_FILES = ['**/*.test.{ts,tsx}', '**/testing/**', 'jest.setup.js'];
-// The React Native configuration does not apply its TypeScript section to .mts files.
-const typeScriptConfig = reactNativeConfig.find(({files}) => files?.includes('**/*.ts'));
 
 // No rule needs type information, which keeps a full run to seconds.
 module.exports = defineConfig([
@@ -23,7 +22,7 @@ module.exports = defineConfig([
     'vendor/',
   ]),
   reactNativeConfig,
-  {...typeScriptConfig, files: ['**/*.mts']},
+  {files: ['**/*.mts'], extends: [tseslint.configs.recommended]},
   {
     rules: {'no-void': ['error', {allowAsStatement: true}], 'prefer-const': 'error'},
   },
