@@ -1,3 +1,4 @@
+import zlib from 'node:zlib';
 import compression from 'compression';
 import express, {type Express} from 'express';
 import helmet from 'helmet';
@@ -9,18 +10,19 @@ import {createErrorHandler} from './errorHandler.ts';
 import {isForwardedCleartext} from './isForwardedCleartext.ts';
 import {createRequestLogger} from './requestLogger.ts';
 
-/** Smaller responses fit in a few packets, where compression costs more than it saves. */
-const COMPRESSION_THRESHOLD_BYTES = 8 * 1024;
+const COMPRESSION_OPTIONS = {
+  // Smaller responses fit in a few packets, where compression costs more than it saves.
+  threshold: 8 * 1024,
+  // On a large sync, the default levels take about three times the CPU time.
+  level: zlib.constants.Z_BEST_SPEED,
+  brotli: {params: {[zlib.constants.BROTLI_PARAM_QUALITY]: 1}},
+};
 
 export function createApp(context: ServerContext, routes: Route[]): Express {
   const app = express();
   app.disable('etag');
   app.set('trust proxy', context.config.TRUST_PROXY ?? false);
-  app.use(
-    createRequestLogger(context.logger),
-    helmet(),
-    compression({threshold: COMPRESSION_THRESHOLD_BYTES}),
-  );
+  app.use(createRequestLogger(context.logger), helmet(), compression(COMPRESSION_OPTIONS));
   app.use((request, response, next) => {
     // A load balancer's own health check is not a forwarded request.
     const isHealthProbe = request.path === '/health' && !request.headers['x-forwarded-proto'];
