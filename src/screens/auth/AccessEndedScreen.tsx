@@ -22,13 +22,17 @@ export function AccessEndedScreen(): ReactElement {
   const dispatch = useAppDispatch();
   const membershipEnd = useGetAccountQuery().data?.membership_end;
   const reason = useAppSelector(selectAccessEndReason) ?? membershipEnd?.reason;
+  const keptDataText =
+    reason === 'business_deleted'
+      ? 'You still have your account.'
+      : 'Any unsent work is kept, and is sent if you are invited back.';
   return (
     <Screen>
       <EmptyState
         icon={reason === 'business_deleted' ? 'store-remove-outline' : 'account-off-outline'}
         tone="warning"
         title={getTitle(reason, membershipEnd?.business_name)}
-        message="Its orders and products have been erased from this phone. You still have your account."
+        message={`Its orders and products have been erased from this phone. ${keptDataText}`}
         action={{
           label: 'Create or join a business',
           onPress: () => dispatch(acknowledgeAccessEnd()),
