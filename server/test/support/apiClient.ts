@@ -8,6 +8,8 @@ export type ApiClient = supertest.Agent;
 export function createApiClient(serverUrl: string, accessToken?: string): ApiClient {
   // By default, supertest opens a connection for each request. Node's global agents reuse them.
   const {globalAgent} = serverUrl.startsWith('https:') ? https : http;
-  const agent = supertest.agent(serverUrl).use(request => void request.agent(globalAgent));
+  const agent = supertest
+    .agent(serverUrl)
+    .use((request: supertest.Request) => void request.agent(globalAgent));
   return accessToken ? agent.auth(accessToken, {type: 'bearer'}) : agent;
 }
