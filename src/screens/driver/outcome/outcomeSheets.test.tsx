@@ -79,8 +79,13 @@ describe('Delivered', () => {
     await pressButton('Add signature');
     const pad = screen.getByTestId('signature-pad');
     fireEvent(pad, 'layout', {nativeEvent: {layout: {width: 300}}});
-    fireEvent(pad, 'responderGrant', {nativeEvent: {locationX: 10, locationY: 20}});
-    fireEvent(pad, 'responderMove', {nativeEvent: {locationX: 400, locationY: -5}});
+    fireEvent(pad, 'responderGrant', {
+      nativeEvent: {locationX: 10, locationY: 20, pageX: 26, pageY: 520},
+    });
+    // Outside the pad, Android reports a location within another view.
+    fireEvent(pad, 'responderMove', {
+      nativeEvent: {locationX: 3, locationY: 40, pageX: 416, pageY: 495},
+    });
     await pressButton('Done');
 
     await pressButton('Mark delivered');
