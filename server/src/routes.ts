@@ -6,6 +6,7 @@ import {sessionRoutes} from './auth/sessionRoutes.ts';
 import {businessRoutes} from './business/routes.ts';
 import {cashRoutes} from './cash/routes.ts';
 import {appliedChangesRoute} from './changes/appliedChangesRoute.ts';
+import {assignmentsRoute} from './changes/assignmentsRoute.ts';
 import {batchRoute} from './changes/batchRoute.ts';
 import {directRoutes} from './changes/directRoutes.ts';
 import {changePayloadSchema} from './changes/payloadSchemas.ts';
@@ -30,6 +31,7 @@ export const routes: Route[] = [
   batchRoute,
   appliedChangesRoute,
   ...directRoutes,
+  assignmentsRoute,
   ...syncRoutes,
   ...orderRoutes,
   ...productRoutes,

@@ -33,6 +33,9 @@ const injectedRtkApi = api.injectEndpoints({
         body: queryArg.body,
       }),
     }),
+    assignOrders: build.mutation<AssignOrdersApiResponse, AssignOrdersApiArg>({
+      query: queryArg => ({url: `/assignments`, method: 'POST', body: queryArg.body}),
+    }),
     pullChanges: build.query<PullChangesApiResponse, PullChangesApiArg>({
       query: queryArg => ({
         url: `/sync`,
@@ -474,6 +477,19 @@ export type ApplyAuditApiArg = {
     created_at?: string;
     sent_at?: string;
     depends_on_change_id?: string | null;
+  };
+};
+export type AssignOrdersApiResponse = /** status 200 OK */ {
+  results: OrderAssignment[];
+};
+export type AssignOrdersApiArg = {
+  body: {
+    driver_member_id: string;
+    orders: {
+      order_id: string;
+      version: number;
+      depends_on_change_id?: string | null;
+    }[];
   };
 };
 export type PullChangesApiResponse = /** status 200 OK */ SyncPage;
@@ -1258,6 +1274,11 @@ export type Audit = {
     at: string;
   }[];
 };
+export type OrderAssignment = {
+  order_id: string;
+  order?: Order;
+  error?: ApiError;
+};
 export type Business = {
   id: string;
   name: string;
@@ -1744,6 +1765,7 @@ export const {
   useTransitionOrderMutation,
   useAssignOrderMutation,
   useApplyAuditMutation,
+  useAssignOrdersMutation,
   usePullChangesQuery,
   useLazyPullChangesQuery,
   useListOrdersQuery,

@@ -4,7 +4,7 @@ import {buildMember, buildOrder, flushPromises} from '../../testing';
 import {fillField, pressButton, pressControl} from '../../testing/interactions';
 import {renderScreen, type RenderOptions} from '../../testing/renderScreen';
 
-const ASSIGN_ROUTE = 'POST /orders/:id/assign';
+const ASSIGN_ROUTE = 'POST /assignments';
 
 const vanDriver = buildMember({name: 'Van driver'});
 const courier = buildMember({name: 'Bike courier'});
@@ -87,7 +87,7 @@ describe('assigning', () => {
   test('sends the chosen driver', async () => {
     const order = buildOrder({status: 'packed'});
     const {server} = await renderDispatch([order]);
-    server.respond(ASSIGN_ROUTE, {order, sync_version: 1});
+    server.respond(ASSIGN_ROUTE, {results: [{order_id: order.id, order}]});
     await openAssignSheet();
     await pressControl('radio', /Bike courier/);
 
@@ -99,15 +99,27 @@ describe('assigning', () => {
   });
 
   test('gives the reason for an order that was refused', async () => {
-    const {server} = await renderDispatch([buildOrder({status: 'packed', address: null})], {
-      members: [vanDriver],
+    const order = buildOrder({status: 'packed', address: null});
+    const {server} = await renderDispatch([order], {members: [vanDriver]});
+    server.respond(ASSIGN_ROUTE, {
+      results: [{order_id: order.id, error: {code: 'address_required'}}],
     });
-    server.respondWithError(ASSIGN_ROUTE, 'address_required');
     await openAssignSheet();
 
     await pressButton('Assign to Van driver');
 
     expect(screen.getByText('Add an address before assigning a driver')).toBeOnTheScreen();
+  });
+
+  test('shows many refused orders a page at a time', async () => {
+    const orders = Array.from({length: 25}, () => buildOrder({status: 'packed'}));
+    const {server} = await renderDispatch(orders, {members: [vanDriver]});
+    server.respondWithError(ASSIGN_ROUTE, 'internal_error');
+    await openAssignSheet();
+
+    await pressButton('Assign to Van driver');
+
+    expect(screen.getByRole('button', {name: 'Show 5 more'})).toBeOnTheScreen();
   });
 
   test('says that it needs a connection while offline', async () => {

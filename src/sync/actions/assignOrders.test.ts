@@ -1,15 +1,11 @@
+import {MAX_BATCH_CHANGE_COUNT} from '../../domain';
 import {getErrorText} from '../../services/errorText';
-import {
-  buildHttpError,
-  buildMember,
-  buildOrder,
-  createTestStore,
-  type FakeRequest,
-} from '../../testing';
+import type {AssignOrdersApiArg} from '../../services/generatedApi';
+import {buildMember, buildOrder, createTestStore, type FakeRequest} from '../../testing';
 import {assignOrders, selectOrderById} from '..';
 import {buildAddressEdit, listSentChanges, queueAndFlush} from '../testing/changeInputs';
 
-const ASSIGN_ROUTE = 'POST /orders/:id/assign';
+const ASSIGN_ROUTE = 'POST /assignments';
 
 const driver = buildMember();
 const order = buildOrder({status: 'packed'});
@@ -26,11 +22,11 @@ it('says that assigning needs a connection while offline', async () => {
 
 it('assigns the other orders when one is refused', async () => {
   const {store, server} = await createTestStore(records);
-  server.respond(ASSIGN_ROUTE, ({path}: FakeRequest) => {
-    if (path.includes(orderWithoutAddress.id)) {
-      throw buildHttpError('address_required');
-    }
-    return {order: {...order, status: 'assigned', sync_version: 2}, sync_version: 2};
+  server.respond(ASSIGN_ROUTE, {
+    results: [
+      {order_id: orderWithoutAddress.id, error: {code: 'address_required'}},
+      {order_id: order.id, order: {...order, status: 'assigned', sync_version: 2}},
+    ],
   });
 
   const results = await store.dispatch(assignOrders([orderWithoutAddress.id, order.id], driver.id));
@@ -48,7 +44,7 @@ it('pushes a queued edit first and builds on it', async () => {
 
   expect(app.listQueuedPayloads()).toEqual([]);
   expect(app.server.listRequests(ASSIGN_ROUTE)).toMatchObject([
-    {body: {version: 2, depends_on_change_id: listSentChanges(app)[0]?.id}},
+    {body: {orders: [{version: 2, depends_on_change_id: listSentChanges(app)[0]?.id}]}},
   ]);
 });
 
@@ -60,4 +56,20 @@ it('stops after a request that gets no answer', async () => {
 
   expect(results.map(({error}) => error?.code)).toEqual(['network_error', 'network_error']);
   expect(server.listRequests(ASSIGN_ROUTE)).toHaveLength(1);
+});
+
+it.each([
+  [MAX_BATCH_CHANGE_COUNT, 1],
+  [MAX_BATCH_CHANGE_COUNT + 1, 2],
+])('sends %i orders in %i request(s)', async (orderCount, expectedCount) => {
+  const orders = Array.from({length: orderCount}, () => buildOrder({status: 'packed'}));
+  const orderIds = orders.map(({id}) => id);
+  const {store, server} = await createTestStore({members: [driver], orders});
+  server.respond(ASSIGN_ROUTE, ({body}: FakeRequest) => ({
+    results: (body as AssignOrdersApiArg['body']).orders.map(({order_id}) => ({order_id})),
+  }));
+
+  await store.dispatch(assignOrders(orderIds, driver.id));
+
+  expect(server.listRequests(ASSIGN_ROUTE)).toHaveLength(expectedCount);
 });

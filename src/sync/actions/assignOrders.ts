@@ -1,9 +1,7 @@
-import {v4 as createUuid} from 'uuid';
-
+import {MAX_BATCH_CHANGE_COUNT} from '../../domain';
 import {toApiError, type ApiError} from '../../services/apiError';
-import {getTimestamp} from '../../services/clock';
+import type {AssignOrdersApiArg, AssignOrdersApiResponse} from '../../services/generatedApi';
 import type {AppThunk} from '../../store';
-import {sendDirectCall} from '../engine/sendChanges';
 import type {SyncContext} from '../engine/syncContext';
 import {requireSyncEngine} from '../lifecycle';
 import {
@@ -11,7 +9,6 @@ import {
   selectHasIndeterminateChanges,
   selectHasUnconfirmedChanges,
   selectIsPending,
-  type OrderBase,
 } from '../selectors/queueSelectors';
 import {selectIsOnline} from '../selectors/statusSelectors';
 import {recordsReceived} from '../state/recordsSlice';
@@ -27,50 +24,48 @@ const OFFLINE_ERROR: ApiError = {
   message: 'order.assign cannot be queued offline',
 };
 
-async function assignOrder(
+async function sendAssignments(
   context: SyncContext,
-  {orderId, version, depends_on_change_id}: OrderBase & {orderId: string},
-  driverMemberId: string,
-): Promise<ApiError | undefined> {
-  const {order, error} = await sendDirectCall(context, `/orders/${orderId}/assign`, {
-    change_id: createUuid(),
-    created_at: getTimestamp(context.clock),
-    depends_on_change_id,
-    payload: {version, driver_member_id: driverMemberId},
-  });
+  body: AssignOrdersApiArg['body'],
+): Promise<AssignmentResult[]> {
+  const request = {url: '/assignments', method: 'POST', body};
+  const {results} = await context.sendRequest<AssignOrdersApiResponse>(request);
   const state = context.getState();
-  // The order may contain a pending change whose result has not arrived; the next pull merges it.
-  if (order && !selectIsPending(state, orderId) && !selectHasIndeterminateChanges(state)) {
-    context.dispatch(recordsReceived({orders: [order]}));
+  // An order may contain a pending change whose result has not arrived; the next pull merges it.
+  if (!selectHasIndeterminateChanges(state)) {
+    const orders = results
+      .flatMap(result => result.order ?? [])
+      .filter(order => !selectIsPending(state, order.id));
+    context.dispatch(recordsReceived({orders}));
   }
-  return error;
+  return results.map(({order_id, error}) => ({orderId: order_id, error}));
 }
 
 /** Online only. Pushes the queue, then assigns each order as the user saw it. */
 export function assignOrders(
   orderIds: string[],
-  driverMemberId: string,
+  driver_member_id: string,
 ): AppThunk<Promise<AssignmentResult[]>> {
   return async (_dispatch, getState, services) => {
     const {context, syncNow, requestSync} = requireSyncEngine(services);
-    const orders = orderIds.map(orderId => ({orderId, ...getOrderBase(getState(), orderId)}));
-    // Once a request has no answer, the remaining orders fail with it instead of each timing out.
+    const orders = orderIds.map(order_id => ({order_id, ...getOrderBase(getState(), order_id)}));
     let failure = selectIsOnline(getState()) ? null : OFFLINE_ERROR;
     if (!failure && selectHasUnconfirmedChanges(getState())) {
       failure = await syncNow();
     }
     const results: AssignmentResult[] = [];
-    for (const order of orders) {
+    for (let start = 0; !failure && start < orders.length; start += MAX_BATCH_CHANGE_COUNT) {
+      const body = {driver_member_id, orders: orders.slice(start, start + MAX_BATCH_CHANGE_COUNT)};
       try {
-        const error =
-          failure ?? (await context.lockNetwork(() => assignOrder(context, order, driverMemberId)));
-        results.push({orderId: order.orderId, error});
+        results.push(...(await context.lockNetwork(() => sendAssignments(context, body))));
       } catch (error) {
         failure = toApiError(error);
-        results.push({orderId: order.orderId, error: failure});
       }
     }
     requestSync();
-    return results;
+    // The orders of a failed request, and those after it, share its error.
+    return orderIds.map(
+      (orderId, index) => results[index] ?? {orderId, error: failure ?? undefined},
+    );
   };
 }

@@ -52,15 +52,11 @@ async function sendBatch(context: SyncContext, batch: PendingChange[]): Promise<
   return (await context.sendRequest<PushChangesApiResponse>(request)).results;
 }
 
-type DirectCall = Pick<PendingChange, 'change_id' | 'created_at' | 'depends_on_change_id'> & {
-  payload: object;
-};
-
 /** Resolves when the server applied or rejected the change, and rejects when that is unknown. */
-export async function sendDirectCall(
+async function sendDirectCall(
   {clock, sendRequest}: SyncContext,
   url: string,
-  {change_id, payload, created_at, depends_on_change_id}: DirectCall,
+  {change_id, payload, created_at, depends_on_change_id}: PendingChange,
 ): Promise<SentChangeResult> {
   const sent_at = getTimestamp(clock);
   // The URL carries the type and the record id.

@@ -1,8 +1,25 @@
 import {createOrder} from '../../support/index.ts';
 import {createTrackingToken} from '../../delivery/trackingRequests.ts';
-import {DELIVERERS, MEMBERS, UNASSIGNED_ORDER, type PermissionRow} from '../permissionRow.ts';
+import {
+  DELIVERERS,
+  MANAGERS,
+  MEMBERS,
+  UNASSIGNED_ORDER,
+  type PermissionRow,
+} from '../permissionRow.ts';
 
 export const rows: PermissionRow[] = [
+  {
+    subject: 'assignOrders',
+    allowed: MANAGERS,
+    namesRecord: true,
+    async arrange({business}) {
+      const {id, version} = await createOrder(business, {status: 'packed'});
+      return {
+        body: {driver_member_id: business.driver.memberId, orders: [{order_id: id, version}]},
+      };
+    },
+  },
   {subject: 'listCashHandIns', allowed: DELIVERERS, arrange: () => ({})},
   {
     subject: 'createTrackingLink',

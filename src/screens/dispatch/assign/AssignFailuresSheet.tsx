@@ -1,5 +1,5 @@
-import type {ReactElement} from 'react';
-import {Banner, Card, ConfirmSheet, Stack, Text} from '../../../components';
+import {useState, type ReactElement} from 'react';
+import {Banner, Button, Card, ConfirmSheet, Stack, Text} from '../../../components';
 import type {Member} from '../../../domain';
 import {formatParcelName} from '../../../features/dispatch/parcelLabels';
 import {formatCount} from '../../../formatting';
@@ -7,6 +7,8 @@ import {getErrorText} from '../../../services/errorText';
 import {useAppSelector} from '../../../store';
 import {selectOrderById, type AssignmentResult} from '../../../sync';
 import {AddAddressButton} from './AddAddressButton';
+
+const PAGE_SIZE = 20;
 
 interface AssignFailuresSheetProps {
   driver: Member;
@@ -23,6 +25,8 @@ export function AssignFailuresSheet({
   onRetry,
   onClose,
 }: AssignFailuresSheetProps): ReactElement {
+  const [visibleCount, setVisibleCount] = useState(PAGE_SIZE);
+  const hiddenCount = failures.length - visibleCount;
   return (
     <ConfirmSheet
       isOpen
@@ -36,9 +40,16 @@ export function AssignFailuresSheet({
           message={`${formatCount(assignedCount, 'order')} assigned to ${driver.name}`}
         />
       )}
-      {failures.map(failure => (
+      {failures.slice(0, visibleCount).map(failure => (
         <FailureCard key={failure.orderId} {...failure} />
       ))}
+      {hiddenCount > 0 && (
+        <Button
+          label={`Show ${Math.min(hiddenCount, PAGE_SIZE)} more`}
+          variant="link"
+          onPress={() => setVisibleCount(visibleCount + PAGE_SIZE)}
+        />
+      )}
     </ConfirmSheet>
   );
 }

@@ -14,7 +14,7 @@ interface AssignSheetProps {
   onClose: () => void;
 }
 
-function nameOrders([firstOrder, ...otherOrders]: Order[]): string {
+function describeOrders([firstOrder, ...otherOrders]: Order[]): string {
   return firstOrder && otherOrders.length === 0
     ? formatOrderNumber(firstOrder)
     : formatCount(otherOrders.length + 1, 'order');
@@ -38,7 +38,7 @@ export function AssignSheet({
     if (failures.length > 0) {
       setAttempt({driver, failures});
     } else {
-      showToast(`${nameOrders(orders)} assigned to ${driver.name}`);
+      showToast(`${describeOrders(orders)} assigned to ${driver.name}`);
       onClose();
     }
   };
@@ -62,7 +62,7 @@ export function AssignSheet({
   }
   return (
     <DriverSheet
-      title={`Assign ${nameOrders(orders)}`}
+      title={`Assign ${describeOrders(orders)}`}
       orders={orders}
       onAssign={driver =>
         assignDriver(
