@@ -3,7 +3,7 @@ import {z} from 'zod';
 import type {Database} from '../database/database.ts';
 import {buildSubstringCondition} from '../database/expressions.ts';
 import type {DB} from '../database/generatedSchema.ts';
-import {DomainError, MAX_NAME_LENGTH, parseOrderSearch} from '../domain/index.ts';
+import {DomainError, MAX_NAME_LENGTH, parseSearchSubstring} from '../domain/index.ts';
 import {createTextSchema, longTextSchema, timestampSchema} from '../http/schemas.ts';
 import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
 import {refreshCustomers} from './refreshCustomers.ts';
@@ -57,7 +57,7 @@ export async function listCustomers(
   const {column, valueSchema} = SORT_KEYS[sort];
   const lastKey = parsePageCursor(z.tuple([valueSchema, longTextSchema]), cursor);
   const conditions = [
-    search && buildSubstringCondition('search_text', parseOrderSearch(search).text),
+    search && buildSubstringCondition('search_text', parseSearchSubstring(search)),
     sort === 'owed' && sql<boolean>`owed_cents > 0`,
     lastKey && sql<boolean>`(${sql.ref(column)}, customer_key) < (${sql.join(lastKey)})`,
   ].filter(condition => typeof condition === 'object');

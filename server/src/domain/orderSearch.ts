@@ -37,12 +37,21 @@ export function getCustomerKey(order: Pick<Order, 'customer_name' | 'customer_ph
   return digits ? `phone:${digits}` : `name:${normalizeSearchText(order.customer_name)}`;
 }
 
-export function parseOrderSearch(query: string): OrderSearch {
+/** Returns the substring to find in a search text. A phone number loses its punctuation. */
+export function parseSearchSubstring(query: string): string {
   const text = normalizeSearchText(query).replace(/^#/, '');
   const digits = extractPhoneDigits(text);
   const isPhoneNumber = /^[\d ()+.-]+$/.test(text) && digits.length >= MIN_PHONE_QUERY_LENGTH;
+  return isPhoneNumber ? digits : text;
+}
+
+export function parseOrderSearch(query: string): OrderSearch {
+  const text = parseSearchSubstring(query);
+  const isOrderNumber =
+    /^\d+$/.test(text) && (query.includes('#') || text.length < MIN_PHONE_QUERY_LENGTH);
   return {
-    text: isPhoneNumber ? digits : text,
+    // The phone digits end the search text, so a trailing space keeps them from matching.
+    text: isOrderNumber ? `${text} ` : text,
     labels: [text, `ORD-${text}`, `REF-${text}`].flatMap(code => parseOrderLabelCode(code) ?? []),
   };
 }

@@ -1,4 +1,4 @@
-import {getCustomerKey, isAnonymousCustomer, parseOrderSearch, type Order} from '../../domain';
+import {getCustomerKey, isAnonymousCustomer, parseSearchSubstring, type Order} from '../../domain';
 import type {Customer} from '../../services/generatedApi';
 import {createIndexSelector, memoizeByRecord, selectOrderTable} from '../../sync';
 import {getCachedSearchText} from '../orders/orderFilter';
@@ -27,7 +27,7 @@ export function searchCachedCustomers(
   search: string,
   maxCount: number,
 ): CustomerContact[] {
-  const {text} = parseOrderSearch(search);
+  const text = parseSearchSubstring(search);
   const contactsByKey = new Map<string, CustomerContact>();
   for (const order of orders) {
     if (!getCachedSearchText(order).includes(text)) {

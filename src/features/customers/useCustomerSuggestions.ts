@@ -3,7 +3,7 @@ import {useMemo} from 'react';
 import {useListCustomersQuery} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectIsOnline, selectOrders} from '../../sync';
-import {getOrderSearchText, parseOrderSearch} from '../../domain';
+import {getOrderSearchText, parseSearchSubstring} from '../../domain';
 import {getCachedSearchText} from '../orders/orderFilter';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useSearchIndexing} from '../useSearchIndexing';
@@ -14,7 +14,7 @@ const MAX_SUGGESTION_COUNT = 3;
 
 function matchesSearch({name, phone}: CustomerContact, search: string): boolean {
   const fields = {customer_name: name, customer_phone: phone, external_number: null};
-  return getOrderSearchText(fields).includes(parseOrderSearch(search).text);
+  return getOrderSearchText(fields).includes(parseSearchSubstring(search));
 }
 
 /** Suggests customers of the cached orders at once, followed online by older ones. */
