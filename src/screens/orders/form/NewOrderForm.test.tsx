@@ -31,7 +31,7 @@ describe('lines', () => {
   test('adds a scanned unit to the existing line', async () => {
     const {platform} = await renderFilledForm();
     await pressButton('Scan products');
-    act(() => platform.camera.showOnce('0036000291452'));
+    await act(async () => platform.camera.showOnce('0036000291452'));
 
     await pressButton(/^Done/);
 
@@ -42,9 +42,18 @@ describe('lines', () => {
     const {platform} = await renderFilledForm();
     await pressButton('Scan products');
 
-    act(() => platform.camera.showOnce('999'));
+    await act(async () => platform.camera.showOnce('999'));
 
     expect(screen.getByText('Unknown code')).toBeOnTheScreen();
+  });
+
+  test('offers a manager to link an unknown code', async () => {
+    const {platform} = await renderScreen('OrderForm', {...options, role: 'manager'});
+    await pressButton('Scan products');
+
+    await act(async () => platform.camera.showOnce('999'));
+
+    expect(screen.getByRole('button', {name: 'Link to product'})).toBeOnTheScreen();
   });
 
   test('saves a typed quantity and price', async () => {
