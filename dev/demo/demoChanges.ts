@@ -43,19 +43,34 @@ function buildCashHandIn(
   };
 }
 
+/** Merges the lists so that one member's changes share a request. Each list keeps its order. */
+function mergeByMember(changeLists: PlannedChange[][]): PlannedChange[] {
+  const entries = changeLists.flatMap(changes => {
+    let phase = 0;
+    return changes.map((change, index) => {
+      phase += change.member === changes[index - 1]?.member ? 0 : 1;
+      return {change, phase, memberId: change.member.memberId};
+    });
+  });
+  return entries
+    .sort((left, right) => left.phase - right.phase || left.memberId.localeCompare(right.memberId))
+    .map(({change}) => change);
+}
+
 export async function listDemoChanges(team: DemoTeam): Promise<PlannedChange[]> {
   const products = await Promise.all(
     buildDemoProducts().map(product => addDemoPhoto(team.manager.api, product)),
   );
-  const orderChanges: PlannedChange[] = [];
+  const changesByOrder: PlannedChange[][] = [];
   const soldOrderChanges: PlannedChange[] = [];
   for (const [index, order] of listScheduledOrders().entries()) {
     const changes = await listDemoOrderChanges(team, products, order, index);
-    orderChanges.push(...changes);
+    changesByOrder.push(changes);
     if (order.status !== 'new' && order.status !== 'cancelled') {
       soldOrderChanges.push(...changes);
     }
   }
+  const orderChanges = mergeByMember(changesByOrder);
 
   const productChanges = products.map(product => ({
     member: team.manager,

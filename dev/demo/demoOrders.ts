@@ -34,22 +34,24 @@ function buildFullPayment(
 /** Dates each status change `stepDurationMs` after the previous one. */
 function addTimestamps(
   changes: PlannedChange[],
-  start: Date,
+  {createdAt, startedAt}: ScheduledOrder,
   stepDurationMs: number,
 ): PlannedChange[] {
-  let time = start.getTime();
+  let stepCount = 0;
   return changes.map(change => {
-    time += 'version' in change.payload ? stepDurationMs : 0;
-    return {...change, at: new Date(time)};
+    stepCount += 'version' in change.payload ? 1 : 0;
+    const stepTime = new Date(startedAt.getTime() + stepCount * stepDurationMs);
+    return {...change, at: stepCount === 0 ? createdAt : stepTime};
   });
 }
 
 export async function listDemoOrderChanges(
   team: DemoTeam,
   products: DemoProduct[],
-  {status, customers, createdAt}: ScheduledOrder,
+  scheduledOrder: ScheduledOrder,
   orderIndex: number,
 ): Promise<PlannedChange[]> {
+  const {status, customers} = scheduledOrder;
   const {fields, paymentMethod} = getCyclicItem(customers, orderIndex);
   const isWalkIn = fields.channel === 'in_store';
   const order: ChangePayload<'order.create'> = {
@@ -74,5 +76,5 @@ export async function listDemoOrderChanges(
     const member = paymentMethod === 'transfer' ? team.manager : changes.at(-1)!.member;
     changes.push({member, payload: payment});
   }
-  return addTimestamps(changes, createdAt, isWalkIn ? 0 : STEP_DURATION_MS);
+  return addTimestamps(changes, scheduledOrder, isWalkIn ? 0 : STEP_DURATION_MS);
 }

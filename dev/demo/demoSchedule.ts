@@ -8,16 +8,19 @@ import {
 
 export const MS_PER_MINUTE = 60_000;
 const OPENING_HOUR = 9;
-const PAST_ORDER_INTERVAL_MINUTES = 53;
+const PAST_ORDER_INTERVAL_MINUTES = 38;
 const RECENT_ORDER_INTERVAL_MINUTES = 13;
 
-const ORDER_COUNTS_BY_PAST_DAY = [2, 2, 3, 2, 3, 2, 2, 5, 7, 5, 8, 7, 10];
+const ORDER_COUNTS_BY_PAST_DAY = [10, 12, 9, 11, 13, 10, 11, 10, 12, 11, 13, 11, 13];
+/** The last orders of yesterday, which are the first of RECENT_ORDERS. */
+const OVERNIGHT_ORDER_COUNT = 7;
+// Every second order is a counter sale, which takes the fewest changes to create.
 const PAST_CUSTOMER_GROUPS = [
   DELIVERY_CUSTOMERS,
-  WALK_IN_CUSTOMERS,
-  DELIVERY_CUSTOMERS,
   HANDOVER_CUSTOMERS,
-];
+  DELIVERY_CUSTOMERS,
+  DELIVERY_CUSTOMERS,
+].flatMap(customers => [customers, WALK_IN_CUSTOMERS]);
 const CANCELLATION_INTERVAL = 19;
 
 // Oldest first.
@@ -25,11 +28,11 @@ const RECENT_ORDERS: [OrderStatus, DemoCustomer[]][] = [
   ['delivered', DELIVERY_CUSTOMERS],
   ['delivered', DELIVERY_CUSTOMERS],
   ['failed', DELIVERY_CUSTOMERS],
-  ['delivered', WALK_IN_CUSTOMERS],
   ['out_for_delivery', DELIVERY_CUSTOMERS],
   ['out_for_delivery', DELIVERY_CUSTOMERS],
   ['out_for_delivery', DELIVERY_CUSTOMERS],
   ['cancelled', HANDOVER_CUSTOMERS],
+  ['delivered', WALK_IN_CUSTOMERS],
   ['assigned', DELIVERY_CUSTOMERS],
   ['assigned', DELIVERY_CUSTOMERS],
   ['packed', HANDOVER_CUSTOMERS],
@@ -49,6 +52,8 @@ export interface ScheduledOrder {
   status: OrderStatus;
   customers: DemoCustomer[];
   createdAt: Date;
+  /** The time from which the order's status changes are dated. */
+  startedAt: Date;
 }
 
 export function getCyclicItem<Item>(items: readonly Item[], index: number): Item {
@@ -70,14 +75,18 @@ export function listScheduledOrders(): ScheduledOrder[] {
       getPastTime(daysAgo, dayIndex + index * PAST_ORDER_INTERVAL_MINUTES),
     );
   });
-  const pastOrders = pastTimes.map((createdAt, index): ScheduledOrder => ({
+  const overnightTimes = pastTimes.slice(-OVERNIGHT_ORDER_COUNT);
+  const closedOrderTimes = pastTimes.slice(0, -OVERNIGHT_ORDER_COUNT);
+  const pastOrders = closedOrderTimes.map((createdAt, index): ScheduledOrder => ({
     status: (index + 1) % CANCELLATION_INTERVAL === 0 ? 'cancelled' : 'delivered',
     customers: getCyclicItem(PAST_CUSTOMER_GROUPS, index),
     createdAt,
+    startedAt: createdAt,
   }));
   const recentOrders = RECENT_ORDERS.map(([status, customers], index) => {
     const minutesAgo = (RECENT_ORDERS.length - index) * RECENT_ORDER_INTERVAL_MINUTES;
-    return {status, customers, createdAt: new Date(Date.now() - minutesAgo * MS_PER_MINUTE)};
+    const startedAt = new Date(Date.now() - minutesAgo * MS_PER_MINUTE);
+    return {status, customers, createdAt: overnightTimes[index] ?? startedAt, startedAt};
   });
   return [...pastOrders, ...recentOrders];
 }
