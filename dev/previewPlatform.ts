@@ -33,6 +33,8 @@ export interface LaunchOptions {
   /** The link that launches the app. */
   initialUrl?: string;
   deniedPermissions?: DevicePermission[];
+  /** The system text size, as a multiple of the default. */
+  fontScale?: number;
 }
 
 export function buildPhonePath(options?: LaunchOptions): string {

@@ -1,12 +1,21 @@
 import type {LaunchOptions, PreviewPlatform} from '../previewPlatform';
+import {applyFontScale} from './applyFontScale';
 
 /** Applies the options in the page URL and removes them, so that a reload is a plain restart. */
 export async function applyLaunchOptions(platform: PreviewPlatform): Promise<void> {
   const optionsJson = new URLSearchParams(location.search).get('launch') ?? '{}';
-  const {tokens, initialUrl, deniedPermissions = []}: LaunchOptions = JSON.parse(optionsJson);
+  const {
+    tokens,
+    initialUrl,
+    fontScale,
+    deniedPermissions = [],
+  }: LaunchOptions = JSON.parse(optionsJson);
   history.replaceState(null, '', location.pathname);
 
   deniedPermissions.forEach(permission => platform.permissions.setStatus(permission, 'blocked'));
+  if (fontScale) {
+    applyFontScale(fontScale);
+  }
   if (initialUrl) {
     platform.links.setInitialUrl(initialUrl);
   }

@@ -27,6 +27,8 @@ export function DeviceSection({
   launchApp,
   isSmall,
   setIsSmall,
+  hasLargeText,
+  changeTextSize,
 }: PanelProps): ReactElement {
   const {network} = platform;
   const isConnected = useSyncExternalStore(network.subscribe, network.isConnected);
@@ -36,6 +38,7 @@ export function DeviceSection({
       <PermissionToggle platform={platform} label="Camera permission" permission="camera" />
       <PermissionToggle platform={platform} label="Bluetooth permission" permission="bluetooth" />
       <Toggle label="Small screen" isOn={isSmall} onChange={setIsSmall} />
+      <Toggle label="Large text" isOn={hasLargeText} onChange={changeTextSize} />
       <button onClick={() => launchApp()}>Restart the app</button>
     </Section>
   );

@@ -7,17 +7,26 @@ import {
 } from '../previewPlatform';
 import {DevPanel} from './DevPanel';
 
+const LARGE_FONT_SCALE = 2;
+
 export function PreviewPage(): ReactElement {
   const frameRef = useRef<HTMLIFrameElement>(null);
   const [platform, setPlatform] = useState<PreviewPlatform>();
   const [isSmall, setIsSmall] = useState(false);
+  const [hasLargeText, setHasLargeText] = useState(false);
 
   function getPhoneWindow(): typeof window {
     return frameRef.current!.contentWindow!.window;
   }
 
-  function launchApp(options?: LaunchOptions): void {
-    getPhoneWindow().location.replace(buildPhonePath(options));
+  function launchApp(options?: LaunchOptions, isTextLarge = hasLargeText): void {
+    const fontScale = isTextLarge ? LARGE_FONT_SCALE : undefined;
+    getPhoneWindow().location.replace(buildPhonePath({...options, fontScale}));
+  }
+
+  function changeTextSize(isTextLarge: boolean): void {
+    setHasLargeText(isTextLarge);
+    launchApp({}, isTextLarge);
   }
 
   return (
@@ -37,6 +46,8 @@ export function PreviewPage(): ReactElement {
           launchApp={launchApp}
           isSmall={isSmall}
           setIsSmall={setIsSmall}
+          hasLargeText={hasLargeText}
+          changeTextSize={changeTextSize}
         />
       )}
     </main>

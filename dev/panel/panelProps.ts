@@ -6,4 +6,7 @@ export interface PanelProps {
   launchApp(options?: LaunchOptions): void;
   isSmall: boolean;
   setIsSmall(isSmall: boolean): void;
+  hasLargeText: boolean;
+  /** Also restarts the app. */
+  changeTextSize(hasLargeText: boolean): void;
 }

@@ -8,7 +8,12 @@ import {createTestBusiness, services, test, type Fixtures} from './fixtures';
 import type {Phone} from './phone';
 import {TestBusiness} from './testBusiness';
 
-const OUTPUT_DIRECTORY = path.join(__dirname, '../../screenshots');
+const FONT_SCALE = Number(process.env.FONT_SCALE) || undefined;
+const OUTPUT_DIRECTORY = path.join(
+  __dirname,
+  '../../screenshots',
+  FONT_SCALE ? `font-scale-${FONT_SCALE}` : '',
+);
 const TRANSITION_DURATION_MS = 500;
 
 export interface SceneContext extends Pick<
@@ -64,7 +69,7 @@ export function defineScenes(area: string, scenes: Scene[]): void {
     test(`${area}/${scene.name}`, async ({consoleMonitor, launchPhone}) => {
       const business = await openBusiness(scene);
       const account = scene.role && (await business.getMember(scene.role));
-      const phone = await launchPhone({...scene.launchOptions, account});
+      const phone = await launchPhone({fontScale: FONT_SCALE, ...scene.launchOptions, account});
       if (account) {
         await phone.waitUntilOnline();
       }
