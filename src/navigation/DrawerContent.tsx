@@ -3,24 +3,21 @@ import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
+import {Text} from '../components';
 import {usePermissionCheck} from '../features/business/usePermission';
 import {SignOutSheet} from '../screens/settings/components/SignOutSheet';
 import {createStyles, spacing} from '../theme';
 import {DrawerHeader} from './DrawerHeader';
-import {DRAWER_ITEMS} from './drawerItems';
+import {listDrawerGroups} from './drawerItems';
 import {DrawerRow} from './DrawerRow';
-import {MEMBER_SCREENS} from './screenRegistry';
 
 export function DrawerContent({state, navigation}: DrawerContentComponentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
-  const isPermitted = usePermissionCheck();
+  const groups = listDrawerGroups(usePermissionCheck());
   const [isSigningOut, setIsSigningOut] = useState(false);
   const activeTabName = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Home';
-  const items = DRAWER_ITEMS.filter(item =>
-    MEMBER_SCREENS.some(({name, permission}) => name === item.screen && isPermitted(permission)),
-  );
 
   const openScreen = (name: string, params?: object) => {
     navigation.closeDrawer();
@@ -38,8 +35,15 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
             isActive={activeTabName === 'Home'}
             onPress={() => openScreen('Tabs', {screen: 'Home'})}
           />
-          {items.map(({screen, ...item}) => (
-            <DrawerRow key={screen} {...item} onPress={() => openScreen(screen)} />
+          {groups.map(({title, items}) => (
+            <View key={title}>
+              <Text role="heading" variant="overline" color="muted" style={styles.groupTitle}>
+                {title}
+              </Text>
+              {items.map(({screen, ...item}) => (
+                <DrawerRow key={screen} {...item} onPress={() => openScreen(screen)} />
+              ))}
+            </View>
           ))}
         </View>
       </ScrollView>
@@ -54,6 +58,7 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
 const useStyles = createStyles(({colors}) => ({
   drawer: {flex: 1, backgroundColor: colors.background},
   items: {padding: spacing.md},
+  groupTitle: {paddingTop: spacing.md, paddingBottom: spacing.xxs, paddingHorizontal: spacing.md},
   footer: {
     paddingHorizontal: spacing.md,
     paddingVertical: spacing.sm,

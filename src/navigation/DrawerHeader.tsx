@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
-import {getInitials, Stack, Text} from '../components';
+import {getInitials, Row, Stack, Text} from '../components';
 import {ROLE_LABELS} from '../formatting';
 import {useAppSelector} from '../store';
 import {selectBusiness, selectCurrentMember} from '../sync';
@@ -13,12 +13,21 @@ export function DrawerHeader(): ReactElement {
   const businessName = useAppSelector(selectBusiness)?.name ?? 'Packrun';
   const member = useAppSelector(selectCurrentMember);
   return (
-    <Stack style={[styles.header, {paddingTop: insets.top + spacing.lg}]}>
-      <View aria-hidden style={styles.logo}>
-        <Text variant="heading" allowFontScaling={false} style={styles.initials}>
-          {getInitials(businessName)}
-        </Text>
-      </View>
+    <Stack style={[styles.header, {paddingTop: insets.top + spacing.md}]}>
+      <Row justify="space-between">
+        <View aria-hidden style={styles.logo}>
+          <Text variant="subheading" allowFontScaling={false} style={styles.initials}>
+            {getInitials(businessName)}
+          </Text>
+        </View>
+        {member && (
+          <View style={styles.role}>
+            <Text variant="smallStrong" color="onSolid">
+              {ROLE_LABELS[member.role]}
+            </Text>
+          </View>
+        )}
+      </Row>
       <Stack gap="xxs">
         <Text variant="subheading" color="onSolid" numberOfLines={2}>
           {businessName}
@@ -27,26 +36,20 @@ export function DrawerHeader(): ReactElement {
           {member?.email}
         </Text>
       </Stack>
-      {member && (
-        <View style={styles.role}>
-          <Text variant="smallStrong" color="onSolid">
-            {ROLE_LABELS[member.role]}
-          </Text>
-        </View>
-      )}
     </Stack>
   );
 }
 
 const useStyles = createStyles(({colors}) => ({
   header: {
-    padding: spacing.xl,
+    paddingHorizontal: spacing.xl,
+    paddingBottom: spacing.lg,
     borderBottomRightRadius: radius.sheet,
     backgroundColor: colors.header,
   },
   logo: {
-    width: 56,
-    height: 56,
+    width: 44,
+    height: 44,
     alignItems: 'center',
     justifyContent: 'center',
     borderRadius: radius.pill,
@@ -54,7 +57,6 @@ const useStyles = createStyles(({colors}) => ({
   },
   initials: {color: colors.header},
   role: {
-    alignSelf: 'flex-start',
     paddingVertical: 6,
     paddingHorizontal: spacing.md,
     borderRadius: radius.pill,

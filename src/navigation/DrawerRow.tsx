@@ -27,7 +27,6 @@ const useStyles = createStyles(({tones}) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
-    minHeight: 48,
     paddingHorizontal: spacing.md,
     borderRadius: radius.control,
   },

@@ -36,6 +36,15 @@ test('omits drawer items whose screens the role cannot open', async () => {
   expect(screen.queryByLabelText('Team', IN_DRAWER)).toBeNull();
 });
 
+test('omits drawer groups that have no item for the role', async () => {
+  await renderScreen('Home', {role: 'warehouse'});
+
+  await pressButton('Open menu');
+
+  const headings = screen.getAllByText(/^(Stockroom|Business|Data|Set-up)$/, IN_DRAWER);
+  expect(headings.map(heading => heading.props.children)).toEqual(['Stockroom', 'Set-up']);
+});
+
 test('shows the not-allowed state for a screen that the role cannot open', async () => {
   await renderScreen('OrderForm', {role: 'warehouse'});
 
