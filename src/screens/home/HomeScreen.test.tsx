@@ -12,6 +12,14 @@ test('offers three first steps to a new business', async () => {
   expect(screen.getByText('First steps · 0 of 3 done')).toBeOnTheScreen();
 });
 
+test('opens the product form from the first step', async () => {
+  const {navigation} = await renderScreen('Home');
+
+  await pressButton(/^Add a product/);
+
+  expect(navigation.getCurrentRoute()?.name).toBe('ProductForm');
+});
+
 test('hides the first steps once all are done', async () => {
   await renderScreen('Home', {
     business: {created_at: TWO_DAYS_AGO},

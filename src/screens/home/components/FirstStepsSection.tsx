@@ -2,7 +2,6 @@ import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {IconTile, ListRow, RowGroup, SectionHeader, type IconName} from '../../../components';
 import {MS_PER_DAY} from '../../../domain';
-import {navigateToTab} from '../../../navigation/navigateToTab';
 import {useAppSelector} from '../../../store';
 import {selectBusiness, selectMembers, selectOrders, selectProducts} from '../../../sync';
 
@@ -27,10 +26,10 @@ export function FirstStepsSection(): ReactElement | null {
   const steps: FirstStep[] = [
     {
       title: 'Add a product',
-      subtitle: 'Type it in, or import your catalogue',
+      subtitle: 'Its name, price and stock',
       icon: 'tag-plus-outline',
       isDone: hasProducts,
-      onPress: () => navigateToTab(navigation, 'Catalogue'),
+      onPress: () => navigation.navigate('ProductForm'),
     },
     {
       title: 'Create an order',
