@@ -11,6 +11,7 @@ import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {createStyles, spacing, useTheme} from '../../theme';
 import {FLOATING_BUTTON_CLEARANCE} from '../buttons/FloatingButton';
 import {Header, type HeaderLeading} from './Header';
+import {KeyboardClearanceContext} from './KeyboardClearanceContext';
 import {ScrollEndPaddingContext} from './ScrollEndPaddingContext';
 import {useRefreshControl} from './useRefreshControl';
 
@@ -57,6 +58,7 @@ export function Screen({
   const endPadding =
     (floatingButton ? FLOATING_BUTTON_CLEARANCE : spacing.lg) + (footer ? 0 : bottomInset);
   const footerOverlap = footer ? Math.max(footerHeight - bottomInset, 0) : 0;
+  const keyboardClearance = footerOverlap + spacing.xxl;
 
   const handleLeadingPress = () =>
     headerLeading === 'menu'
@@ -83,7 +85,7 @@ export function Screen({
       <View style={[styles.body, {marginLeft: insets.left, marginRight: insets.right}]}>
         {layout === 'scroll' ? (
           <KeyboardAwareScrollView
-            bottomOffset={footerOverlap + spacing.xxl}
+            bottomOffset={keyboardClearance}
             extraKeyboardSpace={footerOverlap}
             tabIndex={0}
             keyboardShouldPersistTaps="handled"
@@ -92,7 +94,11 @@ export function Screen({
             {children}
           </KeyboardAwareScrollView>
         ) : (
-          <ScrollEndPaddingContext value={endPadding}>{children}</ScrollEndPaddingContext>
+          <ScrollEndPaddingContext value={endPadding}>
+            <KeyboardClearanceContext value={keyboardClearance}>
+              {children}
+            </KeyboardClearanceContext>
+          </ScrollEndPaddingContext>
         )}
         {floatingButton && (
           <View style={[styles.floating, {bottom: spacing.lg + (footer ? 0 : bottomInset)}]}>

@@ -1,10 +1,11 @@
 import {NavigationContext, NavigationRouteContext, useIsFocused} from '@react-navigation/native';
 import {FormikContext} from 'formik';
 import {useContext, useLayoutEffect, type ReactElement, type ReactNode} from 'react';
-import {Keyboard, ScrollView, StyleSheet} from 'react-native';
+import {Keyboard, StyleSheet} from 'react-native';
 import {spacing} from '../../theme';
 import {Stack} from '../layout/Stack';
 import {SheetPortal} from './SheetHost';
+import {SheetScrollView} from './SheetScrollView';
 
 export interface SheetControlProps {
   isOpen: boolean;
@@ -48,13 +49,7 @@ function OpenSheet({
       <NavigationRouteContext value={route}>
         <FormikContext value={form}>
           {layout === 'scroll' ? (
-            <ScrollView
-              tabIndex={0}
-              keyboardShouldPersistTaps="handled"
-              alwaysBounceVertical={false}
-              contentContainerStyle={styles.content}>
-              {children}
-            </ScrollView>
+            <SheetScrollView>{children}</SheetScrollView>
           ) : (
             <Stack gap="none" fill>
               {children}
@@ -73,6 +68,5 @@ function OpenSheet({
 }
 
 const styles = StyleSheet.create({
-  content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
   footer: {paddingTop: spacing.sm, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
 });
