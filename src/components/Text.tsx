@@ -8,6 +8,10 @@ import {
   type TextVariant,
 } from '../theme';
 
+/** Body text can double. Headings stop at this size, as both systems enlarge them less. */
+const MAX_SCALED_FONT_SIZE = 32;
+const MAX_FONT_SCALE = 2;
+
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
   color?: ForegroundColor;
@@ -25,9 +29,10 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
+  const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={maxScale}
       {...textProps}
       style={[
         styles.base,

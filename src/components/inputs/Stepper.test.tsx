@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {useState} from 'react';
+import {Dimensions} from 'react-native';
 import {fillField, pressButton} from '../../testing/interactions';
 import {Stepper} from './Stepper';
 
@@ -15,6 +16,14 @@ test('counts every tap on plus', async () => {
   await pressButton('Increase Quantity');
 
   expect(screen.getByLabelText('Quantity')).toHaveDisplayValue('4');
+});
+
+test('widens the field with the system text size', () => {
+  Dimensions.set({window: {...Dimensions.get('window'), fontScale: 1.25}});
+
+  render(<QuantityStepper />);
+
+  expect(screen.getByLabelText('Quantity')).toHaveStyle({width: 45});
 });
 
 test('disables minus at min', () => {

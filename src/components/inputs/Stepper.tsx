@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {TextInput, View} from 'react-native';
+import {TextInput, useWindowDimensions, View} from 'react-native';
 import {COMPACT_MAX_FONT_SCALE, createStyles, MIN_TOUCH_SIZE, radius} from '../../theme';
 import {IconButton} from '../buttons/IconButton';
 
@@ -28,6 +28,7 @@ export function Stepper({
   // Text that is not yet a number in range, such as an emptied field. Blur restores `value`.
   const [partialText, setPartialText] = useState<string | null>(null);
   const text = partialText ?? String(value);
+  const fontScale = Math.min(useWindowDimensions().fontScale, COMPACT_MAX_FONT_SCALE);
 
   const changeValue = (nextValue: number) => {
     setPartialText(null);
@@ -64,7 +65,7 @@ export function Stepper({
         returnKeyType="done"
         selectTextOnFocus
         maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
-        style={[styles.input, {width: Math.max(text.length, 3) * DIGIT_WIDTH}]}
+        style={[styles.input, {width: Math.max(text.length, 3) * DIGIT_WIDTH * fontScale}]}
       />
       <IconButton
         icon="plus"

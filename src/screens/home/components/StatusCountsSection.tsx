@@ -69,6 +69,7 @@ const styles = StyleSheet.create({
     alignItems: 'center',
     gap: spacing.sm,
     minHeight: 50,
+    paddingVertical: spacing.xs,
   },
   wideCell: {width: '50%'},
 });
