@@ -161,3 +161,19 @@ test('a pick list merges the chosen orders by shelf and keeps its ticks after a 
   await phone.pressButton('Pick list');
   await expect(phone.page.getByRole('checkbox', {name: /Honey/})).toBeChecked();
 });
+
+test('a double tap on Pick does not press Start packing, which replaces it', async ({
+  business,
+  openPhone,
+}) => {
+  const order = await business.createOrder({status: 'confirmed'});
+  const phone = await openPhone('warehouse');
+  await phone.pressButton('Pick list');
+  await phone.pressButton('Select all');
+
+  await phone.getButton('Pick 1 order').dblclick();
+
+  await phone.waitUntilOnline();
+  await expect(phone.getButton('New list')).toBeVisible();
+  expect(await business.getOrder(order.id)).toMatchObject({status: 'confirmed'});
+});

@@ -6,7 +6,7 @@ import {connectServices} from '../../dev/node/services';
 import {buildPhonePath, type LaunchOptions} from '../../dev/previewPlatform';
 import type {Role} from '../../src/domain';
 import {createConsoleMonitor, type ConsoleMonitor} from './consoleMonitor';
-import {Phone} from './phone';
+import {Phone, recordClickTimes} from './phone';
 import {buildAccount, TestBusiness} from './testBusiness';
 
 export const services = connectServices(E2E_PORTS);
@@ -55,6 +55,7 @@ export const test = baseTest.extend<Fixtures>({
       contexts.push(context);
       const page = await context.newPage();
       consoleMonitor.watchPage(page);
+      await recordClickTimes(page);
       await page.goto(buildPhonePath({tokens: session?.tokens, ...options}));
       return new Phone(page);
     });

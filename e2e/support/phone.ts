@@ -1,8 +1,20 @@
 import {expect, type FileChooser, type Locator, type Page} from '@playwright/test';
+import {DOUBLE_TAP_INTERVAL_MS} from '../../src/components/buttons/doubleTap';
 import type {DevicePermission, PermissionStatus} from '../../src/platform';
 import {OUT_OF_VIEW_TIMEOUT_MS} from '../../src/scanning/readDeduplicator';
 
 const RESCAN_DELAY_MS = OUT_OF_VIEW_TIMEOUT_MS + 100;
+
+declare global {
+  var lastClickTime: number | undefined;
+}
+
+/** Required by `Phone.pressButton`. Call it before the page loads. */
+export async function recordClickTimes(page: Page): Promise<void> {
+  await page.addInitScript(
+    "document.addEventListener('click', event => (window.lastClickTime = event.timeStamp), true)",
+  );
+}
 
 /** One browser context that runs the app. `page.evaluate` reaches the fakes as `previewPlatform`. */
 export class Phone {
@@ -28,7 +40,12 @@ export class Phone {
     return this.page.getByText(text, {exact: true}).and(exposedElements).filter({visible: true});
   }
 
+  /** Waits until the press cannot be the second tap of a double tap, which a button ignores. */
   async pressButton(name: string | RegExp): Promise<void> {
+    await this.page.waitForFunction(
+      intervalMs => performance.now() - (globalThis.lastClickTime ?? 0) > intervalMs,
+      DOUBLE_TAP_INTERVAL_MS,
+    );
     await this.getButton(name).click();
   }
 

@@ -2,11 +2,13 @@ import type {ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
+  type GestureResponderEvent,
   type PressableProps,
   type StyleProp,
   type ViewStyle,
 } from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../theme';
+import {recordTap} from './doubleTap';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -16,12 +18,22 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 export function Touchable({
   style,
   role = 'button',
+  onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const handlePress = (event: GestureResponderEvent) => {
+    onPress?.(event);
+    // Recorded after `onPress`, which compares this tap with the previous one.
+    if (event) {
+      recordTap(event);
+    }
+  };
+
   return (
     <Pressable
       role={role}
       {...pressableProps}
+      onPress={handlePress}
       style={({pressed}) => [styles.target, style, pressed && styles.pressed]}
     />
   );

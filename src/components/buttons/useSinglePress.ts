@@ -1,20 +1,23 @@
 import {useRef, useState} from 'react';
-
-const DOUBLE_TAP_INTERVAL_MS = 300;
+import {DOUBLE_TAP_INTERVAL_MS, isSecondTap, type Tap} from './doubleTap';
 
 interface SinglePress {
-  handlePress: () => Promise<void>;
+  handlePress: (tap?: Tap) => Promise<void>;
   isPending: boolean;
 }
 
-/** Ignores the second tap of a double tap, and reports whether `onPress`'s promise is pending. */
+/**
+ * Ignores the second tap of a double tap, whichever control received the first, and reports whether
+ * `onPress`'s promise is pending.
+ */
 export function useSinglePress(onPress: () => unknown): SinglePress {
   const lastPressTime = useRef(-Infinity);
   const [isPending, setIsPending] = useState(false);
 
-  const handlePress = async () => {
+  const handlePress = async (tap?: Tap) => {
     // The absolute value keeps the control usable after the clock is set back.
-    if (Math.abs(Date.now() - lastPressTime.current) < DOUBLE_TAP_INTERVAL_MS) {
+    const isRepeatedPress = Math.abs(Date.now() - lastPressTime.current) < DOUBLE_TAP_INTERVAL_MS;
+    if (isRepeatedPress || (tap && isSecondTap(tap))) {
       return;
     }
     lastPressTime.current = Date.now();
