@@ -90,3 +90,25 @@ test('a product adjusted after its count is skipped, and its recount is applied'
 
   expect(await business.getProduct(product.id)).toMatchObject({stock: 14});
 });
+
+test('counting the remaining products as zero empties only those', async ({
+  business,
+  openPhone,
+}) => {
+  const countedProduct = await business.createProduct({stock: 5});
+  const uncountedProduct = await business.createProduct({stock: 8});
+  await createAudit(business, [[countedProduct, 5]]);
+  const phone = await openPhone('warehouse');
+  await phone.pressButton('Continue counting');
+  await phone.pressButton('Summary');
+  await phone.page.getByRole('radio', {name: /^Not counted/}).click();
+  await phone.pressButton('Count these as zero');
+  await phone.pressButton('Count as zero');
+  await phone.pressButton('Apply 1 change');
+
+  await phone.pressButton('Apply audit');
+
+  await phone.waitForText('Audit applied');
+  expect(await business.getProduct(countedProduct.id)).toMatchObject({stock: 5});
+  expect(await business.getProduct(uncountedProduct.id)).toMatchObject({stock: 0});
+});

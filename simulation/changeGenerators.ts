@@ -77,6 +77,11 @@ const GENERATORS: Record<QueuedChangeType, GenerateChange> = {
       }
     );
   },
+  'audit.count_zero': (state, random) => {
+    const audit = pickOpenAudit(state, random);
+    const product_ids = selectProducts(state).map(product => product.id);
+    return audit && {type: 'audit.count_zero', ...audit, product_ids};
+  },
   'audit.reset_count': (state, random) => {
     const audit = pickOpenAudit(state, random);
     return audit && {type: 'audit.reset_count', ...audit, ...pickProduct(state, random)};

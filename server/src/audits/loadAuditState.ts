@@ -2,7 +2,7 @@ import {sql, type Expression, type RawBuilder} from 'kysely';
 import type {LoadedRecords} from '../changes/RecordSet.ts';
 import type {TimedPayload} from '../changes/types.ts';
 import type {Database} from '../database/database.ts';
-import {MAX_AUDIT_PRODUCT_COUNT, type AuditCount} from '../domain/index.ts';
+import {MAX_AUDIT_PRODUCT_COUNT, type AuditCount, type Product} from '../domain/index.ts';
 import {selectAuditCounts, selectAuditHeaders, selectProducts} from '../records/selectRecords.ts';
 
 type AuditState = Pick<LoadedRecords, 'audits' | 'products' | 'shelfQtyByProductId'>;
@@ -16,16 +16,28 @@ function buildShelfQtySql(
     where business_id = ${businessId} and product_id = ${productId} and at <= ${at})`;
 }
 
-async function readShelfQty(
+async function readShelfQtys(
   database: Database,
   businessId: string,
-  productId: string,
+  productIds: string[],
   at: string,
-): Promise<number> {
-  const {qty} = await database
-    .selectNoFrom(buildShelfQtySql(businessId, sql.val(productId), sql.val(at)).as('qty'))
-    .executeTakeFirstOrThrow();
-  return qty;
+): Promise<Map<string, number>> {
+  const rows = await database
+    .selectFrom(sql<{id: string}>`(select unnest(${productIds}::uuid[]) as id)`.as('requested'))
+    .select(['id', buildShelfQtySql(businessId, sql.ref('requested.id'), sql.val(at)).as('qty')])
+    .execute();
+  return new Map(rows.map(({id, qty}) => [id, qty]));
+}
+
+function readProducts(
+  database: Database,
+  businessId: string,
+  productIds: string[],
+): Promise<Product[]> {
+  return selectProducts(database)
+    .where('business_id', '=', businessId)
+    .where('id', '=', sql<string>`any(${productIds})`)
+    .execute();
 }
 
 /**
@@ -95,6 +107,14 @@ export async function loadAuditState(
   timedPayloads: TimedPayload[],
 ): Promise<AuditState> {
   const state: AuditState = {audits: [], products: [], shelfQtyByProductId: new Map()};
+  const loadShelfQtys = async (productIds: string[], at: string): Promise<void> => {
+    const shelfQtys = await readShelfQtys(database, businessId, productIds, at);
+    shelfQtys.forEach((qty, productId) => state.shelfQtyByProductId.set(productId, qty));
+  };
+  const loadProducts = async (productIds: string[]): Promise<void> => {
+    state.products = state.products.concat(await readProducts(database, businessId, productIds));
+  };
+
   for (const {payload, at} of timedPayloads) {
     const header =
       'audit_id' in payload &&
@@ -108,17 +128,17 @@ export async function loadAuditState(
     let counts: AuditCount[] = [];
     if (payload.type === 'audit.count') {
       counts = await readCountsToAddTo(database, businessId, header.id, payload.product_id);
-      state.shelfQtyByProductId.set(
-        payload.product_id,
-        await readShelfQty(database, businessId, payload.product_id, at),
-      );
+      await loadShelfQtys([payload.product_id], at);
+    } else if (payload.type === 'audit.count_zero') {
+      counts = await selectAuditCounts(database)
+        .where('business_id', '=', businessId)
+        .where('audit_id', '=', header.id)
+        .execute();
+      await loadShelfQtys(payload.product_ids, at);
+      await loadProducts(payload.product_ids);
     } else if (payload.type === 'audit.apply') {
       counts = await readCountsToApply(database, businessId, header.id);
-      const products = await selectProducts(database)
-        .where('business_id', '=', businessId)
-        .where('id', '=', sql<string>`any(${counts.map(count => count.product_id)})`)
-        .execute();
-      state.products = state.products.concat(products);
+      await loadProducts(counts.map(count => count.product_id));
     }
     state.audits.push({...header, counts});
   }

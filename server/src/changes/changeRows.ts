@@ -75,6 +75,7 @@ function addAuditRows(batch: RowBatch, {counts, ...columns}: Audit, effect: Audi
   batch.upsertRow('audits', columns);
   const changedCounts =
     effect.fields?.counts ??
+    effect.zero_counts ??
     counts.filter(count => count.product_id === effect.added_count?.product_id);
   for (const count of changedCounts) {
     batch.upsertRow('audit_counts', {...count, audit_id});

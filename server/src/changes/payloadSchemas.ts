@@ -10,6 +10,7 @@ import {
   MAX_SIGNATURE_LENGTH,
   MAX_STOCK_QTY,
   MAX_TEXT_LENGTH,
+  MAX_ZERO_COUNT_BATCH_SIZE,
   MIN_LINE_QTY,
   PACKING_OVERRIDES,
   type ChangePayload,
@@ -204,6 +205,11 @@ export const changePayloadSchema = z
     z.object({type: z.literal('audit.apply'), audit_id}),
     z.object({type: z.literal('audit.discard'), audit_id}),
     z.object({type: z.literal('audit.count'), audit_id, product_id, delta: stockQtySchema}),
+    z.object({
+      type: z.literal('audit.count_zero'),
+      audit_id,
+      product_ids: z.array(product_id).min(1).max(MAX_ZERO_COUNT_BATCH_SIZE),
+    }),
     z.object({type: z.literal('audit.reset_count'), audit_id, product_id}),
   ])
   .meta({id: 'ChangePayload'}) satisfies z.ZodType<ChangePayload<QueuedChangeType>>;

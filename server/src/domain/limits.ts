@@ -21,6 +21,8 @@ export const MAX_ALTERNATE_BARCODE_COUNT = 20;
 export const MAX_STOCK_QTY = 1_000_000;
 /** Keeps an audit below the 2 MB that Android can read from one storage value. */
 export const MAX_AUDIT_PRODUCT_COUNT = 10_000;
+/** For `product_ids` of one audit.count_zero. */
+export const MAX_ZERO_COUNT_BATCH_SIZE = 500;
 /** For a price, fee, payment or order total. Sums of these stay exact in a JavaScript number. */
 export const MAX_AMOUNT_CENTS = 999_999_999_999;
 

@@ -1,10 +1,8 @@
+import {MAX_ZERO_COUNT_BATCH_SIZE} from '../../domain';
 import type {AppThunk} from '../../store';
 import {queueChanges, selectProducts, type ChangeInput} from '../../sync';
 import {listUncountedProducts} from './auditGroups';
 import {selectAuditCount, selectAuditCounts} from './auditSelectors';
-
-/** Bounds the work between two storage writes, so that a large catalogue does not block the UI. */
-const ZERO_COUNT_BATCH_SIZE = 50;
 
 export function buildCount(auditId: string, productId: string, delta: number): ChangeInput {
   return {type: 'audit.count', audit_id: auditId, product_id: productId, delta};
@@ -34,14 +32,17 @@ export function undoCount(
 }
 
 export function countRemainingAsZero(auditId: string): AppThunk<Promise<void>> {
-  return async (dispatch, getState) => {
+  return (dispatch, getState) => {
     const state = getState();
-    const changes = listUncountedProducts(
+    const productIds = listUncountedProducts(
       selectProducts(state),
       selectAuditCounts(state, auditId),
-    ).map(product => buildCount(auditId, product.id, 0));
-    for (let start = 0; start < changes.length; start += ZERO_COUNT_BATCH_SIZE) {
-      await dispatch(queueChanges(changes.slice(start, start + ZERO_COUNT_BATCH_SIZE)));
+    ).map(product => product.id);
+    const changes: ChangeInput[] = [];
+    for (let start = 0; start < productIds.length; start += MAX_ZERO_COUNT_BATCH_SIZE) {
+      const product_ids = productIds.slice(start, start + MAX_ZERO_COUNT_BATCH_SIZE);
+      changes.push({type: 'audit.count_zero', audit_id: auditId, product_ids});
     }
+    return dispatch(queueChanges(changes));
   };
 }

@@ -82,6 +82,7 @@ const PAYLOADS_BY_TITLE: Record<string, QueuedPayload> = {
   'Applied a stock audit': {type: 'audit.apply', audit_id},
   'Discarded a stock audit': {type: 'audit.discard', audit_id},
   'Counted 3 × Rigatoni': {type: 'audit.count', audit_id, product_id, delta: 3},
+  'Counted 1 product as zero': {type: 'audit.count_zero', audit_id, product_ids: [product_id]},
   'Recount of Rigatoni': {type: 'audit.reset_count', audit_id, product_id},
 };
 

@@ -96,6 +96,8 @@ export function describeChange(state: RootState, {payload, order_number}: Pendin
       return 'Discarded a stock audit';
     case 'audit.count':
       return `Counted ${formatNumber(payload.delta)} × ${getProductName(state, payload.product_id)}`;
+    case 'audit.count_zero':
+      return `Counted ${formatCount(payload.product_ids.length, 'product')} as zero`;
     case 'audit.reset_count':
       return `Recount of ${getProductName(state, payload.product_id)}`;
   }

@@ -17,6 +17,9 @@ function listProductIds(payload: QueuedPayload): string[] {
   if (payload.type === 'order.update') {
     return (payload.changed_lines ?? []).map(line => line.product_id);
   }
+  if (payload.type === 'audit.count_zero') {
+    return payload.product_ids;
+  }
   return 'product_id' in payload ? [payload.product_id] : [];
 }
 

@@ -30,6 +30,8 @@ export interface PendingChange {
   order_fingerprint?: string;
   /** Names the order on the Sync screen after it has left the phone. */
   order_number?: number | null;
+  /** The persisted draft that this change saves, so that a stale copy of it can be recognised. */
+  draft_id?: string;
 }
 
 export function isWaiting({outcome}: PendingChange): boolean {
@@ -59,6 +61,9 @@ export function getSubjectId(payload: QueuedPayload): string {
 }
 
 export function isCountOf(payload: QueuedPayload, auditId: string): boolean {
-  const isCount = payload.type === 'audit.count' || payload.type === 'audit.reset_count';
+  const isCount =
+    payload.type === 'audit.count' ||
+    payload.type === 'audit.count_zero' ||
+    payload.type === 'audit.reset_count';
   return isCount && payload.audit_id === auditId;
 }

@@ -86,9 +86,15 @@ function addCount(counts: AuditCount[], addedCount: AuditCount): AuditCount[] {
   return counts.map(count => (count === existingCount ? mergedCount : count));
 }
 
-export function applyAuditEffect(audit: Audit, {fields, added_count, reset}: AuditEffect): Audit {
+export function applyAuditEffect(audit: Audit, effect: AuditEffect): Audit {
+  const {fields, added_count, zero_counts, reset} = effect;
   if (added_count) {
     return {...audit, counts: addCount(audit.counts, added_count)};
+  }
+  if (zero_counts) {
+    const countedIds = new Set(audit.counts.map(count => count.product_id));
+    const newCounts = zero_counts.filter(count => !countedIds.has(count.product_id));
+    return {...audit, counts: [...audit.counts, ...newCounts]};
   }
   if (reset) {
     const isOtherProduct = (item: {product_id: string}): boolean =>

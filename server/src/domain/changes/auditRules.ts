@@ -1,7 +1,7 @@
 import {DomainError} from '../errors.ts';
 import {MAX_AUDIT_PRODUCT_COUNT, MAX_STOCK_QTY} from '../limits.ts';
 import {assertPermission} from '../permissions.ts';
-import type {Audit} from '../records.ts';
+import type {Audit, AuditCount, AuditReset} from '../records.ts';
 import {
   assertUnusedId,
   assertValid,
@@ -21,6 +21,24 @@ function requireOpenAudit(context: ChangeContext, auditId: string): Audit {
     });
   }
   return audit;
+}
+
+/** A recount also replaces what another member counted before it and sends only now. */
+function isSupersededBy(reset: AuditReset, {actor, at}: ChangeContext): boolean {
+  return reset.member_id !== actor.member_id && at < reset.at;
+}
+
+function assertProductCount(productCount: number): void {
+  assertValid(
+    productCount <= MAX_AUDIT_PRODUCT_COUNT,
+    'counts',
+    `must have at most ${MAX_AUDIT_PRODUCT_COUNT} items`,
+  );
+}
+
+function buildCount({at, records}: ChangeContext, product_id: string, counted: number): AuditCount {
+  const expected = records.getShelfQty(product_id);
+  return {product_id, counted, expected, first_counted_at: at, needs_recount: false};
 }
 
 export function decideAuditStart(
@@ -47,13 +65,11 @@ export function decideAuditCount(
   {audit_id, product_id, delta}: ChangePayload<'audit.count'>,
   context: ChangeContext,
 ): Decision {
-  const {actor, at, records} = context;
   const audit = requireOpenAudit(context, audit_id);
   requireProduct(context, product_id);
 
-  // A recount also replaces what another member counted before it and sends only now.
   const reset = audit.resets.find(item => item.product_id === product_id);
-  if (reset && reset.member_id !== actor.member_id && at < reset.at) {
+  if (reset && isSupersededBy(reset, context)) {
     return {audit: {audit_id}};
   }
 
@@ -64,24 +80,24 @@ export function decideAuditCount(
     'counted',
     `must be between 0 and ${MAX_STOCK_QTY}, received ${counted}`,
   );
-  assertValid(
-    count !== undefined || audit.counts.length < MAX_AUDIT_PRODUCT_COUNT,
-    'counts',
-    `must have at most ${MAX_AUDIT_PRODUCT_COUNT} items`,
-  );
-  const expected = records.getShelfQty(product_id);
-  return {
-    audit: {
-      audit_id,
-      added_count: {
-        product_id,
-        counted: delta,
-        expected,
-        first_counted_at: at,
-        needs_recount: false,
-      },
-    },
-  };
+  assertProductCount(audit.counts.length + (count ? 0 : 1));
+  return {audit: {audit_id, added_count: buildCount(context, product_id, delta)}};
+}
+
+/** Skips the products that another phone has counted, or is recounting. */
+export function decideAuditZeroCounts(
+  {audit_id, product_ids}: ChangePayload<'audit.count_zero'>,
+  context: ChangeContext,
+): Decision {
+  const {counts, resets} = requireOpenAudit(context, audit_id);
+  product_ids.forEach(productId => requireProduct(context, productId));
+  const laterResets = resets.filter(reset => isSupersededBy(reset, context));
+  const skippedIds = new Set([...counts, ...laterResets].map(item => item.product_id));
+  const zero_counts = [...new Set(product_ids)]
+    .filter(productId => !skippedIds.has(productId))
+    .map(productId => buildCount(context, productId, 0));
+  assertProductCount(counts.length + zero_counts.length);
+  return {audit: {audit_id, zero_counts}};
 }
 
 export function decideAuditReset(

@@ -5,6 +5,7 @@ import {
   decideAuditDiscard,
   decideAuditReset,
   decideAuditStart,
+  decideAuditZeroCounts,
 } from './auditRules.ts';
 import type {ChangeContext} from './context.ts';
 import {decideAssign, decideProof, decideTransfer} from './deliveryRules.ts';
@@ -47,6 +48,7 @@ const DECIDERS: {
   'audit.apply': decideAuditApply,
   'audit.discard': decideAuditDiscard,
   'audit.count': decideAuditCount,
+  'audit.count_zero': decideAuditZeroCounts,
   'audit.reset_count': decideAuditReset,
 };
 

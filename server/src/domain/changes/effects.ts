@@ -49,6 +49,8 @@ export interface AuditEffect {
   fields?: Partial<Pick<Audit, 'status' | 'closed_at' | 'counts'>>;
   /** `counted` is added to the product's count; the earliest count supplies the other fields. */
   added_count?: AuditCount;
+  /** Appended, except where the product has a count already. */
+  zero_counts?: AuditCount[];
   reset?: AuditReset;
 }
 

@@ -101,6 +101,7 @@ interface PayloadFieldsByType {
   'audit.apply': {audit_id: string};
   'audit.discard': {audit_id: string};
   'audit.count': {audit_id: string; product_id: string; delta: number};
+  'audit.count_zero': {audit_id: string; product_ids: string[]};
   'audit.reset_count': {audit_id: string; product_id: string};
 }
 
@@ -136,5 +137,6 @@ export const TABLES_BY_CHANGE_TYPE = {
   'audit.apply': 'audits',
   'audit.discard': 'audits',
   'audit.count': 'audit_counts',
+  'audit.count_zero': 'audit_counts',
   'audit.reset_count': 'audit_counts',
 } as const satisfies Record<QueuedChangeType, string>;

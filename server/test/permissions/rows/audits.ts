@@ -38,21 +38,28 @@ export const rows: PermissionRow[] = [
     arrange: () => ({payload: {type: 'audit.start', audit_id: randomUUID()}}),
   },
   buildAuditRow('audit.count', ids => ({payload: {type: 'audit.count', ...ids, delta: 1}})),
+  buildAuditRow('audit.count_zero', ({audit_id, product_id}) => ({
+    payload: {type: 'audit.count_zero', audit_id, product_ids: [product_id]},
+  })),
   buildAuditRow('audit.reset_count', ids => ({payload: {type: 'audit.reset_count', ...ids}})),
   buildAuditRow('audit.apply', ({audit_id}) => ({payload: {type: 'audit.apply', audit_id}})),
   buildAuditRow('audit.discard', ({audit_id}) => ({payload: {type: 'audit.discard', audit_id}})),
   buildAuditRow('applyAudit', ({audit_id}) => ({params: {id: audit_id}, body: {}})),
   buildAuditRow('getAudit', ({audit_id}) => ({params: {id: audit_id}})),
   {...buildAuditRow('listAudits', () => ({})), namesRecord: false},
-  ...(['audit.count', 'audit.reset_count'] as const).map((type): PermissionRow => ({
-    subject: type,
-    variant: 'foreign product',
-    allowed: PACKERS,
-    namesForeignRecord: true,
-    async arrange({server, business}) {
-      const {audit_id} = await createCountedAudit(business);
-      const product = await createProduct(await createTestBusiness(server));
-      return {payload: {type, audit_id, product_id: product.id, delta: 1}};
-    },
-  })),
+  ...(['audit.count', 'audit.count_zero', 'audit.reset_count'] as const).map(
+    (type): PermissionRow => ({
+      subject: type,
+      variant: 'foreign product',
+      allowed: PACKERS,
+      namesForeignRecord: true,
+      async arrange({server, business}) {
+        const {audit_id} = await createCountedAudit(business);
+        const product = await createProduct(await createTestBusiness(server));
+        return {
+          payload: {type, audit_id, product_id: product.id, product_ids: [product.id], delta: 1},
+        };
+      },
+    }),
+  ),
 ];

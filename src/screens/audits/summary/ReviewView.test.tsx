@@ -63,7 +63,7 @@ it('counts only active, tracked, uncounted products as zero', async () => {
 
   await pressButton('Count as zero');
 
-  expect(listQueuedPayloads()).toMatchObject([{product_id: oats.id, delta: 0}]);
+  expect(listQueuedPayloads()).toMatchObject([{type: 'audit.count_zero', product_ids: [oats.id]}]);
 });
 
 it('returns to the scanner with the product to count after Clear and scan', async () => {

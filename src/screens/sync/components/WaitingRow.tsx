@@ -25,6 +25,7 @@ const ICONS_BY_CHANGE_TYPE: Record<Exclude<QueuedChangeType, 'order.transition'>
   'audit.apply': 'clipboard-check-outline',
   'audit.discard': 'clipboard-remove-outline',
   'audit.count': 'counter',
+  'audit.count_zero': 'counter',
   'audit.reset_count': 'restart',
 };
 
