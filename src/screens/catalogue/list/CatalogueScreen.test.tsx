@@ -26,6 +26,8 @@ it.each([
   ['beans cafe', [beans.name]],
   ['cof-1', [beans.name]],
   ['0360002', [honey.name]],
+  ['0036000291452', [honey.name]],
+  ['(01)00036000291452(10)LOT7', [honey.name]],
   ['plum', []],
 ])('finds unarchived products for "%s"', async (query, expectedNames) => {
   await renderScreen('Catalogue', {products});
