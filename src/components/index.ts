@@ -20,6 +20,7 @@ export * from './feedback/Skeleton';
 export * from './feedback/ToastProvider';
 export * from './feedback/useAnnouncement';
 export * from './forms/createAmountSchema';
+export * from './forms/createIntegerSchema';
 export * from './forms/createValidator';
 export * from './forms/FormFields';
 export * from './forms/FormScrollView';

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import {createAmountSchema} from '../../components';
+import {createAmountSchema, createIntegerSchema} from '../../components';
 import {
   MAX_CODE_LENGTH,
   MAX_STOCK_QTY,
@@ -7,7 +7,6 @@ import {
   normalizeSku,
   type Product,
 } from '../../domain';
-import {formatNumber} from '../../formatting';
 import {getErrorText} from '../../services/errorText';
 import type {RootState} from '../../store';
 import {
@@ -22,14 +21,6 @@ interface SchemaOptions {
   /** The stock field's text when the form opened. It is valid even when empty or negative. */
   initialStock: string;
   getState: () => RootState;
-}
-
-export function createIntegerSchema(min: number, max: number): Joi.NumberSchema {
-  return Joi.number()
-    .integer()
-    .min(min)
-    .max(max)
-    .messages({'*': `Enter a whole number from ${formatNumber(min)} to ${formatNumber(max)}`});
 }
 
 export function createProductFormSchema({

@@ -1,5 +1,4 @@
 import {MAX_STOCK_QTY, type AdjustmentReason, type ChangePayload} from '../../domain';
-import type {StockReceipt} from './stockReceiptSlice';
 
 export const DIRECTIONS = ['add', 'remove'] as const;
 type Direction = (typeof DIRECTIONS)[number];
@@ -51,11 +50,4 @@ export function buildAdjustment(
   note = '',
 ): ChangePayload<'stock.adjust'> {
   return {type: 'stock.adjust', product_id: productId, delta, reason, note: note.trim() || null};
-}
-
-export function buildReceiptAdjustments({
-  lines,
-  note,
-}: StockReceipt): ChangePayload<'stock.adjust'>[] {
-  return lines.map(({productId, qty}) => buildAdjustment(productId, qty, 'received', note));
 }

@@ -18,7 +18,7 @@ export function RestockSheet({
         title={`Restock ${product.name}`}
         footer={<Button label="Add to stock" onPress={form.submitForm} />}>
         <Card>
-          <StockPreview stock={product.stock} />
+          <StockPreview product={product} />
           <Divider />
           <QuantityField />
         </Card>

@@ -63,7 +63,7 @@ function AdjustmentForm({product}: {product: Product}): ReactElement {
             <ShelfRow productId={product.id} />
             <Divider />
           </Stack>
-          <StockPreview stock={product.stock} />
+          <StockPreview product={product} />
         </Card>
         <Card>
           <SegmentedControl

@@ -1,11 +1,15 @@
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
+import type {Product} from '../../domain';
 import {getAdjustmentDelta, type AdjustmentValues} from '../../features/catalogue/stockAdjustment';
 import {formatDelta, formatNumber} from '../../formatting';
 import {FigureRow} from '../components/FigureRow';
+import {useFrozenValue} from '../components/useFrozenValue';
 
-export function StockPreview({stock}: {stock: number}): ReactElement {
-  const delta = getAdjustmentDelta(useFormikContext<AdjustmentValues>().values);
+export function StockPreview({product}: {product: Product}): ReactElement {
+  const {values, isSubmitting} = useFormikContext<AdjustmentValues>();
+  const {stock} = useFrozenValue(product, isSubmitting);
+  const delta = getAdjustmentDelta(values);
   const deltaColor = delta > 0 ? 'success' : 'danger';
   const newStock = stock + delta;
   return (

@@ -1,4 +1,5 @@
 import type {AppThunk} from '../../store';
+import type {PendingChange} from '../changes/pendingChange';
 import {createQueueDraft, type ChangeInput} from '../changes/queueDraft';
 import {requireSyncEngine} from '../lifecycle';
 import {changesSaved} from '../state/queueSlice';
@@ -7,12 +8,15 @@ import {changesSaved} from '../state/queueSlice';
  * Queues all of the changes or none, and resolves once they are in storage. Rejects with a
  * DomainError when a rule refuses one, or with a StorageError.
  */
-export function queueChanges(inputs: ChangeInput[]): AppThunk<Promise<void>> {
+export function queueChanges(
+  inputs: ChangeInput[],
+  fields?: Pick<PendingChange, 'draft_id'>,
+): AppThunk<Promise<void>> {
   return async (_dispatch, _getState, services) => {
     const {context, requestSync} = requireSyncEngine(services);
     await context.lockQueue(async () => {
       const draft = createQueueDraft(context);
-      const changes = inputs.map(input => draft.addChange(input));
+      const changes = inputs.map(input => ({...draft.addChange(input), ...fields}));
       await context.queueStorage.add(changes);
       context.dispatch(changesSaved(changes));
     });

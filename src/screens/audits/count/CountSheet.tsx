@@ -3,6 +3,7 @@ import Joi from 'joi';
 import {useState, type ReactElement} from 'react';
 import {
   Button,
+  createIntegerSchema,
   createOptions,
   createValidator,
   FormTextField,
@@ -31,11 +32,9 @@ const FIELD_TEXTS: Record<CountMode, {label: string; hint: string}> = {
 
 const validate = createValidator<{qty: string}>(
   Joi.object({
-    qty: Joi.number()
-      .integer()
-      .min(0)
-      .max(MAX_STOCK_QTY)
-      .messages({'*': `Enter a count from 0 to ${formatNumber(MAX_STOCK_QTY)}`}),
+    qty: createIntegerSchema(0, MAX_STOCK_QTY).messages({
+      '*': `Enter a count from 0 to ${formatNumber(MAX_STOCK_QTY)}`,
+    }),
   }),
 );
 

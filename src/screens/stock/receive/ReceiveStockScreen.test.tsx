@@ -58,6 +58,26 @@ it('asks for the quantity of a product that is found by search', async () => {
   expect(screen.getByLabelText('Quantity received')).toHaveDisplayValue('1');
 });
 
+it('lists a found product with the typed quantity', async () => {
+  const {store} = await renderAfterScans([]);
+  await pressButton('Find product');
+  await pressButton(/Tea/);
+  await fillField('Quantity received', '6');
+
+  await pressButton('Set quantity');
+
+  expect(store.getState().stockReceipt.lines).toEqual([{productId: tea.id, qty: 6}]);
+});
+
+it('adds no unit of a found product until its quantity is set', async () => {
+  const {store} = await renderAfterScans([tea.sku]);
+  await pressButton('Find product');
+
+  await pressButton(/Tea/);
+
+  expect(store.getState().stockReceipt.lines).toEqual([{productId: tea.id, qty: 1}]);
+});
+
 it('keeps the scans when they cannot be saved', async () => {
   const {platform, store} = await renderAfterScans([honey.sku]);
   await pressButton('Finish');

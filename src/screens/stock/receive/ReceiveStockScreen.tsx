@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Button, ConfirmSheet, Icon, Row, Screen, Sheet} from '../../../components';
-import {addReceivedUnit, clearStockReceipt} from '../../../features/catalogue/stockReceiptSlice';
+import {clearStockReceipt} from '../../../features/catalogue/stockReceiptSlice';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {ProductSearchList} from '../../components/ProductSearchList';
 import {ShelfRow} from '../../components/ShelfRow';
@@ -16,8 +16,7 @@ export function ReceiveStockScreen(): ReactElement {
   const [editedProductId, setEditedProductId] = useState<string | null>(null);
   const closeSheet = () => setOpenSheet(undefined);
 
-  const addProduct = (productId: string) => {
-    dispatch(addReceivedUnit(productId));
+  const editFoundProduct = (productId: string) => {
     closeSheet();
     setEditedProductId(productId);
   };
@@ -58,7 +57,7 @@ export function ReceiveStockScreen(): ReactElement {
             <ShelfRow
               productId={id}
               trailing={<Icon name="plus-circle-outline" color="link" />}
-              onPress={() => addProduct(id)}
+              onPress={() => editFoundProduct(id)}
             />
           )}
         />

@@ -1,9 +1,15 @@
 import {FormikProvider, useFormik} from 'formik';
 import Joi from 'joi';
 import type {ReactElement} from 'react';
-import {Button, createValidator, FormTextField, Row, Sheet} from '../../../components';
+import {
+  Button,
+  createIntegerSchema,
+  createValidator,
+  FormTextField,
+  Row,
+  Sheet,
+} from '../../../components';
 import {MAX_STOCK_QTY} from '../../../domain';
-import {createIntegerSchema} from '../../../features/catalogue/productFormSchema';
 import {selectReceivedQty, setReceivedQty} from '../../../features/catalogue/stockReceiptSlice';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
@@ -30,7 +36,7 @@ export function ReceivedQuantitySheet({
     onClose();
   };
   const form = useFormik({
-    initialValues: {qty: String(receivedQty)},
+    initialValues: {qty: String(receivedQty || 1)},
     validate,
     onSubmit: ({qty}) => saveQty(Number(qty)),
   });
@@ -43,7 +49,9 @@ export function ReceivedQuantitySheet({
         onClose={onClose}
         footer={
           <Row>
-            <Button label="Remove" variant="danger" onPress={() => saveQty(0)} />
+            {receivedQty > 0 && (
+              <Button label="Remove" variant="danger" onPress={() => saveQty(0)} />
+            )}
             <Button label="Set quantity" fill onPress={form.submitForm} />
           </Row>
         }>

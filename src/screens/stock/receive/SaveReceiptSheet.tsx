@@ -1,5 +1,5 @@
 import {useNavigation} from '@react-navigation/native';
-import type {ReactElement} from 'react';
+import {useState, type ReactElement} from 'react';
 import {
   Button,
   Card,
@@ -10,30 +10,34 @@ import {
   type SheetControlProps,
 } from '../../../components';
 import {MAX_NAME_LENGTH, sumBy} from '../../../domain';
-import {buildReceiptAdjustments} from '../../../features/catalogue/stockAdjustment';
-import {
-  clearStockReceipt,
-  setStockReceiptNote,
-} from '../../../features/catalogue/stockReceiptSlice';
+import {saveStockReceipt} from '../../../features/catalogue/saveStockReceipt';
+import {setStockReceiptNote} from '../../../features/catalogue/stockReceiptSlice';
 import {formatCount, formatNumber} from '../../../formatting';
 import {useAppDispatch, useAppSelector} from '../../../store';
-import {useQueueChange} from '../../../sync/hooks';
+import {useErrorToast} from '../../../sync/hooks';
 import {FigureRow} from '../../components/FigureRow';
+import {useFrozenValue} from '../../components/useFrozenValue';
 
 export function SaveReceiptSheet(sheetProps: SheetControlProps): ReactElement {
   const navigation = useNavigation();
   const dispatch = useAppDispatch();
-  const queueChange = useQueueChange();
+  const showError = useErrorToast();
   const showToast = useToast();
-  const receipt = useAppSelector(state => state.stockReceipt);
+  const [isSaving, setIsSaving] = useState(false);
+  const storedReceipt = useAppSelector(state => state.stockReceipt);
+  const receipt = useFrozenValue(storedReceipt, isSaving);
   const unitCount = sumBy(receipt.lines, line => line.qty);
 
-  const saveReceipt = async () => {
-    if (await queueChange(buildReceiptAdjustments(receipt))) {
-      dispatch(clearStockReceipt());
-      navigation.goBack();
-      showToast(`${formatCount(unitCount, 'item')} added to stock`, {tone: 'success'});
-    }
+  const closeScreen = () => {
+    navigation.goBack();
+    showToast(`${formatCount(unitCount, 'item')} added to stock`, {tone: 'success'});
+  };
+  const saveReceipt = () => {
+    setIsSaving(true);
+    return dispatch(saveStockReceipt()).then(closeScreen, error => {
+      setIsSaving(false);
+      showError(error);
+    });
   };
 
   return (
