@@ -1,3 +1,4 @@
+import {randomUUID} from 'node:crypto';
 import {applyAudit, createAudit} from '../stockroomSteps';
 import {defineScenes, expect, type Phone, type Scene, type SceneContext} from '../support';
 import {createShelfProducts, type ShelfProducts} from './stockroomData';
@@ -29,6 +30,22 @@ async function showUncountedProducts(phone: Phone): Promise<void> {
   await phone.page.getByRole('radio', {name: /^Not counted/}).click();
 }
 
+/** Opens an audit that the history lists and the cache does not hold. */
+async function openUncachedAudit(phone: Phone): Promise<void> {
+  const audit = {
+    id: randomUUID(),
+    status: 'applied',
+    closed_at: '2026-01-05T09:00:00.000Z',
+    product_count: 40,
+    difference_count: 3,
+  };
+  await phone.page.route(/\/audits\??$/, route =>
+    route.fulfill({json: {audits: [audit], next_cursor: null}}),
+  );
+  await phone.openDrawerItem('Stock audits');
+  await phone.pressButton(/3 differences/);
+}
+
 defineScenes('audits', [
   {
     name: 'list-empty',
@@ -57,6 +74,26 @@ defineScenes('audits', [
       await phone.openDrawerItem('Stock audits');
       await phone.pressButton(/3 differences/);
       await phone.waitForText('Audit applied');
+    },
+  },
+  {
+    name: 'past-audit-loading',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone}) {
+      await phone.page.route('**/audits/*', () => undefined);
+      await openUncachedAudit(phone);
+    },
+  },
+  {
+    name: 'past-audit-failed',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, consoleMonitor}) {
+      consoleMonitor.allowMessage(/500/);
+      await phone.page.route('**/audits/*', route => route.fulfill({status: 500}));
+      await openUncachedAudit(phone);
+      await phone.waitForText("This audit didn't load");
     },
   },
   defineAuditScene('list', async ({phone, business, bread}) => {

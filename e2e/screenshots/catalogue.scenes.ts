@@ -144,4 +144,33 @@ defineScenes('catalogue', [
       await phone.waitForText('Open Settings');
     },
   },
+  {
+    name: 'history-failed',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business, consoleMonitor}) {
+      consoleMonitor.allowMessage(/500/);
+      await phone.page.route(/\/movements/, route => route.fulfill({status: 500}));
+      await openProduct(phone, (await business.createProduct({name: 'Tea towel'})).name);
+      await phone.getButton('Try again').scrollIntoViewIfNeeded();
+    },
+  },
+  {
+    name: 'product-not-found',
+    role: 'admin',
+    data: 'empty',
+    async steps({phone, business}) {
+      await phone.setOnline(false);
+      await business.createProduct({sku: 'TOWEL'});
+      await phone.openTab('Catalogue');
+      await phone.pressButton('Add product');
+      await phone.getField('Name').fill('Tea towel');
+      await phone.getField('Price').fill('6');
+      await phone.getField('SKU').fill('TOWEL');
+      await phone.pressButton('Save product');
+      await openProduct(phone, 'Tea towel');
+      await phone.setOnline(true);
+      await phone.waitForText('Product not found');
+    },
+  },
 ]);

@@ -28,7 +28,7 @@ function definePackingScene(
 async function startFullPickList(phone: Phone): Promise<void> {
   await phone.pressButton('Pick list');
   await phone.pressButton('Select all');
-  await phone.pressButton(/^Pick \d+ orders$/);
+  await phone.pressButton(/^Pick \d+ orders?$/);
 }
 
 defineScenes('packing', [
@@ -129,6 +129,25 @@ defineScenes('packing', [
     },
   },
   {
+    name: 'not-confirmed',
+    role: 'admin',
+    data: 'empty',
+    async steps({phone, business}) {
+      const product = await business.createProduct();
+      const order = await business.createOrder({status: 'new', lines: [{product, qty: 1}]});
+      await phone.openTab('Orders');
+      await phone.getText(order.customer_name).click();
+      await phone.setOnline(false);
+      await business.sendChanges([
+        {type: 'product.update', product_id: product.id, available: false},
+      ]);
+      await phone.pressButton('Confirm');
+      await phone.pressButton('Start packing');
+      await phone.setOnline(true);
+      await phone.waitForText('Not confirmed yet');
+    },
+  },
+  {
     name: 'home-to-unpack',
     role: 'warehouse',
     data: 'empty',
@@ -159,6 +178,31 @@ defineScenes('packing', [
     async steps({phone}) {
       await startFullPickList(phone);
       await phone.page.getByRole('checkbox').first().click();
+    },
+  },
+  {
+    name: 'pick-list-finished',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      await createStartedOrder(business, await createShelfProducts(business));
+      await startFullPickList(phone);
+      await phone.page.getByRole('checkbox', {name: /honey/}).click();
+      await phone.page.getByRole('checkbox', {name: /sourdough/}).click();
+      await phone.waitForText('4 of 4 picked');
+    },
+  },
+  {
+    name: 'pick-list-scanned',
+    role: 'warehouse',
+    data: 'empty',
+    async steps({phone, business}) {
+      const {id: order_id, lines} = await business.createOrder({status: 'packing'});
+      await startFullPickList(phone);
+      await business.sendChanges(
+        lines.map(line => ({type: 'order.pack', order_id, line_id: line.id, delta: line.qty})),
+      );
+      await phone.waitForText('Nothing left to pick');
     },
   },
 ]);
