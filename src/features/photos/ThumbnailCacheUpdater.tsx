@@ -8,7 +8,7 @@ import {selectOrdersToPack} from '../home/homeSelectors';
 import {prefetchThumbnail, pruneThumbnails} from './photoCache';
 
 const PREFETCHED_ORDER_COUNT = 150;
-/** Leaves storage to the first screens. */
+/** Keeps pruning from delaying the storage reads of startup. */
 const PRUNE_DELAY_MS = 30_000;
 
 const selectPhotoUrlsToPack = createSelector(

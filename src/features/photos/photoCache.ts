@@ -37,7 +37,7 @@ export async function loadPhoto(
   }
   const base64 = await downloadPhoto(context, url, size);
   if (context.isRunning()) {
-    // A full disk costs only another download.
+    // After a failed write, the thumbnail is downloaded again on its next use.
     await storage.setMany({[key]: base64}).catch(() => undefined);
   }
   return base64;

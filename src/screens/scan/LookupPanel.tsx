@@ -13,7 +13,7 @@ interface LookupPanelProps {
   onClose: () => void;
 }
 
-/** Sits under the camera instead of in a sheet, so that the next scan needs no tap. */
+/** Rendered below the camera instead of in a sheet, so that the next scan needs no tap. */
 export function LookupPanel({lookup, onLookUp, onClose}: LookupPanelProps): ReactElement {
   switch (lookup.kind) {
     case 'product':

@@ -14,7 +14,7 @@ interface UnknownCodePanelProps {
   onClose: () => void;
 }
 
-/** Turns into the product's panel as soon as the code is linked or its product is created. */
+/** Renders ProductPanel as soon as `barcode` is linked or its product is created. */
 export function UnknownCodePanel({barcode, onClose}: UnknownCodePanelProps): ReactElement {
   const product = useAppSelector(state => selectProductByCode(state, barcode));
   if (product) {

@@ -40,7 +40,7 @@ export function useCodeLookup(): CodeLookup {
     const loading: Lookup = {kind: 'order_loading', orderNumber};
     showLookup(loading);
     const {order, error} = await dispatch(findOrderByLabel(label, labelCode));
-    // A slow answer must not replace a later scan, or open an order over another screen.
+    // A late response must not replace a later scan, or open an order over another screen.
     if (latestLookup.current !== loading) {
       return;
     }

@@ -1,15 +1,13 @@
-import {FormikProvider, useFormik} from 'formik';
+import {useFormik} from 'formik';
 import Joi from 'joi';
 import type {ReactElement} from 'react';
 import {
   Banner,
-  Button,
   createValidator,
   FieldError,
   FormTextField,
   RadioRow,
   RowGroup,
-  Sheet,
 } from '../../../components';
 import {isLinePacked, MAX_TEXT_LENGTH, type OrderLine, type PackingOverride} from '../../../domain';
 import type {OverrideInput} from '../../../features/packing/packingActions';
@@ -19,6 +17,7 @@ import {
   getRemainingQty,
 } from '../../../features/packing/packingProgress';
 import {formatCount, formatNumber} from '../../../formatting';
+import {FormSheet} from '../../components/FormSheet';
 
 const NAMED_LINE_COUNT = 3;
 
@@ -68,44 +67,42 @@ export function OverrideSheet({lines, onSubmit, onClose}: OverrideSheetProps): R
   });
 
   return (
-    <FormikProvider value={form}>
-      <Sheet
-        isOpen
-        title="Override"
-        onClose={onClose}
-        footer={<Button label="Override and mark packed" onPress={form.submitForm} />}>
-        <Banner
-          tone="warning"
-          title={`${formatCount(countRemainingUnits(lines), 'item')} not scanned`}
-          message={describeUnscannedLines(lines)}
+    <FormSheet
+      title="Override"
+      form={form}
+      submitLabel="Override and mark packed"
+      onClose={onClose}>
+      <Banner
+        tone="warning"
+        title={`${formatCount(countRemainingUnits(lines), 'item')} not scanned`}
+        message={describeUnscannedLines(lines)}
+      />
+      <RowGroup>
+        <RadioRow
+          title="In the parcel"
+          subtitle="The order goes out complete."
+          {...getChoiceProps('in_parcel')}
         />
-        <RowGroup>
-          <RadioRow
-            title="In the parcel"
-            subtitle="The order goes out complete."
-            {...getChoiceProps('in_parcel')}
-          />
-          <RadioRow
-            title="Missing"
-            subtitle={
-              isParcelEmpty
-                ? 'Nothing is packed yet. If everything is missing, cancel the order.'
-                : 'Taken off the order and its total.'
-            }
-            isDisabled={isParcelEmpty}
-            {...getChoiceProps('missing')}
-          />
-        </RowGroup>
-        {choiceError ? <FieldError message={choiceError} /> : null}
-        <FormTextField
-          name="reason"
-          label="Reason"
-          hint="Shown on the order's timeline"
-          background="surface"
-          maxLength={MAX_TEXT_LENGTH}
-          returnKeyType="done"
+        <RadioRow
+          title="Missing"
+          subtitle={
+            isParcelEmpty
+              ? 'Nothing is packed yet. If everything is missing, cancel the order.'
+              : 'Taken off the order and its total.'
+          }
+          isDisabled={isParcelEmpty}
+          {...getChoiceProps('missing')}
         />
-      </Sheet>
-    </FormikProvider>
+      </RowGroup>
+      {choiceError ? <FieldError message={choiceError} /> : null}
+      <FormTextField
+        name="reason"
+        label="Reason"
+        hint="Shown on the order's timeline"
+        background="surface"
+        maxLength={MAX_TEXT_LENGTH}
+        returnKeyType="done"
+      />
+    </FormSheet>
   );
 }

@@ -9,7 +9,7 @@ import {useRefresh} from '../../../sync/hooks';
 import {ChecklistNotices} from './ChecklistNotices';
 import {PackingLineRow} from './PackingLineRow';
 
-/** Where a scanned row comes to rest, from 0 (top) to 1, so that the next rows are in view. */
+/** The viewport position to which a scanned row is scrolled, from 0 (top) to 1 (bottom). */
 const SCANNED_ROW_POSITION = 0.3;
 
 export interface ChecklistHandle {
@@ -22,7 +22,7 @@ interface PackingChecklistProps {
   ref: Ref<ChecklistHandle>;
 }
 
-/** Rows keep their position once packed, so that none moves under a thumb that is ticking. */
+/** A packed row keeps its index, so that no touch target moves between two taps. */
 export const PackingChecklist = memo(({orderId, onEditLine, ref}: PackingChecklistProps) => {
   const refresh = useRefresh();
   const listRef = useRef<FlashListRef<string>>(null);

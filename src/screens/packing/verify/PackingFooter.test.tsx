@@ -83,6 +83,15 @@ describe('Override', () => {
     expect(listQueuedPayloads()).toEqual([]);
   });
 
+  it('asks before a typed reason is discarded', async () => {
+    await openOverride();
+    await fillField('Reason', 'Torn barcode');
+
+    await pressButton('Close');
+
+    expect(screen.getByText('Discard what you entered?')).toBeOnTheScreen();
+  });
+
   it('queues in_parcel with the reason', async () => {
     const {listQueuedPayloads} = await openOverride();
     await pressControl('radio', /In the parcel/);
