@@ -1,7 +1,13 @@
 import {createSelector} from '@reduxjs/toolkit';
 import {isLowStock, normalizeSearchText, type Product} from '../../domain';
 import type {RootState} from '../../store';
-import {compareByName, compareText, createListSelector, selectProductTable} from '../../sync';
+import {
+  compareByName,
+  compareText,
+  createListSelector,
+  createSumSelector,
+  selectProductTable,
+} from '../../sync';
 
 const CATEGORY_PREFIX = 'category:';
 
@@ -47,9 +53,18 @@ export function selectFilteredProducts(state: RootState, filter: CatalogueFilter
     : SELECTORS_BY_STATUS[filter](state);
 }
 
+const selectCategoryCounts = createSumSelector(
+  selectProductTable,
+  product =>
+    product.is_archived || product.category === null
+      ? undefined
+      : getCategoryFilter(product.category),
+  () => 1,
+);
+
 /** The categories of unarchived products, in alphabetical order. */
-export const selectCategories = createSelector([selectActiveProducts], products =>
-  [...new Set(products.map(product => product.category))]
-    .filter(category => category !== null)
+export const selectCategories = createSelector([selectCategoryCounts], counts =>
+  Object.keys(counts)
+    .map(filter => filter.slice(CATEGORY_PREFIX.length))
     .sort((left, right) => compareText(normalizeSearchText(left), normalizeSearchText(right))),
 );

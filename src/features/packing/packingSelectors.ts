@@ -1,4 +1,5 @@
 import {createSelector} from '@reduxjs/toolkit';
+import {shallowEqual} from 'react-redux';
 import type {Member, Order, OrderLine} from '../../domain';
 import type {RootState} from '../../store';
 import {
@@ -46,12 +47,26 @@ export function selectOtherPacker(
     : selectMemberById(state, packerId);
 }
 
+const selectLineProductIds = createSelector(
+  [selectOrderLines],
+  lines => lines.map(line => line.product_id),
+  {memoizeOptions: {resultEqualityCheck: shallowEqual}},
+);
+
+/** Depends only on the lines' products, so that a scan does not sort the order again. */
+const selectLineIndexesByShelf = createSelector(
+  [selectLineProductIds, selectProductTable],
+  (productIds, productTable) => {
+    const products = productIds.map(id => productTable.get(id));
+    return [...products.keys()].sort((left, right) =>
+      compareByShelf(products[left], products[right]),
+    );
+  },
+);
+
 export const selectLinesByShelf = createSelector(
-  [selectOrderLines, selectProductTable],
-  (lines, products) =>
-    [...lines].sort((left, right) =>
-      compareByShelf(products.get(left.product_id), products.get(right.product_id)),
-    ),
+  [selectOrderLines, selectLineIndexesByShelf],
+  (lines, indexes) => indexes.flatMap(index => lines[index] ?? []),
 );
 
 /** Changes when the lines or the note are edited, and not when a unit is scanned. */
