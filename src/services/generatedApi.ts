@@ -1160,6 +1160,11 @@ export type ChangePayload =
       delta: number;
     }
   | {
+      type: 'audit.count_zero';
+      audit_id: string;
+      product_ids: string[];
+    }
+  | {
       type: 'audit.reset_count';
       audit_id: string;
       product_id: string;
