@@ -65,7 +65,9 @@ async function createTradingBusiness(): Promise<TestBusiness> {
   await business.admin.api.post(`/orders/${order_id}/tracking-link`).expect(200);
   await inviteByMail(server, business, createUniqueEmail());
   await importFile(business, 'products', 'name,sku,price\nJam,JAM-1,2.50\n');
-  await (await connectStore(server, business, 'api')).sendOrder().expect(200);
+  const store = await connectStore(server, business, 'api');
+  await store.sendOrder().expect(200);
+  await store.sendOrder({external_id: '502', currency: 'CHF'}).expect(400);
   await business.admin.api
     .post('/orders-to-match/matches')
     .send({match_key: 'sku:tea-1', product_id})
