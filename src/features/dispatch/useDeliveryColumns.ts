@@ -15,6 +15,12 @@ export const DELIVERY_STATUSES = [
 export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 export type DeliveryColumns = Record<DeliveryStatus, Order[]>;
 
+/** `orders` are sorted latest first, so the older ones in the cache are never visited. */
+function takeClosedSince(orders: Order[], start: string): Order[] {
+  const olderIndex = orders.findIndex(order => (order.closed_at ?? '') < start);
+  return olderIndex === -1 ? orders : orders.slice(0, olderIndex);
+}
+
 /**
  * Groups open deliveries, and those delivered today, by status. Overdue and due orders come first,
  * and those due on a later day last. `driverId` does not filter `packed`, which has no driver yet.
@@ -38,9 +44,7 @@ export function useDeliveryColumns(driverId: string | null = null): DeliveryColu
       packed: filterByStatus(orders, 'packed'),
       assigned: filterByStatus(driverOrders, 'assigned'),
       out_for_delivery: filterByStatus(driverOrders, 'out_for_delivery'),
-      delivered: completedOrders.filter(
-        order => (order.closed_at ?? '') >= todayStart && matchesDriver(order),
-      ),
+      delivered: takeClosedSince(completedOrders, todayStart).filter(matchesDriver),
       failed: filterByStatus(driverOrders, 'failed'),
     };
   }, [openOrders, completedOrders, driverId, today, utcOffsets]);
