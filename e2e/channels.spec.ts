@@ -44,7 +44,7 @@ test('clears a rejected order from every Home when it is handled', async ({
   await phone.pressButton(/Store order 5012 not accepted/);
   await phone.pressButton('Mark as handled');
 
-  await expect(adminPhone.getText('From your stores')).toBeHidden();
+  await expect(adminPhone.getText('Waiting for you')).toBeHidden();
 });
 
 test("clears a store's late change from Home when it is dismissed", async ({
@@ -59,5 +59,5 @@ test("clears a store's late change from Home when it is dismissed", async ({
   await phone.pressButton('Dismiss');
   await phone.pressButton('Back');
 
-  await expect(phone.getText('From your stores')).toBeHidden();
+  await expect(phone.getText('Waiting for you')).toBeHidden();
 });

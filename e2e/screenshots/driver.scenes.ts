@@ -27,6 +27,17 @@ async function dismissAlerts(phone: Phone): Promise<void> {
   await phone.waitUntilOnline();
 }
 
+async function refuseUnit(phone: Phone, business: TestBusiness): Promise<void> {
+  const lines = [
+    {product: await business.createProduct({name: 'Wildflower honey'}), qty: 3},
+    {product: await business.createProduct(), qty: 1},
+  ];
+  await business.createOrder({status: 'out_for_delivery', lines});
+  await phone.pressButton('Delivered');
+  await phone.pressButton(/^Refused items/);
+  await phone.pressButton('Increase Refused Wildflower honey');
+}
+
 defineScenes('driver', [
   {name: 'home', role: 'driver', steps: ({phone}) => phone.waitForText('Next stop')},
   {name: 'orders', role: 'driver', steps: ({phone}) => phone.openTab('Orders')},
@@ -54,6 +65,21 @@ defineScenes('driver', [
       await phone.pressButton('Delivered');
       await phone.pressButton('Add signature');
       await drawSignature(phone);
+    },
+  },
+  {
+    name: 'refused-items',
+    role: 'driver',
+    data: 'empty',
+    steps: ({phone, business}) => refuseUnit(phone, business),
+  },
+  {
+    name: 'refused-total',
+    role: 'driver',
+    data: 'empty',
+    async steps({phone, business}) {
+      await refuseUnit(phone, business);
+      await phone.pressButton('Done');
     },
   },
   {

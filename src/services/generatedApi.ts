@@ -1121,6 +1121,10 @@ export type ChangePayload =
       recipient_name?: string | null;
       photo_url?: string | null;
       signature_path?: string | null;
+      refused_lines?: {
+        line_id: string;
+        qty: number;
+      }[];
     }
   | {
       type: 'order.dismiss_alert';

@@ -13,7 +13,7 @@ export * from './selectors/recordSelectors';
 export * from './selectors/statusSelectors';
 export type {PendingPhoto} from './state/queueSlice';
 export type {ConnectionState, SyncStatus} from './state/statusSlice';
-export {changeFailed, orderAssigned} from './state/syncActions';
+export {changeFailed, orderAssigned, orderUnassigned} from './state/syncActions';
 export {createIndexSelector} from './tables/createIndexSelector';
 export {createListSelector} from './tables/createListSelector';
 export {createSumSelector} from './tables/createSumSelector';

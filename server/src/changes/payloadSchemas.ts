@@ -184,6 +184,10 @@ export const changePayloadSchema = z
         .max(MAX_SIGNATURE_LENGTH)
         .regex(/^M[ML\d ,.-]+$/)
         .nullish(),
+      refused_lines: z
+        .array(z.object({line_id: uuidSchema, qty: lineQtySchema}))
+        .max(MAX_ORDER_LINE_COUNT)
+        .optional(),
     }),
     z.object({type: z.literal('order.dismiss_alert'), order_id}),
     z.object({

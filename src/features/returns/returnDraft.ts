@@ -3,9 +3,11 @@ import {
   isReturnableStatus,
   type Order,
   type OrderLine,
+  type OrderTotals,
   type ReturnLineInput,
 } from '../../domain';
 
+export type QtyByLineId = Record<string, number>;
 export type ReturnQtyField = 'restock_qty' | 'write_off_qty';
 
 export interface DraftReturnLine extends Pick<ReturnLineInput, ReturnQtyField> {
@@ -59,13 +61,19 @@ export function buildReturnLines(draft: DraftReturnLine[]): ReturnLineInput[] {
     .map(({line, ...quantities}) => ({line_id: line.id, ...quantities}));
 }
 
-/** Negative when the return leaves a refund due. */
-export function computeAmountDueAfterReturn(order: Order, draft: DraftReturnLine[]): number {
-  const qtyByLineId = new Map(draft.map(draftLine => [draftLine.line.id, getReturnQty(draftLine)]));
+export function computeTotalsAfterReturn(order: Order, qtyByLineId: QtyByLineId): OrderTotals {
   const lines = order.lines.map(line => ({
     ...line,
-    returned_qty: line.returned_qty + (qtyByLineId.get(line.id) ?? 0),
+    returned_qty: line.returned_qty + (qtyByLineId[line.id] ?? 0),
   }));
+  return computeOrderTotals({...order, lines});
+}
+
+/** Negative when the return leaves a refund due. */
+export function computeAmountDueAfterReturn(order: Order, draft: DraftReturnLine[]): number {
+  const qtyByLineId = Object.fromEntries(
+    draft.map(draftLine => [draftLine.line.id, getReturnQty(draftLine)]),
+  );
   const status = order.status === 'failed' ? 'cancelled' : order.status;
-  return computeOrderTotals({...order, status, lines}).amount_due_cents;
+  return computeTotalsAfterReturn({...order, status}, qtyByLineId).amount_due_cents;
 }

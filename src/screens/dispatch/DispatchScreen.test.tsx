@@ -178,6 +178,7 @@ test("records cash against the driver when a manager finishes the driver's deliv
 
   expect(listQueuedPayloads()).toMatchObject([
     {holder_member_id: courier.id},
+    {type: 'order.proof'},
     {to_status: 'delivered'},
   ]);
 });

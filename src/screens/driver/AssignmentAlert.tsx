@@ -5,15 +5,16 @@ import {formatParcelName} from '../../features/dispatch/parcelLabels';
 import {formatNumber} from '../../formatting';
 import {navigateToTab} from '../../navigation/navigateToTab';
 import {useFeedback} from '../../scanning';
-import {useActionListener} from '../../store';
-import {orderAssigned} from '../../sync';
+import {useActionListener, useAppStore} from '../../store';
+import {orderAssigned, orderUnassigned, selectOrderById} from '../../sync';
 
 /** Assignments that follow each other within this interval share one banner and one tone. */
 const BATCH_INTERVAL_MS = 3000;
 
-/** Tells a driver, on whichever screen is open, that they have been given an order. */
+/** Tells a driver, on whichever screen is open, that an order was given to or taken from them. */
 export function AssignmentAlert(): null {
   const navigation = useNavigation();
+  const store = useAppStore();
   const showToast = useToast();
   const playFeedback = useFeedback();
   const batch = useRef({count: 0, lastEventMs: 0});
@@ -34,6 +35,13 @@ export function AssignmentAlert(): null {
         action: {label: 'View', onPress: () => navigateToTab(navigation, 'Home')},
       },
     );
+  });
+
+  useActionListener(orderUnassigned, ({id}) => {
+    const order = selectOrderById(store.getState(), id);
+    if (order) {
+      showToast(`${formatParcelName(order)} is no longer yours to deliver`, {tone: 'warning'});
+    }
   });
 
   return null;

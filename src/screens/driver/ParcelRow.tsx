@@ -4,6 +4,7 @@ import {ListRow, Row, Text, type ListRowProps} from '../../components';
 import type {Order} from '../../domain';
 import {useFormatter} from '../../features/business/useFormatter';
 import {formatParcelName} from '../../features/dispatch/parcelLabels';
+import {AlertTag} from '../orders/components/AlertTag';
 import {DueTag} from '../orders/components/DueTag';
 
 interface ParcelRowProps extends Pick<ListRowProps, 'leading' | 'control' | 'hasChevron'> {
@@ -37,8 +38,9 @@ function StopDetails({order}: {order: Order}): ReactElement {
           Collect {formatMoney(order.amount_due_cents)}
         </Text>
       )}
-      {order.due_date !== null && (
-        <Row>
+      {(order.alert !== null || order.due_date !== null) && (
+        <Row gap="xs" wrap>
+          <AlertTag order={order} />
           <DueTag order={order} />
         </Row>
       )}

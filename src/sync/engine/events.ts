@@ -10,7 +10,7 @@ import {
   type SyncedRecord,
   type TableName,
 } from '../state/recordsSlice';
-import {orderAssigned} from '../state/syncActions';
+import {orderAssigned, orderUnassigned} from '../state/syncActions';
 import type {StateWithSync} from '../state/syncReducer';
 import type {SyncContext} from './syncContext';
 import type {SyncLoop} from './syncLoop';
@@ -62,5 +62,7 @@ export function handleSocketEvent(
   }
   if (name === 'order:assigned') {
     dispatch(orderAssigned(payload as Order));
+  } else if (name === 'order:unassigned') {
+    dispatch(orderUnassigned(payload as Pick<Order, 'id'>));
   }
 }

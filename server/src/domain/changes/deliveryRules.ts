@@ -4,6 +4,7 @@ import {assertPermission, wasAssignedTo, type Permission} from '../permissions.t
 import type {Member, Order} from '../records.ts';
 import {isAssignable, isDispatchedStatus} from '../statusFlow.ts';
 import {assertValid, requireOrder, requireRecord, type ChangeContext} from './context.ts';
+import {buildDeliveryAlert} from './deliveryAlerts.ts';
 import type {Decision} from './effects.ts';
 import {assertOrderVersion, assertStatusAllows, buildStatusEffect} from './orderVersioning.ts';
 import type {ChangePayload} from './payloads.ts';
@@ -90,6 +91,7 @@ export function decideTransfer(
   return {order: {...effect, fields: {driver_member_id}}};
 }
 
+/** An empty proof still records who delivered the order, and when. */
 export function decideProof(
   payload: ChangePayload<'order.proof'>,
   context: ChangeContext,
@@ -98,15 +100,11 @@ export function decideProof(
   const {actor, at} = context;
   const order = requireDeliveryOrder(context, order_id, 'orders.deliver');
   assertValid(
-    Boolean(recipient_name || photo_url || signature_path),
-    'payload',
-    'must have recipient_name, photo_url or signature_path',
-  );
-  assertValid(
     order.proofs.length < MAX_ORDER_PROOF_COUNT,
     'proofs',
     `must have at most ${MAX_ORDER_PROOF_COUNT} items`,
   );
   const proof = {recipient_name, photo_url, signature_path, member_id: actor.member_id, at};
-  return {order: {order_id, at, proof}};
+  const alert = buildDeliveryAlert(order, payload, context);
+  return {order: {order_id, at, proof, fields: alert === undefined ? undefined : {alert}}};
 }

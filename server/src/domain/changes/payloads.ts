@@ -79,7 +79,7 @@ interface PayloadFieldsByType {
   'order.return': OrderVersion & {lines: ReturnLineInput[]; reason?: string | null};
   'order.pack': {order_id: string; line_id: string; delta: number};
   'order.unpack': {order_id: string};
-  'order.proof': {order_id: string} & Partial<
+  'order.proof': {order_id: string; refused_lines?: {line_id: string; qty: number}[]} & Partial<
     Pick<DeliveryProof, 'recipient_name' | 'photo_url' | 'signature_path'>
   >;
   'order.raise_alert': {order_id: string; alert: string};

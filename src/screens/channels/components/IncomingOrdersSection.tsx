@@ -16,7 +16,7 @@ import {RejectedOrderSheet} from './RejectedOrderSheet';
 const POLLING_INTERVAL_MS = 60_000;
 const VISIBLE_ORDER_COUNT = 3;
 
-/** Home's list of the store orders that wait for a manager. */
+/** Home's list of the store orders and flagged orders that wait for a manager. */
 export function IncomingOrdersSection(): ReactElement | null {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
@@ -44,7 +44,7 @@ export function IncomingOrdersSection(): ReactElement | null {
   };
   return (
     <>
-      <SectionHeader title="From your stores" action={hasHiddenOrders ? expandAction : undefined} />
+      <SectionHeader title="Waiting for you" action={hasHiddenOrders ? expandAction : undefined} />
       <RowGroup>
         {failingConnections.map(connection => (
           <FailingConnectionRow key={connection.id} {...connection} />

@@ -5,6 +5,7 @@ import {useFormatter} from '../../../features/business/useFormatter';
 import {joinDetails, STATUS_LABELS} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
+import {AlertTag} from '../../orders/components/AlertTag';
 import {DueTag} from '../../orders/components/DueTag';
 
 export function DeliverySummary({order}: {order: Order}): ReactElement {
@@ -45,6 +46,7 @@ export function DeliverySummary({order}: {order: Order}): ReactElement {
         )}
       </Stack>
       <Row gap="xs" wrap>
+        <AlertTag order={order} />
         <DueTag order={order} />
         {driver && <Tag label={driver.name} tone="purple" icon="truck-outline" />}
         {order.amount_due_cents > 0 ? (

@@ -68,3 +68,21 @@ test('alerts once for orders that are assigned together', async () => {
   expect(screen.getByText('2 new deliveries')).toBeOnTheScreen();
   expect(platform.feedback).toMatchObject({playedSounds: ['alert'], triggeredHaptics: ['alert']});
 });
+
+test('names an order that was given to another driver', async () => {
+  const order = buildStop({status: 'assigned', number: 7, customer_name: 'Corner Café'});
+  const {server} = await renderDriverHome([order]);
+
+  await act(async () => {
+    server.emitEvent('order:unassigned', {id: order.id});
+    await flushPromises();
+  });
+
+  expect(screen.getByText('#7 Corner Café is no longer yours to deliver')).toBeOnTheScreen();
+});
+
+test("shows the next stop's alert", async () => {
+  await renderDriverHome([buildStop({alert: 'Cancelled in the store'})]);
+
+  expect(screen.getByTestId('next-stop')).toHaveTextContent(/Cancelled in the store/);
+});

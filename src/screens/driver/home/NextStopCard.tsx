@@ -19,6 +19,7 @@ import {countUnits} from '../../../features/orders/orderStatistics';
 import {formatCount, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending} from '../../../sync';
+import {OrderAlertBanner} from '../../orders/detail/OrderAlertBanner';
 import {AmountToCollect} from '../../payments/AmountToCollect';
 
 const ENTRANCE = FadeInDown.duration(220);
@@ -57,6 +58,7 @@ export function NextStopCard({order, children}: NextStopCardProps): ReactElement
             </Text>
           </Stack>
         </Touchable>
+        <OrderAlertBanner order={order} />
         {note ? <Banner icon="note-text-outline" message={note} /> : null}
         <AmountToCollect order={order} />
         <Row>

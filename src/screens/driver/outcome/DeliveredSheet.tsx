@@ -3,7 +3,11 @@ import type {ReactElement} from 'react';
 import {Banner, createValidator, Text, useToast} from '../../../components';
 import {formatOrderNumber} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {completeDelivery, type DeliveryValues} from '../../../features/delivery/completeDelivery';
+import {
+  completeDelivery,
+  deductRefusedUnits,
+  type DeliveryValues,
+} from '../../../features/delivery/completeDelivery';
 import {createPaymentSchema, createPaymentValues} from '../../../features/payments/paymentValues';
 import {joinDetails, STATUS_LABELS} from '../../../formatting';
 import {useFeedback} from '../../../scanning';
@@ -15,6 +19,7 @@ import type {OrderSheetProps} from '../../components/useSheetAction';
 import {AmountToCollect} from '../../payments/AmountToCollect';
 import {PaymentFields} from '../../payments/PaymentFields';
 import {ProofFields} from '../proof/ProofFields';
+import {RefusedItemsField} from './RefusedItemsField';
 
 const NO_PROOF = {recipientName: '', photoBase64: null, signaturePath: null};
 
@@ -30,10 +35,13 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
     initialValues: {
       ...createPaymentValues(order.amount_due_cents, currency),
       cashHolderId: order.driver_member_id,
+      refusedQtyByLineId: {},
       ...NO_PROOF,
     },
-    validate:
-      order.amount_due_cents > 0 ? createValidator(createPaymentSchema(currency)) : undefined,
+    validate: values =>
+      deductRefusedUnits(order, values.refusedQtyByLineId).amount_due_cents > 0
+        ? createValidator<DeliveryValues>(createPaymentSchema(currency))(values)
+        : {},
     async onSubmit(values) {
       try {
         await dispatch(completeDelivery(order, values));
@@ -50,6 +58,7 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
     },
   });
   const shownOrder = useFrozenValue(order, form.isSubmitting);
+  const payableOrder = deductRefusedUnits(shownOrder, form.values.refusedQtyByLineId);
   const hasChangedElsewhere = shownOrder.status !== 'out_for_delivery';
 
   return (
@@ -67,8 +76,9 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
           message={`Marked ${STATUS_LABELS[order.status]} on another device. You can still save the proof and payment.`}
         />
       )}
-      <AmountToCollect order={shownOrder} />
-      {shownOrder.amount_due_cents > 0 && <PaymentFields order={shownOrder} isOptional />}
+      <RefusedItemsField order={shownOrder} />
+      <AmountToCollect order={payableOrder} />
+      {payableOrder.amount_due_cents > 0 && <PaymentFields order={payableOrder} isOptional />}
       <ProofFields />
     </FormSheet>
   );

@@ -1,9 +1,10 @@
 import {act, fireEvent, screen} from '@testing-library/react-native';
 import type {Order} from '../../../domain';
-import {flushPromises} from '../../../testing';
+import {buildOrderLine, buildProduct, flushPromises} from '../../../testing';
 import {fillField, pressButton, pressControl} from '../../../testing/interactions';
 import {buildStop, renderDriverHome} from '../testing/driverFixtures';
 
+const PROOF = {type: 'order.proof'};
 const DELIVERED = {type: 'order.transition', to_status: 'delivered'};
 
 async function openSheet(label: 'Delivered' | 'Failed', order: Order = buildStop()) {
@@ -22,7 +23,7 @@ describe('Delivered', () => {
 
     await pressButton('Mark delivered');
 
-    expect(listQueuedPayloads()).toMatchObject([DELIVERED]);
+    expect(listQueuedPayloads()).toMatchObject([PROOF, DELIVERED]);
   });
 
   test.each([
@@ -36,6 +37,7 @@ describe('Delivered', () => {
 
     expect(listQueuedPayloads()).toMatchObject([
       {method: 'cash', amount_cents: expected},
+      PROOF,
       DELIVERED,
     ]);
   });
@@ -47,7 +49,7 @@ describe('Delivered', () => {
 
     await pressButton('Mark delivered');
 
-    expect(listQueuedPayloads()).toMatchObject([DELIVERED]);
+    expect(listQueuedPayloads()).toMatchObject([PROOF, DELIVERED]);
   });
 
   test('refuses an amount of zero', async () => {
@@ -103,7 +105,10 @@ describe('Delivered', () => {
 
     await pressButton('Save details');
 
-    expect(listQueuedPayloads()).toMatchObject([{type: 'payment.record', amount_cents: 1000}]);
+    expect(listQueuedPayloads()).toMatchObject([
+      {type: 'payment.record', amount_cents: 1000},
+      PROOF,
+    ]);
   });
 
   test('asks before discarding a proof', async () => {
@@ -113,6 +118,36 @@ describe('Delivered', () => {
     await pressButton('Close');
 
     expect(screen.getByRole('button', {name: 'Keep editing'})).toBeOnTheScreen();
+  });
+});
+
+describe('Refused items', () => {
+  const line = buildOrderLine(buildProduct({name: 'Honey', price_cents: 1000}), {qty: 3});
+
+  async function refuseUnits(qty: string) {
+    const app = await openSheet('Delivered', buildStop({lines: [line]}));
+    await pressButton(/Refused items/);
+    await fillField('Refused Honey', qty);
+    return app;
+  }
+
+  test('collects for the accepted units and reports the refused one', async () => {
+    const {listQueuedPayloads} = await refuseUnits('1');
+    await pressButton('Done');
+
+    await pressButton('Mark delivered');
+
+    expect(listQueuedPayloads()).toMatchObject([
+      {amount_cents: 2000},
+      {refused_lines: [{line_id: line.id, qty: 1}]},
+      DELIVERED,
+    ]);
+  });
+
+  test('leaves at least one unit delivered', async () => {
+    await refuseUnits('3');
+
+    expect(screen.getByLabelText('Refused Honey')).toHaveDisplayValue('2');
   });
 });
 

@@ -18,6 +18,10 @@ interface OutcomeSheet {
 export function useOutcomeSheet(): OutcomeSheet {
   const [request, setRequest] = useState<{orderId: string; outcome: Outcome}>();
   const order = useAppSelector(state => selectOrderById(state, request?.orderId));
+  // Without this reset, the sheet would reopen if a reassigned order came back to this driver.
+  if (request && !order) {
+    setRequest(undefined);
+  }
   const Sheet = request?.outcome === 'failed' ? FailedSheet : DeliveredSheet;
   return {
     openOutcomeSheet: useCallback(({id}, outcome) => setRequest({orderId: id, outcome}), []),

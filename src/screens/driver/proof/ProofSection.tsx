@@ -12,13 +12,16 @@ import {ProofTile} from './ProofTile';
 import {Signature} from './Signature';
 
 export function ProofSection({order}: {order: Order}): ReactElement | null {
-  if (order.proofs.length === 0) {
+  const proofs = order.proofs.filter(
+    proof => proof.recipient_name ?? proof.photo_url ?? proof.signature_path,
+  );
+  if (proofs.length === 0) {
     return null;
   }
   return (
     <>
       <SectionHeader title="Proof of delivery" />
-      {order.proofs.map((proof, index) => (
+      {proofs.map((proof, index) => (
         <ProofCard key={index} proof={proof} />
       ))}
     </>

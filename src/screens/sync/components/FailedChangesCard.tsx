@@ -11,15 +11,21 @@ import {
   canRetry,
   discardChanges,
   retryChanges,
+  selectCurrentRole,
   type PendingChange,
 } from '../../../sync';
 import {useErrorToast} from '../../../sync/hooks';
 import {ChangeDetails} from './ChangeDetails';
 import {FailureCard} from './FailureCard';
 
-function getFailureReason({outcome}: PendingChange): string {
+const REASSIGNED_TEXT =
+  'This order was given to another driver. If you delivered it, your manager is told and your payment and proof are kept. If you still have the parcel, bring it back to the shop.';
+
+function getFailureReason({outcome, payload}: PendingChange, isDriver: boolean): string {
   if (outcome.status === 'rejected') {
-    return getErrorText(outcome.error);
+    const wasReassigned =
+      isDriver && payload.type === 'order.transition' && outcome.error.code === 'not_found';
+    return wasReassigned ? REASSIGNED_TEXT : getErrorText(outcome.error);
   }
   return outcome.status === 'unanswered' && outcome.is_deferred
     ? "The server couldn't save this"
@@ -31,6 +37,7 @@ export function FailedChangesCard({group}: {group: FailureGroup}): ReactElement 
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showError = useErrorToast();
+  const isDriver = useAppSelector(selectCurrentRole) === 'driver';
   const title = useAppSelector(state => describeChange(state, first));
 
   const applyAgain = async () => {
@@ -52,7 +59,7 @@ export function FailedChangesCard({group}: {group: FailureGroup}): ReactElement 
   return (
     <FailureCard
       title={title}
-      reason={getFailureReason(first)}
+      reason={getFailureReason(first, isDriver)}
       action={action}
       onDiscard={canDiscard(first) ? () => dispatch(discardChanges(changeIds)) : undefined}>
       <ChangeDetails group={group} title={title} />
