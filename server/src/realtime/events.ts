@@ -34,7 +34,8 @@ export type Broadcast = {
 }[keyof SocketEvents];
 
 interface InterServerEvents {
-  broadcasts(broadcasts: Broadcast[]): void;
+  /** Broadcast[] as JSON, which the adapter copies without visiting each value. */
+  broadcasts(json: string): void;
 }
 
 export type SocketServer = Server<

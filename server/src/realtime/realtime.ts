@@ -54,7 +54,7 @@ export function createRealtime(
     }),
   });
   handleConnections(io, context);
-  io.on('broadcasts', emitLocally);
+  io.on('broadcasts', json => emitLocally(JSON.parse(json) as Broadcast[]));
 
   function emitLocally(broadcasts: Broadcast[]): void {
     for (const [rooms, name, payload] of broadcasts) {
@@ -64,7 +64,7 @@ export function createRealtime(
 
   // Each message to the other processes costs a NOTIFY, which wakes a connection in every process.
   const relay = createBatcher<Broadcast>(RELAY_INTERVAL_MS, broadcasts =>
-    io.serverSideEmit('broadcasts', broadcasts),
+    io.serverSideEmit('broadcasts', JSON.stringify(broadcasts)),
   );
 
   function emitEverywhere(broadcasts: Broadcast[]): void {
