@@ -9,6 +9,7 @@ import type {ServerContext} from './context.ts';
 import {createDatabase} from './database/database.ts';
 import {createPool} from './database/pool.ts';
 import {createApp} from './http/createApp.ts';
+import {createDrainer} from './http/createDrainer.ts';
 import {createHttpServer} from './http/createHttpServer.ts';
 import {createJobQueue} from './jobs/jobQueue.ts';
 import {jobDefinitions} from './jobs/registry.ts';
@@ -52,16 +53,13 @@ export async function startServer(
   const httpServer = createHttpServer(config, createApp(context, routes));
   await jobs.start(context, jobDefinitions);
   realtime.attachTo(httpServer);
+  const drainConnections = createDrainer(httpServer);
   await once(httpServer.listen(config.PORT, config.HOST), 'listening');
   const {port} = httpServer.address() as AddressInfo;
   logger.info({host: config.HOST, port}, 'Server listening');
 
   async function stop(): Promise<void> {
-    // Closing ends only idle connections, so each busy one must end with its current response.
-    httpServer.keepAliveTimeout = 1;
-    httpServer.prependListener('request', (_request, response) => {
-      response.setHeader('Connection', 'close');
-    });
+    drainConnections();
     await realtime.stop();
     await mailer.flush();
     await jobs.stop();

@@ -1,3 +1,5 @@
+import {once} from 'node:events';
+import http from 'node:http';
 import {expect, it, onTestFinished, vi} from 'vitest';
 import {runBusinessTransaction} from '../../src/changes/businessTransaction.ts';
 import {migrateDatabase} from '../../src/database/migrator.ts';
@@ -42,6 +44,29 @@ it('finishes a request in progress when the server stops', async () => {
 
   await stopped;
   expect((await pendingResponse).body.order.status).toBe('confirmed');
+});
+
+it('closes a WebSocket that no longer answers when the server stops', async () => {
+  const server = await startTestServer();
+  const request = http.get(`${server.url}/socket.io/?EIO=4&transport=websocket`, {
+    headers: {
+      Connection: 'Upgrade',
+      Upgrade: 'websocket',
+      'Sec-WebSocket-Version': 13,
+      'Sec-WebSocket-Key': Buffer.alloc(16).toString('base64'),
+    },
+  });
+  const [, socket] = await once(request, 'upgrade');
+  const closed = once(socket.resume(), 'close');
+  // No timeout can end the connection while timers are faked.
+  vi.useFakeTimers({toFake: ['setTimeout']});
+  onTestFinished(() => void vi.useRealTimers());
+
+  const stopped = server.stop();
+
+  await closed;
+  vi.runOnlyPendingTimers().useRealTimers();
+  await expect(stopped).resolves.toBeUndefined();
 });
 
 it('delivers events between processes again after losing the LISTEN connection twice', async () => {
