@@ -43,6 +43,7 @@ const environmentSchema = z.object({
       'must be a hop count or a comma-separated CIDR list',
     )
     .optional(),
+  ALLOW_NEW_BUSINESSES: z.stringbool('must be true or false').default(true),
   /** Sign-in and mail requests each minute from one IP address, which a whole team may share. */
   RATE_LIMIT_PER_IP: z.coerce.number().int().min(1).default(300),
   LOG_LEVEL: z.enum(['debug', 'info', 'warn', 'error', 'silent']).default('info'),

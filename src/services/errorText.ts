@@ -97,6 +97,8 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
   membership_required: 'Create or join a business first',
   membership_ended: 'You are no longer a member of this business',
   business_deleted: 'This business has been deleted',
+  business_creation_disabled:
+    "This server isn't taking new businesses. Ask your Admin for an invite.",
   not_found: ({field = ''}) => TEXTS_BY_MISSING_FIELD[field] ?? "That can't be found",
   already_exists: 'That has been saved already',
   version_conflict: 'Order changed on another device',

@@ -946,6 +946,7 @@ export type ErrorCode =
   | 'membership_required'
   | 'membership_ended'
   | 'business_deleted'
+  | 'business_creation_disabled'
   | 'not_found'
   | 'already_exists'
   | 'version_conflict'

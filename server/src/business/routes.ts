@@ -1,6 +1,7 @@
 import {z} from 'zod';
 import {tokensSchema} from '../auth/schemas.ts';
 import {reissueTokens} from '../auth/sessions.ts';
+import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
 import {businessSchema} from '../records/schemas.ts';
 import {createBusiness} from './createBusiness.ts';
@@ -20,6 +21,9 @@ export const businessRoutes = [
     body: newBusinessSchema,
     responses: {200: tokensSchema},
     async handler({context, auth, body}) {
+      if (!context.config.ALLOW_NEW_BUSINESSES) {
+        throw new DomainError('business_creation_disabled', 'ALLOW_NEW_BUSINESSES is false');
+      }
       await createBusiness(context.database, auth.user_id, body);
       return reissueTokens(context, auth.session_id);
     },

@@ -10,6 +10,7 @@ export const ERROR_STATUSES = {
   membership_required: 403,
   membership_ended: 403,
   business_deleted: 403,
+  business_creation_disabled: 403,
   not_found: 404,
   already_exists: 409,
   version_conflict: 409,

@@ -1,8 +1,16 @@
 import {decodeJwt} from 'jose';
 import {describe, expect, it} from 'vitest';
-import {createTestBusiness, createTestUser, setUpTestServer} from '../support/index.ts';
+import {signUp} from '../auth/accountRequests.ts';
+import {
+  createTestBusiness,
+  createTestUser,
+  createUniqueEmail,
+  setUpTestServer,
+} from '../support/index.ts';
+import {inviteByMail} from '../support/mailTokens.ts';
 
 const server = await setUpTestServer();
+const restrictedServer = await setUpTestServer({ALLOW_NEW_BUSINESSES: 'false'});
 const NEW_BUSINESS = {name: 'Riverside Bakery', currency: 'NZD', time_zone: 'Pacific/Auckland'};
 
 describe('POST /business', () => {
@@ -48,4 +56,28 @@ describe('POST /business', () => {
       expect(response.status).toBe(400);
     },
   );
+});
+
+describe('ALLOW_NEW_BUSINESSES=false', () => {
+  it('returns business_creation_disabled for POST /business', async () => {
+    const user = await createTestUser(restrictedServer);
+
+    const response = await user.api.post('/business').send(NEW_BUSINESS);
+
+    expect([response.status, response.body.error.code]).toEqual([
+      403,
+      'business_creation_disabled',
+    ]);
+  });
+
+  it('lets an invited person sign up and join', async () => {
+    const business = await createTestBusiness(restrictedServer);
+    const email = createUniqueEmail();
+    const {token} = await inviteByMail(restrictedServer, business, email, 'driver');
+    const {api} = await signUp(restrictedServer, {email});
+
+    const response = await api.post('/invites/accept').send({token});
+
+    expect(decodeJwt(response.body.access_token).business_id).toBe(business.id);
+  });
 });

@@ -25,6 +25,7 @@ describe('loadConfig', () => {
     [{TLS_CERT_FILE: 'certificate.pem'}, 'must be set together'],
     [{TRUST_PROXY: '1'}, 'PUBLIC_URL must be an https:// URL'],
     [{TRUST_PROXY: 'true'}, 'TRUST_PROXY'],
+    [{ALLOW_NEW_BUSINESSES: 'never'}, 'ALLOW_NEW_BUSINESSES: must be true or false'],
     [{SMTP_URL: 'smtp://mail.example.com?requireTLS=false'}, 'SMTP_URL'],
   ])('refuses %o', (overrides, expectedMessage) => {
     expect(() => loadConfig({...LOOPBACK_ENVIRONMENT, ...overrides})).toThrow(expectedMessage);

@@ -44,6 +44,15 @@ test("asks for a time zone when the server refuses the phone's", async () => {
   expect(await screen.findByRole('button', {name: /^Time zone/})).toBeEnabled();
 });
 
+test('suggests an invite when the server has disabled business creation', async () => {
+  const {server} = await renderScreen('GetStarted', {session});
+  server.respondWithError('POST /business', 'business_creation_disabled');
+
+  await submitBusiness();
+
+  expect(await screen.findByText(/Ask your Admin for an invite/)).toBeOnTheScreen();
+});
+
 test('starts at a pending invite', async () => {
   await renderScreen('GetStarted', {
     session,
