@@ -3,11 +3,12 @@
 import {sql, type RawBuilder} from 'kysely';
 import type {Database} from '../database/database.ts';
 import {buildSum} from '../database/expressions.ts';
-import {isAnonymousCustomer} from '../domain/index.ts';
+import {DEFAULT_CUSTOMER_NAMES, isAnonymousCustomer} from '../domain/index.ts';
 
-/** Reads `column` from the customer's latest order that has a value in it. */
+/** Reads `column` from the latest order that has a value in it. Default names sort last. */
 function buildLatestValue(column: string): RawBuilder<unknown> {
-  return sql`(array_agg(${sql.ref(column)} order by created_at desc, number desc)
+  return sql`(array_agg(${sql.ref(column)}
+    order by customer_name = any(${DEFAULT_CUSTOMER_NAMES}), created_at desc, number desc)
     filter (where ${sql.ref(column)} is not null))[1]`;
 }
 
@@ -47,7 +48,11 @@ async function rebuildCustomers(
   `.execute(database);
 }
 
-/** Recomputes the customers whose orders have changed since the previous call. */
+/**
+ * Recomputes the customers whose orders have changed since the previous call. The lock on the
+ * customer_lists row serialises calls across processes. A change that commits during a call has a
+ * sync_version above `latest`, so the next call includes it.
+ */
 export async function refreshCustomers(database: Database, businessId: string): Promise<void> {
   await database
     .insertInto('customer_lists')
@@ -68,6 +73,11 @@ export async function refreshCustomers(database: Database, businessId: string): 
     }
     const customerKeys = await listChangedKeys(transaction, businessId, versions.refreshed);
     await rebuildCustomers(transaction, businessId, customerKeys);
+    await transaction
+      .deleteFrom('replaced_customer_keys')
+      .where('business_id', '=', businessId)
+      .where('sync_version', '<=', versions.latest)
+      .execute();
     await transaction
       .updateTable('customer_lists')
       .set({sync_version: versions.latest})

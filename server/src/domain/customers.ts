@@ -4,7 +4,9 @@ export const WALK_IN_CUSTOMER_NAME = 'Walk-in customer';
 /** For an imported order that names nobody. */
 export const UNNAMED_CUSTOMER_NAME = 'Unnamed customer';
 
-const ANONYMOUS_CUSTOMER_KEYS = [WALK_IN_CUSTOMER_NAME, UNNAMED_CUSTOMER_NAME].map(customer_name =>
+export const DEFAULT_CUSTOMER_NAMES = [WALK_IN_CUSTOMER_NAME, UNNAMED_CUSTOMER_NAME];
+
+const ANONYMOUS_CUSTOMER_KEYS = DEFAULT_CUSTOMER_NAMES.map(customer_name =>
   getCustomerKey({customer_name, customer_phone: null}),
 );
 

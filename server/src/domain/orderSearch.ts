@@ -1,4 +1,5 @@
 import {matchesOrderLabel, parseOrderLabelCode, type OrderLabel} from './orderReference.ts';
+import {extractNationalNumber, extractPhoneDigits} from './phoneNumbers.ts';
 import type {Order} from './records.ts';
 
 const MIN_PHONE_QUERY_LENGTH = 3;
@@ -20,27 +21,28 @@ export function normalizeSearchText(text: string): string {
     .toLowerCase();
 }
 
-export function extractPhoneDigits(phone: string | null): string {
-  return phone?.replace(/\D/g, '') ?? '';
-}
-
+/** Includes the national form of an international phone number, so that either form finds it. */
 export function getOrderSearchText(
   order: Pick<Order, 'customer_name' | 'customer_phone' | 'external_number'>,
 ): string {
   const text = normalizeSearchText(`${order.customer_name} ${order.external_number ?? ''}`);
-  return `${text} ${extractPhoneDigits(order.customer_phone)}`;
+  const digits = extractPhoneDigits(order.customer_phone);
+  const nationalDigits = `0${extractNationalNumber(order.customer_phone)}`;
+  return nationalDigits.endsWith(digits)
+    ? `${text} ${digits}`
+    : `${text} ${digits}/${nationalDigits}`;
 }
 
 /** Identifies a customer by phone number, or by name when the order has none. */
 export function getCustomerKey(order: Pick<Order, 'customer_name' | 'customer_phone'>): string {
-  const digits = extractPhoneDigits(order.customer_phone);
+  const digits = extractNationalNumber(order.customer_phone);
   return digits ? `phone:${digits}` : `name:${normalizeSearchText(order.customer_name)}`;
 }
 
 /** Returns the substring to find in a search text. A phone number loses its punctuation. */
 export function parseSearchSubstring(query: string): string {
   const text = normalizeSearchText(query).replace(/^#/, '');
-  const digits = extractPhoneDigits(text);
+  const digits = text.startsWith('+') ? extractNationalNumber(text) : extractPhoneDigits(text);
   const isPhoneNumber = /^[\d ()+.-]+$/.test(text) && digits.length >= MIN_PHONE_QUERY_LENGTH;
   return isPhoneNumber ? digits : text;
 }

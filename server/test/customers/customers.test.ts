@@ -44,6 +44,33 @@ describe('identity', () => {
     expect(await listNames(business)).toEqual(['Corner Café']);
   });
 
+  it('merges the national and international forms of a phone number', async () => {
+    const business = await createTestBusiness(server);
+    await createSale(business, 100, {customer_phone: '01632 960001'});
+    await createSale(business, 20, {customer_phone: '+44 1632 960001'});
+
+    expect((await getPage(business)).customers).toMatchObject([{spent_cents: 120}]);
+  });
+
+  it.each([
+    ['+44 1632 960001', '01632 96'],
+    ['01632 960001', '+44 1632 96'],
+  ])('finds the phone number %s by %s', async (customer_phone, search) => {
+    const business = await createTestBusiness(server);
+    await createSale(business, 100, {customer_name: 'Quay Deli', customer_phone});
+
+    expect(await listNames(business, {search})).toEqual(['Quay Deli']);
+  });
+
+  it('keeps the name of a customer whose latest order is a walk-in sale', async () => {
+    const business = await createTestBusiness(server);
+    const customer_phone = '01632 960001';
+    await createSale(business, 100, {customer_name: 'Quay Deli', customer_phone});
+    await createSale(business, 100, {customer_name: WALK_IN_CUSTOMER_NAME, customer_phone});
+
+    expect(await listNames(business, {search: 'quay'})).toEqual(['Quay Deli']);
+  });
+
   it('omits walk-in sales', async () => {
     const business = await createTestBusiness(server);
     await createSale(business, 100, {customer_name: WALK_IN_CUSTOMER_NAME});
@@ -105,6 +132,16 @@ describe('totals', () => {
     expect(await listNames(business)).toEqual(['Quay Deli']);
   });
 
+  it('includes the orders that were saved during a refresh', async () => {
+    const business = await createTestBusiness(server);
+
+    await Promise.all(
+      Array.from({length: 8}, () => createSale(business, 100).then(() => getPage(business))),
+    );
+
+    expect((await getPage(business)).customers).toMatchObject([{spent_cents: 800}]);
+  });
+
   it('is computed by the scheduled job before any read', async () => {
     const business = await createTestBusiness(server);
     await createSale(business, 5000);
@@ -117,6 +154,35 @@ describe('totals', () => {
       .where('business_id', '=', business.id)
       .execute();
     expect(rows).toEqual([{spent_cents: 5000}]);
+  });
+});
+
+describe('after a phone number is edited', async () => {
+  const business = await createTestBusiness(server);
+  await createSale(business, 100, {customer_phone: '01632 960001'});
+  await createSale(business, 20, {customer_phone: '01632 960002'});
+  const {id, version} = await createSale(business, 3, {customer_phone: '01632 960001'});
+  await getPage(business);
+  await commitChange(business.sales, {
+    type: 'order.update',
+    order_id: id,
+    version,
+    customer_phone: '01632 960002',
+  });
+  const {customers} = await getPage(business, {sort: 'spent'});
+
+  it("moves the order's sales to the other customer", () => {
+    expect(customers).toMatchObject([{spent_cents: 100}, {spent_cents: 23}]);
+  });
+
+  it('deletes the replaced key', async () => {
+    const rows = await server.context.database
+      .selectFrom('replaced_customer_keys')
+      .select('customer_key')
+      .where('business_id', '=', business.id)
+      .execute();
+
+    expect(rows).toEqual([]);
   });
 });
 

@@ -1,4 +1,10 @@
-import {getCustomerKey, isAnonymousCustomer, parseSearchSubstring, type Order} from '../../domain';
+import {
+  DEFAULT_CUSTOMER_NAMES,
+  getCustomerKey,
+  isAnonymousCustomer,
+  parseSearchSubstring,
+  type Order,
+} from '../../domain';
 import type {Customer} from '../../services/generatedApi';
 import {createIndexSelector, memoizeByRecord, selectOrderTable} from '../../sync';
 import {getCachedSearchText} from '../orders/orderFilter';
@@ -6,7 +12,7 @@ import {getCachedSearchText} from '../orders/orderFilter';
 /** What one order tells about its customer. Totals need every order, which only the server has. */
 export type CustomerContact = Pick<Customer, 'customer_key' | 'name' | 'phone' | 'address'>;
 
-const getCachedCustomerKey = memoizeByRecord<Order, string>(getCustomerKey);
+export const getCachedCustomerKey = memoizeByRecord<Order, string>(getCustomerKey);
 
 export const selectOrdersByCustomerKey = createIndexSelector(selectOrderTable, order => [
   getCachedCustomerKey(order),
@@ -37,9 +43,10 @@ export function searchCachedCustomers(
     const contact = contactsByKey.get(key);
     if (contact) {
       contact.address ??= order.address;
-    } else if (contactsByKey.size === maxCount) {
-      break;
-    } else if (!isAnonymousCustomer(key)) {
+      if (DEFAULT_CUSTOMER_NAMES.includes(contact.name)) {
+        contact.name = order.customer_name;
+      }
+    } else if (contactsByKey.size < maxCount && !isAnonymousCustomer(key)) {
       contactsByKey.set(key, getCustomerContact(order));
     }
   }

@@ -1,13 +1,13 @@
 import {skipToken} from '@reduxjs/toolkit/query';
 import {useMemo} from 'react';
+import {getOrderSearchText, parseSearchSubstring} from '../../domain';
 import {useListCustomersQuery} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectIsOnline, selectOrders} from '../../sync';
-import {getOrderSearchText, parseSearchSubstring} from '../../domain';
 import {getCachedSearchText} from '../orders/orderFilter';
 import {useDebouncedValue} from '../useDebouncedValue';
 import {useSearchIndexing} from '../useSearchIndexing';
-import {searchCachedCustomers, type CustomerContact} from './cachedCustomers';
+import {getCachedCustomerKey, searchCachedCustomers, type CustomerContact} from './cachedCustomers';
 
 const MIN_SEARCH_LENGTH = 2;
 const MAX_SUGGESTION_COUNT = 3;
@@ -27,6 +27,7 @@ export function useCustomerSuggestions(typedText: string): CustomerContact[] {
     isOnline && serverSearch ? {search: serverSearch, limit: MAX_SUGGESTION_COUNT} : skipToken,
   );
   useSearchIndexing(orders, getCachedSearchText);
+  useSearchIndexing(orders, getCachedCustomerKey);
 
   return useMemo(() => {
     if (!search) {

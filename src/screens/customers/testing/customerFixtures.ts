@@ -1,7 +1,7 @@
 import type {Customer} from '../../../services/generatedApi';
 
 export const CUSTOMER: Customer = {
-  customer_key: 'phone:01632960001',
+  customer_key: 'phone:1632960001',
   name: 'Quay Deli',
   phone: '01632 960001',
   address: '3 Quay Street',
