@@ -43,3 +43,37 @@ test('suggests an older customer from the server', async () => {
 
   expect(await screen.findByLabelText(SUGGESTION_NAME)).toBeOnTheScreen();
 });
+
+describe('with a customer who has no phone or address', () => {
+  const nameOnlyOrder = buildOrder({customer_name: 'Quay', address: null});
+  const options = {orders: [...offlineOptions.orders, nameOnlyOrder], isOnline: false};
+
+  test('keeps the typed address', async () => {
+    await renderScreen('OrderForm', options);
+    await typeIntoField('Address', '9 Mill Lane');
+    await typeIntoField('Customer name', 'qua');
+
+    await pressButton(/^Use Quay,/);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('9 Mill Lane');
+  });
+
+  test('clears the address of the previously selected customer', async () => {
+    await renderScreen('OrderForm', options);
+    await typeIntoField('Customer name', 'deli');
+    await pressButton(SUGGESTION_NAME);
+    await typeIntoField('Customer name', 'qua');
+
+    await pressButton(/^Use Quay,/);
+
+    expect(screen.getByLabelText('Address')).toHaveDisplayValue('');
+  });
+
+  test('suggests the other matches once that name is typed in full', async () => {
+    await renderScreen('OrderForm', options);
+
+    await typeIntoField('Customer name', 'Quay');
+
+    expect(screen.getByLabelText(SUGGESTION_NAME)).toBeOnTheScreen();
+  });
+});

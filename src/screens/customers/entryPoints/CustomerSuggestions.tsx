@@ -1,6 +1,5 @@
 import {useFormikContext} from 'formik';
 import type {ReactElement} from 'react';
-import {Keyboard} from 'react-native';
 import {Avatar, Icon, Stack, Text, Touchable} from '../../../components';
 import type {CustomerContact} from '../../../features/customers/cachedCustomers';
 import {useCustomerSuggestions} from '../../../features/customers/useCustomerSuggestions';
@@ -10,36 +9,31 @@ import {createStyles, radius, spacing} from '../../../theme';
 
 export type CustomerFieldName = 'customer_name' | 'customer_phone';
 
+interface CustomerSuggestionsProps {
+  fieldName: CustomerFieldName;
+  onSelect: (contact: CustomerContact) => void;
+}
+
 function isFilledIn({name, phone, address}: CustomerContact, values: OrderFormValues): boolean {
   return (
     values.customer_name === name &&
-    values.customer_phone === (phone ?? '') &&
-    values.address === (address ?? '')
+    (phone === null || values.customer_phone === phone) &&
+    (address === null || values.address === address)
   );
 }
 
-/** Earlier customers that match one field of the order form. Choosing one fills in their details. */
+/** Lists the earlier customers that match one field of the order form. */
 export function CustomerSuggestions({
   fieldName,
-}: {
-  fieldName: CustomerFieldName;
-}): ReactElement | null {
+  onSelect,
+}: CustomerSuggestionsProps): ReactElement | null {
   const styles = useStyles();
-  const {values, setValues} = useFormikContext<OrderFormValues>();
-  const suggestions = useCustomerSuggestions(values[fieldName]);
-  if (suggestions.length === 0 || suggestions.some(contact => isFilledIn(contact, values))) {
+  const {values} = useFormikContext<OrderFormValues>();
+  const matches = useCustomerSuggestions(values[fieldName]);
+  const suggestions = matches.filter(contact => !isFilledIn(contact, values));
+  if (suggestions.length === 0) {
     return null;
   }
-
-  const fillDetails = ({name, phone, address}: CustomerContact) => {
-    setValues({
-      ...values,
-      customer_name: name,
-      customer_phone: phone ?? '',
-      address: address ?? '',
-    });
-    Keyboard.dismiss();
-  };
 
   return (
     <Stack gap="none" style={styles.list}>
@@ -49,7 +43,7 @@ export function CustomerSuggestions({
           <Touchable
             key={contact.customer_key}
             aria-label={`Use ${contact.name}, ${details}`}
-            onPress={() => fillDetails(contact)}
+            onPress={() => onSelect(contact)}
             style={styles.row}>
             <Avatar name={contact.name} size={32} />
             <Stack gap="none" fill>

@@ -1,6 +1,6 @@
 import {useFormikContext} from 'formik';
 import {useRef, useState, type ReactElement} from 'react';
-import type {TextInput} from 'react-native';
+import {Keyboard, type TextInput} from 'react-native';
 import {
   Card,
   createOptions,
@@ -11,6 +11,8 @@ import {
   SegmentedControl,
 } from '../../../components';
 import {FULFILMENT_METHODS, isCounterSale, WALK_IN_CUSTOMER_NAME} from '../../../domain';
+import type {CustomerContact} from '../../../features/customers/cachedCustomers';
+import {useFillCustomer} from '../../../features/customers/useFillCustomer';
 import type {OrderFormValues} from '../../../features/orders/form/orderFormValues';
 import {FULFILMENT_LABELS} from '../../../formatting';
 import {
@@ -22,6 +24,7 @@ const FULFILMENT_OPTIONS = createOptions(FULFILMENT_METHODS, FULFILMENT_LABELS);
 
 export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): ReactElement {
   const {values, setFieldValue} = useFormikContext<OrderFormValues>();
+  const fillCustomer = useFillCustomer();
   const [isExpanded, setIsExpanded] = useState(false);
   // Not cleared on blur, which precedes the press of a suggestion.
   const [searchFieldName, setSearchFieldName] = useState<CustomerFieldName>();
@@ -29,6 +32,12 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
   const addressRef = useRef<TextInput>(null);
   const isWalkIn = values.customer_name === WALK_IN_CUSTOMER_NAME;
   const showsAddress = values.fulfilment_method !== 'collection' || values.address !== '';
+
+  const selectCustomer = (contact: CustomerContact) => {
+    fillCustomer(contact);
+    setSearchFieldName(undefined);
+    Keyboard.dismiss();
+  };
 
   if (isWalkIn && isCounterSale(values) && !isExpanded) {
     return (
@@ -56,7 +65,9 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
         nextFieldRef={phoneRef}
         onFocus={() => setSearchFieldName('customer_name')}
       />
-      {searchFieldName === 'customer_name' && <CustomerSuggestions fieldName={searchFieldName} />}
+      {searchFieldName === 'customer_name' && (
+        <CustomerSuggestions fieldName={searchFieldName} onSelect={selectCustomer} />
+      )}
       <FormTextField
         ref={phoneRef}
         name="customer_phone"
@@ -66,7 +77,9 @@ export function CustomerSection({canChangeMethod}: {canChangeMethod: boolean}): 
         nextFieldRef={showsAddress ? addressRef : undefined}
         onFocus={() => setSearchFieldName('customer_phone')}
       />
-      {searchFieldName === 'customer_phone' && <CustomerSuggestions fieldName={searchFieldName} />}
+      {searchFieldName === 'customer_phone' && (
+        <CustomerSuggestions fieldName={searchFieldName} onSelect={selectCustomer} />
+      )}
       {canChangeMethod && (
         <SegmentedControl
           label="Fulfilment"
