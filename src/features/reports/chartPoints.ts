@@ -1,4 +1,4 @@
-import {addDays, getBusinessDay} from '../../domain';
+import {addDays, DAYS_PER_WEEK} from '../../domain';
 import {formatDay, formatWeekday} from '../../formatting';
 import type {IntervalSales, SalesReport} from '../../services/generatedApi';
 import type {BusinessCalendar} from '../orders/orderFilter';
@@ -17,16 +17,18 @@ export type ChartPoint = IntervalSales & {
 
 function getLabels(
   {interval_unit, current}: SalesReport,
-  interval: IntervalSales,
   index: number,
-  {today, utcOffsets}: BusinessCalendar,
+  {today}: BusinessCalendar,
 ): Pick<ChartPoint, 'label' | 'axisLabel'> {
   if (interval_unit === 'hour') {
     const label = `${formatPeriod(current.period, today)}, ${index}:00 – ${index + 1}:00`;
     return {label, axisLabel: `${index}:00`};
   }
-  const first_day = getBusinessDay(interval.starts_at, utcOffsets);
-  const last_day = addDays(getBusinessDay(interval.ends_at, utcOffsets), -1);
+  // Days are counted from first_day, because the phone has UTC offsets for recent years only.
+  const dayCount = interval_unit === 'week' ? DAYS_PER_WEEK : 1;
+  const first_day = addDays(current.period.first_day, index * dayCount);
+  const isLast = index === current.intervals.length - 1;
+  const last_day = isLast ? current.period.last_day : addDays(first_day, dayCount - 1);
   const showsWeekdays = current.intervals.length <= MAX_WEEKDAY_LABEL_COUNT;
   return {
     label: formatPeriod({first_day, last_day}, today),
@@ -38,7 +40,7 @@ export function listChartPoints(report: SalesReport, calendar: BusinessCalendar)
   const now = new Date().toISOString();
   return report.current.intervals.map((interval, index) => ({
     ...interval,
-    ...getLabels(report, interval, index, calendar),
+    ...getLabels(report, index, calendar),
     index,
     currentCents:
       interval.starts_at > now && interval.order_count === 0 ? null : interval.sales_cents,

@@ -87,7 +87,17 @@ test.each([0, 15_000])('draws the chart for sales of %i', async cents => {
   expect(screen.getByLabelText('Sales by day, as a chart')).toBeOnTheScreen();
 });
 
-test('steps from the best day to the one before', async () => {
+test.each([0, 170])('selects the first of two days for a tap at x = %i', async locationX => {
+  await renderReports();
+  const chart = screen.getByTestId('sales-chart');
+  fireEvent(chart, 'layout', {nativeEvent: {layout: {width: 320}}});
+
+  fireEvent(chart, 'responderRelease', {nativeEvent: {locationX}});
+
+  expect(await screen.findByRole('button', {name: /^Yesterday/})).toBeOnTheScreen();
+});
+
+test('selects the day before the peak', async () => {
   await renderReports();
 
   await pressButton('Earlier');
