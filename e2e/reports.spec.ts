@@ -36,7 +36,7 @@ test('selects the day nearest to a tap on the chart', async ({business, openPhon
   const phone = await openPhone('admin');
   await openReports(phone);
 
-  await phone.page.getByRole('img', {name: /as a chart/}).click({position: {x: 310, y: 90}});
+  await phone.page.getByTestId('sales-chart').click({position: {x: 310, y: 90}});
 
   await expect(phone.getButton(/^Today .*0 orders/)).toBeVisible();
 });
@@ -50,6 +50,21 @@ test('loads the report when the connection returns', async ({openPhone}) => {
   await phone.setOnline(true);
 
   await expect(phone.getText('No sales in this period')).toBeVisible();
+});
+
+test("totals the orders behind the day's payments to the same amount", async ({
+  business,
+  openPhone,
+}) => {
+  const order = await business.createOrder({status: 'confirmed'});
+  await recordPayment(business, order, {cents: 800});
+  await recordPayment(business, order, {cents: -250});
+  const phone = await openPhone('admin');
+  await openReportScreen(phone, 'Day close');
+
+  await phone.pressButton(/^Payments .*8\.00/);
+
+  await expect(phone.getText(/^1 order · .8\.00/)).toBeVisible();
 });
 
 test('prints the day close', async ({business, openPhone}) => {

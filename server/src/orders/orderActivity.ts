@@ -3,8 +3,14 @@ import {sql, type AliasedRawBuilder, type RawBuilder} from 'kysely';
 import {buildIntervalCondition, type TimeInterval} from '../database/expressions.ts';
 import type {PaymentMethod} from '../domain/index.ts';
 
-/** `payment` includes refunds. */
-export const ACTIVITY_TYPES = ['delivery', 'failure', 'payment', 'refund'] as const;
+/** `payment` is the union of `received_payment` and `refund`. */
+export const ACTIVITY_TYPES = [
+  'delivery',
+  'failure',
+  'payment',
+  'received_payment',
+  'refund',
+] as const;
 export type ActivityType = (typeof ACTIVITY_TYPES)[number];
 
 interface Activity {
@@ -35,6 +41,7 @@ const SOURCES_BY_TYPE: Record<ActivityType, RawBuilder<unknown>> = {
     select business_id, order_id, at, ${FAILED_DRIVER_ID} as member_id, null as method
     from status_events failure where to_status = 'failed'`,
   payment: PAYMENTS,
+  received_payment: sql`${PAYMENTS} where amount_cents > 0`,
   refund: sql`${PAYMENTS} where amount_cents < 0`,
 };
 

@@ -129,3 +129,18 @@ it.each([{activity: 'refund'}, {activity: 'payment', activity_member_id: 'none'}
     expect(await listOrderIds(business, query)).toEqual([]);
   },
 );
+
+it("omits an order with only a refund from the day's received payments", async () => {
+  const business = await createTestBusiness(server);
+  const order = await createSale(business, 900, {at: getDaysAgo(1)});
+  await recordPayment(business.sales, order, 900, {at: getDaysAgo(1)});
+  await recordPayment(business.admin, order, -100);
+  const {period} = await getDayClose(business);
+
+  const orderIds = await listOrderIds(business, {
+    activity: 'received_payment',
+    activity_from: period.starts_at,
+  });
+
+  expect(orderIds).toEqual([]);
+});

@@ -1,6 +1,6 @@
 import {screen} from '@testing-library/react-native';
 import type {Order} from '../../domain';
-import {buildOrder} from '../../testing';
+import {buildOrder, buildOrderLine, buildProduct} from '../../testing';
 import type {RouteHandler} from '../../testing/fakeRouter';
 import {pressButton} from '../../testing/interactions';
 import {renderScreen} from '../../testing/renderScreen';
@@ -36,4 +36,24 @@ test('says when the figure has no orders', async () => {
   await renderOrders(() => ({orders: [], next_cursor: null}));
 
   expect(await screen.findByText('No orders')).toBeOnTheScreen();
+});
+
+describe('with a partly returned order and a new order', () => {
+  const line = buildOrderLine(buildProduct({price_cents: 1000}), {qty: 3, returned_qty: 1});
+  const returnedOrder = buildOrder({customer_name: 'Mill Inn', status: 'delivered', lines: [line]});
+  const page = {orders: [order, returnedOrder], next_cursor: null};
+
+  test("shows an order's contribution beside its grand total", async () => {
+    await renderOrders(() => page);
+
+    expect(await screen.findByRole('button', {name: /Mill Inn/})).toHaveTextContent(
+      /\$20\.00of \$30\.00/,
+    );
+  });
+
+  test('totals the contributions', async () => {
+    await renderOrders(() => page);
+
+    expect(await screen.findByText('2 orders · $20.00')).toBeOnTheScreen();
+  });
 });

@@ -53,6 +53,7 @@ export function CustomerScreen({route}: ScreenProps<'Customer'>): ReactElement {
     <Screen title="Customer" layout="fixed" footer={footer}>
       <OrderResultList
         results={results}
+        emptyMessage="No order has this name or phone number any more."
         onRefresh={() => Promise.all([query.refetch(), results.refetch()])}
         header={
           <>

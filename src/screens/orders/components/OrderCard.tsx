@@ -24,6 +24,8 @@ interface OrderCardProps {
   order: Order;
   /** Adds the day to the time, for a list without day headings. */
   showsDate?: boolean;
+  /** The part of the grand total that counts towards a report's figure. */
+  amountCents?: number;
   /** Turns the card into a checkbox. Leave it undefined outside selection mode. */
   isSelected?: boolean;
   onPress: (order: Order) => void;
@@ -31,7 +33,14 @@ interface OrderCardProps {
 }
 
 export const OrderCard = memo(
-  ({order, showsDate, isSelected, onPress, onLongPress}: OrderCardProps) => {
+  ({
+    order,
+    showsDate,
+    amountCents = order.grand_total_cents,
+    isSelected,
+    onPress,
+    onLongPress,
+  }: OrderCardProps) => {
     const {formatMoney, formatTime, formatDateTime} = useFormatter();
     const isPending = useAppSelector(state => selectIsPending(state, order.id));
     const isDriver = useAppSelector(selectCurrentRole) === 'driver';
@@ -63,7 +72,14 @@ export const OrderCard = memo(
             <Text variant="subheading" numberOfLines={1} fill>
               {order.customer_name}
             </Text>
-            <Text variant="subheading">{formatMoney(order.grand_total_cents)}</Text>
+            <Stack gap="none" align="flex-end">
+              <Text variant="subheading">{formatMoney(amountCents)}</Text>
+              {amountCents !== order.grand_total_cents && (
+                <Text variant="small" color="muted">
+                  of {formatMoney(order.grand_total_cents)}
+                </Text>
+              )}
+            </Stack>
           </Row>
           <Row gap="xs">
             <Icon

@@ -4,6 +4,7 @@ import {StyleSheet} from 'react-native';
 import {EmptyState, List, Stack} from '../../../components';
 import type {Order} from '../../../domain';
 import type {OrderResults} from '../../../features/orders/useOrderQuery';
+import type {GetContribution} from '../../../features/reports/orderContribution';
 import {spacing} from '../../../theme';
 import {HistoryFooter} from '../../components/HistoryFooter';
 import {OrderCard} from '../../orders/components/OrderCard';
@@ -11,12 +12,17 @@ import {OrderCard} from '../../orders/components/OrderCard';
 interface OrderResultListProps {
   results: OrderResults;
   header: ReactNode;
+  emptyMessage: string;
+  /** Defaults to the order's grand total. */
+  getContribution?: GetContribution;
   onRefresh: () => unknown;
 }
 
 export function OrderResultList({
   results: {orders, historyStatus, loadMore},
   header,
+  emptyMessage,
+  getContribution,
   onRefresh,
 }: OrderResultListProps): ReactElement {
   const navigation = useNavigation();
@@ -31,7 +37,12 @@ export function OrderResultList({
       keyExtractor={order => order.id}
       renderItem={({item}) => (
         <Stack style={styles.block}>
-          <OrderCard order={item} showsDate onPress={openOrder} />
+          <OrderCard
+            order={item}
+            showsDate
+            amountCents={getContribution?.(item)}
+            onPress={openOrder}
+          />
         </Stack>
       )}
       onRefresh={onRefresh}
@@ -39,11 +50,7 @@ export function OrderResultList({
       ListHeaderComponent={<Stack style={styles.block}>{header}</Stack>}
       ListEmptyComponent={
         historyStatus === 'complete' ? (
-          <EmptyState
-            icon="receipt-text-outline"
-            title="No orders"
-            message="Nothing counts towards this figure."
-          />
+          <EmptyState icon="receipt-text-outline" title="No orders" message={emptyMessage} />
         ) : null
       }
       ListFooterComponent={

@@ -9,7 +9,7 @@ export interface DayCloseRow {
   label: string;
   cents: number;
   detail?: string;
-  /** A row without an icon stands for a member. */
+  /** Omitted for a member, whose row shows an avatar. */
   icon?: IconName;
   tone?: Tone;
   /** What the row opens: the orders behind it, or the drivers' cash. */
@@ -19,7 +19,7 @@ export interface DayCloseRow {
 export interface DayCloseSection {
   title: string;
   rows: DayCloseRow[];
-  /** Stands in for `rows` when there are none. */
+  /** Shown when `rows` is empty. */
   emptyText?: string;
 }
 
@@ -92,7 +92,7 @@ export function listTotalRows({takings}: DayClose): DayCloseRow[] {
       detail: formatCount(takings.payment_count, 'payment'),
       icon: 'arrow-bottom-left',
       tone: 'success',
-      target: {activity: 'payment'},
+      target: {activity: 'received_payment'},
     },
     {
       label: 'Refunds',
