@@ -46,7 +46,7 @@ export function SalesChart({
     <View
       testID="sales-chart"
       style={styles.frame}
-      onStartShouldSetResponder={() => hasSales}
+      onStartShouldSetResponder={() => true}
       onResponderRelease={selectNearestPoint}
       onLayout={event => setWidth(event.nativeEvent.layout.width)}>
       {width > 0 && (
