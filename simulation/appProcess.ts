@@ -23,7 +23,7 @@ interface Device {
   random: Random;
 }
 
-function waitForever(): Promise<never> {
+function createPendingPromise(): Promise<never> {
   return new Promise(() => undefined);
 }
 
@@ -42,7 +42,7 @@ export function startAppProcess({platform, transport, clock, random}: Device): A
     remainingKillPointCount -= 1;
     if (remainingKillPointCount === 0) {
       kill();
-      await waitForever();
+      await createPendingPromise();
     }
   }
 
@@ -77,7 +77,7 @@ export function startAppProcess({platform, transport, clock, random}: Device): A
     },
   };
   const processTransport: Transport = {
-    fetch: (url, init) => (isRunning ? transport.fetch(url, init) : waitForever()),
+    fetch: (url, init) => (isRunning ? transport.fetch(url, init) : createPendingPromise()),
     openSocket(...socketArguments) {
       closeSocket = isRunning ? transport.openSocket(...socketArguments) : () => undefined;
       return closeSocket;

@@ -84,14 +84,14 @@ export function createFaultyFetch(link: Link): Fetch {
   return (url, init) =>
     new Promise((resolve, reject) => {
       const fault = pickFault(link, url, init);
-      const fail = () => reject(new TypeError('Network request failed'));
+      const failRequest = () => reject(new TypeError('Network request failed'));
       const returnResponse = (response: HttpResponse) => {
         if (fault !== 'drop_response') {
-          const finish = fault === 'reset_after_delivery' ? fail : () => resolve(response);
+          const finish = fault === 'reset_after_delivery' ? failRequest : () => resolve(response);
           link.transmit(finish, fault === 'delay_response');
         }
       };
-      init.signal.addEventListener('abort', fail);
+      init.signal.addEventListener('abort', failRequest);
       if (fault !== 'drop_request') {
         link.transmit(
           () => scheduler.pauseUntil(deliverRequest(url, init, fault).then(returnResponse)),

@@ -7,7 +7,7 @@ export function buildJsonResponse(status: number, body: string): HttpResponse {
   return {status, headers: {get: () => 'application/json'}, text: async () => body};
 }
 
-/** Ignores `signal`: a request that the phone has given up on still reaches the server. */
+/** Ignores `signal`: a request that the phone has aborted still reaches the server. */
 export function sendToServer(
   url: string,
   {method, headers, body}: Omit<HttpRequestInit, 'signal'>,

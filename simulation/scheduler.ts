@@ -2,7 +2,7 @@ import {setImmediate} from 'node:timers/promises';
 
 import {createVirtualClock, type VirtualClock} from '../src/testing/virtualClock';
 
-/** Virtual time that stands still while the real server works, so that no timeout depends on load. */
+/** Virtual time that is paused during real server requests, so that no timeout depends on load. */
 export interface Scheduler extends VirtualClock {
   pauseUntil(operation: Promise<unknown>): void;
 }

@@ -13,7 +13,7 @@ import {
 import type {TestServer} from '../server/test/support/testServer.ts';
 import type {TestShop} from './testShop';
 
-export interface SimulationServer {
+interface SimulationServer {
   createShop(): Promise<TestShop>;
   stop(): Promise<void>;
 }

@@ -21,7 +21,7 @@ import type {Phone} from './phone';
 import type {Random} from './random';
 import type {TestShop} from './testShop';
 
-export interface StepContext {
+interface StepContext {
   phone: Phone;
   shop: TestShop;
   random: Random;
@@ -42,7 +42,7 @@ function ignoreRefusal(error: unknown): false {
   return false;
 }
 
-async function makeChanges({phone, random}: StepContext): Promise<void> {
+async function queueRandomChanges({phone, random}: StepContext): Promise<void> {
   const {store} = phone.app;
   let remainingCount = random.getInteger(1, 3);
   for (let index = 0; index < MAX_PROPOSAL_COUNT && remainingCount > 0; index += 1) {
@@ -106,7 +106,7 @@ function fillStorage({phone: {platform, link}, random}: StepContext): void {
 }
 
 const WEIGHTED_STEPS: [weight: number, step: Step][] = [
-  [60, makeChanges],
+  [60, queueRandomChanges],
   [2, takePhoto],
   [8, assignDriver],
   [8, resolveFailure],

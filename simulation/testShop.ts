@@ -20,7 +20,7 @@ export interface TestShop {
 const PRODUCT_COUNT = 3;
 const INITIAL_STATUSES: OrderStatus[] = ['new', 'packing', 'assigned', 'out_for_delivery'];
 
-/** Gives every role something to do from the first step. */
+/** Creates records for which every role has a valid change from the first step. */
 export async function addInitialRecords(
   {members, queryRows}: TestShop,
   random: Random,

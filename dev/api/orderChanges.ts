@@ -8,7 +8,7 @@ const DEFAULT_REASONS: Partial<Record<OrderStatus, string>> = {
   cancelled: 'Customer changed their mind',
 };
 
-export interface OrderPlan {
+interface OrderPlan {
   order: ChangePayload<'order.create'>;
   status: OrderStatus;
   seller: MemberSession;

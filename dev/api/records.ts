@@ -1,7 +1,7 @@
 import type {Order, Product} from '../../src/domain';
 import type {ApiClient} from './apiClient';
 
-export interface SyncedRecords {
+interface SyncedRecords {
   products: Product[];
   orders: Order[];
 }

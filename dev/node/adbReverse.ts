@@ -1,5 +1,5 @@
 /** Runs adb with `adbArguments` and returns its standard output. */
-export type AdbRunner = (...adbArguments: string[]) => string;
+type AdbRunner = (...adbArguments: string[]) => string;
 
 /** Omits devices that are still booting or have not authorised this computer. */
 function listReadySerials(runAdb: AdbRunner): string[] {

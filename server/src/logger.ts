@@ -2,7 +2,7 @@ import {pino, type DestinationStream, type Logger} from 'pino';
 import pg from 'pg';
 
 /** Omits the fields in which PostgreSQL and other libraries quote row values or request bodies. */
-export function serializeError(error: unknown): object {
+function serializeError(error: unknown): object {
   if (error instanceof pg.DatabaseError) {
     const {code, table, column, constraint, routine} = error;
     // Messages of class 22 (data exception) quote the offending value.

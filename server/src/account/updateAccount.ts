@@ -66,7 +66,7 @@ export async function changePassword(
   disconnectSessions(context, revokedSessionIds);
 }
 
-/** Requires a session, so that following the link never confirms an account that a stranger made. */
+/** Requires a session, so that following the link never confirms an account that a third party created. */
 export async function confirmEmail(
   context: ServerContext,
   userId: string,

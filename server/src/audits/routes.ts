@@ -1,7 +1,7 @@
 import {sql} from 'kysely';
 import {z} from 'zod';
 import {defineRoute} from '../http/defineRoute.ts';
-import {timestampSchema, uuidSchema} from '../http/schemas.ts';
+import {idParamsSchema, timestampSchema, uuidSchema} from '../http/schemas.ts';
 import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
 import {readAudit} from '../records/readRecords.ts';
 import {auditSchema} from '../records/schemas.ts';
@@ -64,7 +64,7 @@ export const auditRoutes = [
     operationId: 'getAudit',
     summary: 'Read one audit with its counts',
     access: {permission: 'audits.run'},
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     responses: {200: z.object({audit: auditSchema})},
     handler: async ({context, auth, params}) => ({
       audit: await readAudit(context.database, auth.business_id, params.id),

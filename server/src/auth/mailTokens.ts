@@ -93,7 +93,7 @@ async function verifyCode(
     return mailToken;
   }
   if (remainingCount === 0) {
-    // Links cannot be guessed and stay valid, so a stranger's guesses lock nobody out.
+    // Links cannot be guessed and stay valid, so a third party's guesses cause no lockout.
     await context.database
       .updateTable('mail_tokens')
       .set({code_hash: null})

@@ -8,5 +8,5 @@ export async function sendAccountMail(
   email: string,
 ): Promise<void> {
   const mailToken = await issueMailToken(database, keys, {purpose, email, business_id: null});
-  mailer.send(createTokenMail(config.PUBLIC_URL, mailToken, ACCOUNT_MAIL_WORDING[purpose]));
+  mailer.sendMail(createTokenMail(config.PUBLIC_URL, mailToken, ACCOUNT_MAIL_WORDING[purpose]));
 }

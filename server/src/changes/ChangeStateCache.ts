@@ -9,7 +9,7 @@ import type {TimedPayload} from './types.ts';
 const MAX_AGE_MS = 5_000;
 const MAX_LOADED_ROW_COUNT = 20_000;
 
-export interface StateQuery {
+interface StateQuery {
   actor: Actor & {member_id: string};
   timedPayloads: TimedPayload[];
   changeId: string;

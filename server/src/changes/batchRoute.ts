@@ -80,7 +80,7 @@ export const batchRoute = defineRoute({
         }
       }
     } catch (cause) {
-      // The failed change may have committed. Sending its id again settles that.
+      // The failed change may have committed. Resending its id returns the stored result.
       const {code, message} = convertToDomainError(cause);
       if (results.length === 0 && code !== 'internal_error') {
         throw cause;

@@ -46,7 +46,7 @@ function addOrderRows(batch: RowBatch, order: Order, effect: OrderEffect): void 
   }
 }
 
-/** Records the customer whom an edit took the order from, so that their totals are recomputed. */
+/** Records the order's previous customer_key, so that their totals are recomputed. */
 function addReplacedCustomerRow(batch: RowBatch, order: Order, previousOrder: Order): void {
   const customer_key = getCustomerKey(previousOrder);
   if (customer_key !== getCustomerKey(order)) {

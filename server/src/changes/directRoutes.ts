@@ -5,15 +5,13 @@ import type {ServerContext} from '../context.ts';
 import {DomainError, hasPermission, type ChangePayload} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
 import {ErrorWithBody} from '../http/errorHandler.ts';
-import {errorSchema, timestampSchema, uuidSchema} from '../http/schemas.ts';
+import {errorSchema, idParamsSchema, timestampSchema, uuidSchema} from '../http/schemas.ts';
 import {ChangedRecords} from '../realtime/ChangedRecords.ts';
 import {findOrder, readAudit} from '../records/readRecords.ts';
 import {auditSchema, orderSchema} from '../records/schemas.ts';
 import {computeChangeTime} from './changeTime.ts';
 import {executeChange, type ChangeOutcome} from './executeChange.ts';
 import {transitionFieldsSchema, versionSchema} from './payloadSchemas.ts';
-
-const idParamsSchema = z.object({id: uuidSchema});
 
 const envelopeSchema = z.object({
   change_id: uuidSchema.optional(),

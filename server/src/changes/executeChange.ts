@@ -8,7 +8,7 @@ import type {ChangeState} from './ChangeState.ts';
 import {RowBatch} from './RowBatch.ts';
 import type {AppliedChange, StoredResult} from './types.ts';
 
-export interface ChangeRequest {
+interface ChangeRequest {
   id: string;
   /** A validation error for a malformed payload. It is reported after the check for a repeated id. */
   payload: ChangePayload | DomainError;

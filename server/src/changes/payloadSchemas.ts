@@ -46,8 +46,8 @@ function createDeltaSchema(maxMagnitude: number): z.ZodInt {
     .refine(delta => delta !== 0, 'must not be 0');
 }
 
-export const amountSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
-export const lineQtySchema = z.int().min(MIN_LINE_QTY).max(MAX_LINE_QTY);
+const amountSchema = z.int().min(0).max(MAX_AMOUNT_CENTS);
+const lineQtySchema = z.int().min(MIN_LINE_QTY).max(MAX_LINE_QTY);
 const stockQtySchema = z.int().min(-MAX_STOCK_QTY).max(MAX_STOCK_QTY);
 const returnQtySchema = z.int().min(0).max(MAX_LINE_QTY);
 const codeSchema = codeTextSchema.min(1);

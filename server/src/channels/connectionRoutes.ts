@@ -5,15 +5,10 @@ import type {Database} from '../database/database.ts';
 import type {ChannelConnections} from '../database/generatedSchema.ts';
 import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {nameSchema} from '../http/schemas.ts';
+import {idParamsSchema, nameSchema} from '../http/schemas.ts';
 import {describeConnection, generateSecret, type ConnectionRow} from './connections.ts';
 import {publishIntakeUpdate} from './publishIntakeUpdate.ts';
-import {
-  connectionKindSchema,
-  connectionSchema,
-  credentialsSchema,
-  idParamsSchema,
-} from './schemas.ts';
+import {connectionKindSchema, connectionSchema, credentialsSchema} from './schemas.ts';
 
 const access = {permission: 'channels.manage'} as const;
 

@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
+import {idParamsSchema} from '../http/schemas.ts';
 import {countWaitingOrders} from './matching/readOrdersToMatch.ts';
 import {publishIntakeUpdate} from './publishIntakeUpdate.ts';
 import {listRejectedOrders} from './rejectedOrders.ts';
-import {idParamsSchema, rejectedOrderSchema} from './schemas.ts';
+import {rejectedOrderSchema} from './schemas.ts';
 
 const access = {permission: 'data.import'} as const;
 

@@ -1,8 +1,6 @@
 import {z} from 'zod';
-import {uuidSchema} from '../http/schemas.ts';
 import {OUTCOMES} from './intake/plan.ts';
 
-export const idParamsSchema = z.object({id: uuidSchema});
 export const connectionKindSchema = z
   .enum(['api', 'woocommerce'])
   .meta({id: 'ChannelConnectionKind'});

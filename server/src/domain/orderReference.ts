@@ -5,7 +5,7 @@ type OrderIdentity = Pick<Order, 'id' | 'number'>;
 export type OrderLabel = {number: number} | {reference: string};
 
 /** Returns the reference that identifies an order before the server has numbered it. */
-export function getShortReference(orderId: string): string {
+function getShortReference(orderId: string): string {
   return orderId.slice(0, 8).toUpperCase();
 }
 

@@ -7,7 +7,7 @@ type OrderState = Pick<Order, 'status' | 'channel' | 'fulfilment_method'>;
 /** An order in one of these statuses adds nothing to sales. */
 export const UNSOLD_STATUSES: OrderStatus[] = ['new', 'cancelled'];
 
-export interface Transition {
+interface Transition {
   from: OrderStatus[];
   to: OrderStatus;
   permission: Permission;

@@ -7,7 +7,7 @@ import type {ExportDefinition, ExportScope} from './exportDefinition.ts';
 const PART_RECORD_COUNT = 25_000;
 const PAGE_RECORD_COUNT = 500;
 
-export interface Exporter {
+interface Exporter {
   countRecords(
     database: Database,
     scope: ExportScope,

@@ -15,7 +15,7 @@ type LineRow = Omit<Order, 'lines' | 'events' | 'payments' | 'proofs'> &
     is_first_line: boolean;
   };
 
-/** An amount of the whole order stands in its first row only, so that the column adds up. */
+/** An amount of the whole order appears in its first row only, so that the column adds up. */
 function createOrderAmountColumn(
   field: keyof Order & `${string}_cents`,
 ): (row: LineRow, currency: string) => string | null {

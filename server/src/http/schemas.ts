@@ -9,7 +9,7 @@ import {
 } from '../domain/index.ts';
 
 /** PostgreSQL cannot store NUL, and UTF-8 cannot encode a lone surrogate. */
-export function isStorableText(text: string): boolean {
+function isStorableText(text: string): boolean {
   return !text.includes('\0') && text.isWellFormed();
 }
 
@@ -28,6 +28,7 @@ export const codeTextSchema = createTextSchema(MAX_CODE_LENGTH);
 
 /** Lower case, as PostgreSQL returns it, so that ids compare equal in JavaScript. */
 export const uuidSchema = z.guid().toLowerCase();
+export const idParamsSchema = z.object({id: uuidSchema});
 
 export const emailSchema = z
   .string()

@@ -7,7 +7,7 @@ import type {ImportedProduct} from './parsing/productRows.ts';
 
 type Fields = ImportedProduct['fields'];
 
-export interface ProductPlanContext {
+interface ProductPlanContext {
   currency: string;
   shouldUpdateStock: boolean;
   existingProduct: Product | undefined;
@@ -34,17 +34,17 @@ function selectNewBarcodes(
   {existingProduct, findProductByBarcode}: ProductPlanContext,
   warnings: string[],
 ): Fields {
-  function checkUnused(code: string): boolean {
+  function checkBarcodeUnused(code: string): boolean {
     const owner = findProductByBarcode(code);
     if (owner && owner.id !== existingProduct?.id) {
       warnings.push(`Barcode ${code} belongs to “${owner.name}”, so it is left out.`);
     }
     return !owner;
   }
-  const newAlternates = fields.alternate_barcodes?.filter(checkUnused);
+  const newAlternates = fields.alternate_barcodes?.filter(checkBarcodeUnused);
   return {
     ...fields,
-    barcode: fields.barcode && checkUnused(fields.barcode) ? fields.barcode : undefined,
+    barcode: fields.barcode && checkBarcodeUnused(fields.barcode) ? fields.barcode : undefined,
     alternate_barcodes:
       newAlternates &&
       [...(existingProduct?.alternate_barcodes ?? []), ...newAlternates].slice(

@@ -1,6 +1,6 @@
-import {idParamsSchema} from '../channels/schemas.ts';
 import {MAX_IMPORT_BYTES} from '../domain/index.ts';
 import {defineRoute, type Route} from '../http/defineRoute.ts';
+import {idParamsSchema} from '../http/schemas.ts';
 import {readBusiness} from '../records/readRecords.ts';
 import {previewImport, readImport, startImport} from './imports.ts';
 import type {ImportKind} from './parsing/columnAliases.ts';

@@ -18,10 +18,10 @@ export interface MailMessage {
 
 export interface Mailer {
   /** Delivers in the background, and hands the message to a retry job if SMTP fails. */
-  send(message: MailMessage): void;
+  sendMail(message: MailMessage): void;
   /** Makes one delivery attempt. */
-  deliver(message: MailMessage): Promise<void>;
-  /** Resolves when every message passed to `send` is delivered or queued for retry. */
+  deliverMail(message: MailMessage): Promise<void>;
+  /** Resolves when every message passed to `sendMail` is delivered or queued for retry. */
   flush(): Promise<void>;
 }
 
@@ -46,7 +46,7 @@ export function createMailer({
   });
   const pendingSends = new Set<Promise<void>>();
 
-  async function deliver({to, subject, text, html}: MailMessage): Promise<void> {
+  async function deliverMail({to, subject, text, html}: MailMessage): Promise<void> {
     await transport
       .sendMail({from: config.MAIL_FROM, to, subject, text, html})
       .catch((error: {code?: string; responseCode?: number}) => {
@@ -57,9 +57,9 @@ export function createMailer({
       });
   }
 
-  async function deliverOrEnqueue(message: MailMessage): Promise<void> {
+  async function deliverOrEnqueueMail(message: MailMessage): Promise<void> {
     try {
-      await deliver(message);
+      await deliverMail(message);
     } catch (error) {
       logger.warn({err: error}, 'Queuing mail for retry');
       const encryptedMessage = await encryptText(keys, JSON.stringify(message));
@@ -68,9 +68,9 @@ export function createMailer({
   }
 
   return {
-    deliver,
-    send(message) {
-      const pendingSend = deliverOrEnqueue(message)
+    deliverMail,
+    sendMail(message) {
+      const pendingSend = deliverOrEnqueueMail(message)
         .catch((error: unknown) => logger.error({err: error}, 'Cannot queue mail for retry'))
         .finally(() => pendingSends.delete(pendingSend));
       pendingSends.add(pendingSend);

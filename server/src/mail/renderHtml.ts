@@ -1,6 +1,6 @@
 import {escapeUTF8 as escapeHtml} from 'entities';
 
-export interface BrandedContent {
+interface BrandedContent {
   heading: string;
   introduction: string;
   action: {label: string; url: string};

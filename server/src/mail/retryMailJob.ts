@@ -12,7 +12,7 @@ export const retryMailJob = defineJob<{encryptedMessage: string}>({
     const message = JSON.parse(await decryptText(keys, encryptedMessage)) as MailMessage;
     // The token may have expired, or been replaced, revoked or deleted with its business.
     if (await findMailToken(database, {token_hash: message.tokenHash})) {
-      await mailer.deliver(message);
+      await mailer.deliverMail(message);
     }
   },
 });

@@ -4,7 +4,7 @@ import type {Role} from '../domain/index.ts';
 import type {MailMessage} from './mailer.ts';
 import {renderHtml} from './renderHtml.ts';
 
-export interface MailWording {
+interface MailWording {
   subject: string;
   introduction: string;
   actionLabel: string;

@@ -7,59 +7,16 @@ import {buildSubstringCondition, type Condition} from '../database/expressions.t
 import {
   hasPermission,
   isClosedStatus,
-  MAX_NAME_LENGTH,
   parseOrderSearch,
   UNSOLD_STATUSES,
   type Order,
 } from '../domain/index.ts';
-import {
-  createTextSchema,
-  dateSchema,
-  longTextSchema,
-  timestampSchema,
-  uuidSchema,
-} from '../http/schemas.ts';
-import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
+import {dateSchema, timestampSchema} from '../http/schemas.ts';
+import {buildPage, parsePageCursor} from '../records/paging.ts';
 import {readBusiness} from '../records/readRecords.ts';
-import {orderChannelSchema, orderStatusSchema, paymentMethodSchema} from '../records/schemas.ts';
 import {selectOrders} from '../records/selectRecords.ts';
-import {ACTIVITY_TYPES, buildActivity} from './orderActivity.ts';
-
-const timeBoundSchema = z.union([dateSchema, timestampSchema]).optional();
-const flagSchema = z.stringbool().optional().meta({type: 'boolean'});
-
-export const orderListQuerySchema = pageQuerySchema.extend({
-  search: createTextSchema(MAX_NAME_LENGTH)
-    .optional()
-    .meta({description: 'An order number or reference, or part of a customer name or phone'}),
-  status: orderStatusSchema.optional(),
-  channel: orderChannelSchema.optional(),
-  created_from: timeBoundSchema.meta({
-    description: "The first instant, or the first day in the business's time zone",
-  }),
-  created_to: timeBoundSchema.meta({
-    description: "The first excluded instant, or the last day in the business's time zone",
-  }),
-  unpaid: flagSchema,
-  sold: flagSchema,
-  was_packed: flagSchema,
-  driver_member_id: uuidSchema.optional(),
-  product_id: uuidSchema.optional(),
-  customer_key: longTextSchema.optional(),
-  activity: z
-    .enum(ACTIVITY_TYPES)
-    .optional()
-    .meta({description: 'What happened to the order. The activity_* parameters narrow it'}),
-  activity_from: timestampSchema.optional(),
-  activity_to: timestampSchema.optional().meta({description: 'The first excluded instant'}),
-  activity_member_id: z
-    .union([uuidSchema, z.literal('none')])
-    .optional()
-    .meta({description: '`none` stands for a sales channel'}),
-  activity_method: paymentMethodSchema.optional(),
-});
-
-type OrderListQuery = z.output<typeof orderListQuerySchema>;
+import {buildActivity} from './orderActivity.ts';
+import type {OrderListQuery} from './orderListQuery.ts';
 
 const orderKeySchema = z.object({created_at: timestampSchema, number: z.int32()});
 

@@ -1,10 +1,11 @@
 import {z} from 'zod';
 import {DomainError} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {uuidSchema} from '../http/schemas.ts';
+import {idParamsSchema} from '../http/schemas.ts';
 import {findOrder} from '../records/readRecords.ts';
 import {orderSchema} from '../records/schemas.ts';
-import {listOrders, orderListQuerySchema} from './listOrders.ts';
+import {listOrders} from './listOrders.ts';
+import {orderListQuerySchema} from './orderListQuery.ts';
 
 export const orderRoutes = [
   defineRoute({
@@ -23,7 +24,7 @@ export const orderRoutes = [
     operationId: 'getOrder',
     summary: 'Read one order',
     access: 'member',
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     responses: {200: z.object({order: orderSchema})},
     async handler({context, auth, params}) {
       const order = await findOrder(context.database, auth, params.id);

@@ -8,7 +8,7 @@ const SIGNATURE_BYTE_COUNT = 12;
 /** The leading bytes of JPEG, PNG and WebP, in hexadecimal. */
 const SIGNATURE_PATTERN = /^(ffd8ff|89504e470d0a1a0a|52494646.{8}57454250)/;
 
-export interface EncodedPhoto {
+interface EncodedPhoto {
   image: Buffer;
   thumbnail: Buffer;
 }

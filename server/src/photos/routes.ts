@@ -1,14 +1,13 @@
 import {z} from 'zod';
 import {DomainError, MAX_PHOTO_BYTES} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {uuidSchema} from '../http/schemas.ts';
+import {idParamsSchema} from '../http/schemas.ts';
 import {encodePhoto} from './encodePhoto.ts';
 import {canReadPhoto, canUploadPhoto} from './photoAccess.ts';
 
 const JSON_OVERHEAD_BYTES = 1024;
 const MAX_UPLOAD_BODY_BYTES = Math.ceil(MAX_PHOTO_BYTES / 3) * 4 + JSON_OVERHEAD_BYTES;
 
-const paramsSchema = z.object({id: uuidSchema});
 const photoContentSchema = z.object({base64: z.base64()}).meta({id: 'PhotoContent'});
 
 export const photoRoutes = [
@@ -18,7 +17,7 @@ export const photoRoutes = [
     operationId: 'uploadPhoto',
     summary: 'Store a JPEG, PNG or WebP photo. Repeating the request changes nothing',
     access: {permission: 'photos.upload'},
-    params: paramsSchema,
+    params: idParamsSchema,
     body: photoContentSchema,
     maxBodyBytes: MAX_UPLOAD_BODY_BYTES,
     responses: {204: null},
@@ -41,7 +40,7 @@ export const photoRoutes = [
     operationId: 'getPhoto',
     summary: 'Read a photo as base64 JPEG',
     access: 'member',
-    params: paramsSchema,
+    params: idParamsSchema,
     query: z.object({size: z.enum(['thumbnail', 'full']).default('thumbnail')}),
     responses: {200: photoContentSchema},
     async handler({context, auth, params: {id}, query, response}) {

@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {DomainError, MOVEMENT_REASONS} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {uuidSchema} from '../http/schemas.ts';
+import {idParamsSchema} from '../http/schemas.ts';
 import {buildPage, pageQuerySchema, parsePageCursor} from '../records/paging.ts';
 
 const stockMovementSchema = z
@@ -29,7 +29,7 @@ export const productRoutes = [
     operationId: 'listStockMovements',
     summary: "List a product's stock movements, latest first",
     access: {permission: 'products.read'},
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     query: pageQuerySchema,
     responses: {
       200: z.object({movements: z.array(stockMovementSchema), next_cursor: z.string().nullable()}),

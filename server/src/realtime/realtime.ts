@@ -62,7 +62,7 @@ export function createRealtime(
     }
   }
 
-  // Each message to the other processes costs a NOTIFY, which wakes a connection in every process.
+  // Each message to the other processes costs a NOTIFY, which every process has to handle.
   const relay = createBatcher<Broadcast>(RELAY_INTERVAL_MS, broadcasts =>
     io.serverSideEmit('broadcasts', JSON.stringify(broadcasts)),
   );

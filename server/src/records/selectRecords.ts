@@ -5,7 +5,7 @@ import type {Database} from '../database/database.ts';
 import type {DB} from '../database/generatedSchema.ts';
 import type {Audit, AuditCount, AuditReset, Member, Order, Product} from '../domain/index.ts';
 
-export type OrderQuery = SelectQueryBuilder<DB, 'orders', Order>;
+type OrderQuery = SelectQueryBuilder<DB, 'orders', Order>;
 
 /** Formats in SQL, because the driver's type parsers do not reach values inside JSON. */
 function selectTimestamp<Column extends string>(column: Column): AliasedRawBuilder<string, Column> {

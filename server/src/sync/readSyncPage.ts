@@ -65,7 +65,7 @@ async function findPageEndVersion(
   cursor: Cursor,
   latestVersion: number,
 ): Promise<number> {
-  // In a full sync, walking the sync_version index would visit all history. "+ 0" prevents that.
+  // In a full sync, scanning the sync_version index would read all history. "+ 0" prevents that.
   const orderSortKey =
     cursor.version < cursor.full_sync_version ? sql`sync_version + 0` : sql`sync_version`;
   const endVersion = sql<number>`least(${latestVersion}::bigint,

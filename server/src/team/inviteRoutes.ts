@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {secretSchema, tokenOrCodeSchema, tokensSchema} from '../auth/schemas.ts';
 import {reissueTokens} from '../auth/sessions.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {emailSchema, uuidSchema} from '../http/schemas.ts';
+import {emailSchema, idParamsSchema} from '../http/schemas.ts';
 import {memberSchema, roleSchema} from '../records/schemas.ts';
 import {acceptInvite, previewInvite} from './acceptInvite.ts';
 import {revokeInvite, sendInvite} from './invites.ts';
@@ -28,7 +28,7 @@ export const inviteRoutes = [
     operationId: 'revokeInvite',
     summary: 'Revoke the invite of a member',
     access: {permission: 'team.manage'},
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     responses: {200: z.object({member: memberSchema})},
     handler: async ({context, auth, params}) => ({
       member: await revokeInvite(context, auth.business_id, params.id),

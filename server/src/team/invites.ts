@@ -64,7 +64,7 @@ export async function sendInvite(
       }),
     }),
   );
-  context.mailer.send(
+  context.mailer.sendMail(
     createTokenMail(context.config.PUBLIC_URL, mailToken, getInviteWording(business.name, role)),
   );
   return member;

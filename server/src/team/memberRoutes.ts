@@ -2,7 +2,7 @@ import {z} from 'zod';
 import {tokensSchema} from '../auth/schemas.ts';
 import {reissueTokens} from '../auth/sessions.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {uuidSchema} from '../http/schemas.ts';
+import {idParamsSchema, uuidSchema} from '../http/schemas.ts';
 import {memberSchema, roleSchema} from '../records/schemas.ts';
 import {changeRole, leaveBusiness, removeMember} from './changeMember.ts';
 
@@ -19,7 +19,7 @@ export const memberRoutes = [
     operationId: 'changeMemberRole',
     summary: 'Change the role of a member',
     access: {permission: 'team.manage'},
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     body: replacementSchema.extend({role: roleSchema}),
     responses: {200: z.object({member: memberSchema})},
     handler: async ({context, auth, params, body}) => ({
@@ -32,7 +32,7 @@ export const memberRoutes = [
     operationId: 'removeMember',
     summary: 'Remove a member from the business',
     access: {permission: 'team.manage'},
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     body: replacementSchema,
     responses: {200: z.object({member: memberSchema})},
     handler: async ({context, auth, params, body}) => ({

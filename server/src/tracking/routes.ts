@@ -1,7 +1,7 @@
 import {z} from 'zod';
 import {DomainError, isTrackingExpired} from '../domain/index.ts';
 import {defineRoute} from '../http/defineRoute.ts';
-import {codeTextSchema, uuidSchema} from '../http/schemas.ts';
+import {codeTextSchema, idParamsSchema} from '../http/schemas.ts';
 import {findOrder, readBusiness} from '../records/readRecords.ts';
 import {renderExpiredPage, renderTrackingPage} from './renderPage.ts';
 import {ensureTrackingToken, findTrackedOrder} from './trackingLinks.ts';
@@ -20,7 +20,7 @@ export const trackingRoutes = [
     operationId: 'createTrackingLink',
     summary: "Return the address of an order's tracking page, the same on every call",
     access: 'member',
-    params: z.object({id: uuidSchema}),
+    params: idParamsSchema,
     responses: {200: z.object({url: z.string()})},
     async handler({context, auth, params}) {
       const order = await findOrder(context.database, auth, params.id);

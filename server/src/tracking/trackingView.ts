@@ -60,7 +60,7 @@ const INTERRUPTIONS: Milestone[] = [
   {status: 'cancelled', label: 'Cancelled', headline: 'This order was cancelled'},
 ];
 
-function getReachedAt(order: Order, status: OrderStatus): string | undefined {
+function findStatusTimestamp(order: Order, status: OrderStatus): string | undefined {
   // An order that is back at the shop after a failed attempt is no longer on its way.
   if (status === 'out_for_delivery' && (order.status === 'assigned' || order.status === 'packed')) {
     return undefined;
@@ -78,7 +78,7 @@ export function buildTrackingView(business: Business, order: Order): TrackingVie
 
   for (const milestone of MILESTONES[order.fulfilment_method].concat(interruption ?? [])) {
     const {status, label} = milestone;
-    const reachedAt = getReachedAt(order, status);
+    const reachedAt = findStatusTimestamp(order, status);
     if (reachedAt) {
       const time = DateTime.fromISO(reachedAt, {
         zone: business.time_zone,

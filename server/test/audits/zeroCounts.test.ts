@@ -23,7 +23,7 @@ beforeEach(async () => {
   await commitChange(business.warehouse, {type: 'audit.start', audit_id});
 });
 
-function countAsZero(product_ids: string[], minutesAgo = -1) {
+function pushZeroCounts(product_ids: string[], minutesAgo = -1) {
   return pushChange(
     business.manager,
     {type: 'audit.count_zero', audit_id, product_ids},
@@ -39,7 +39,7 @@ describe('audit.count_zero', () => {
   it("records 0 against each product's shelf quantity", async () => {
     const otherProduct = await createProduct(business, {stock: 3});
 
-    await countAsZero([product_id, otherProduct.id]);
+    await pushZeroCounts([product_id, otherProduct.id]);
 
     expect(await getCounts()).toMatchObject([
       {product_id, counted: 0, expected: 10},
@@ -48,7 +48,7 @@ describe('audit.count_zero', () => {
   });
 
   it('records a repeated product id once', async () => {
-    await countAsZero([product_id, product_id]);
+    await pushZeroCounts([product_id, product_id]);
 
     expect(await getCounts()).toHaveLength(1);
   });
@@ -57,7 +57,7 @@ describe('audit.count_zero', () => {
     await commitChange(business.warehouse, {type: 'audit.count', audit_id, product_id, delta: 9});
     const expectedCounts = await getCounts();
 
-    await countAsZero([product_id], 5);
+    await pushZeroCounts([product_id], 5);
 
     expect(await getCounts()).toEqual(expectedCounts);
   });
@@ -65,14 +65,14 @@ describe('audit.count_zero', () => {
   it('skips a product whose recount another member started later', async () => {
     await commitChange(business.warehouse, {type: 'audit.reset_count', audit_id, product_id});
 
-    const {status} = await countAsZero([product_id], 5);
+    const {status} = await pushZeroCounts([product_id], 5);
 
     expect(status).toBe('applied');
     expect(await getCounts()).toEqual([]);
   });
 
   it('names the limit when product_ids exceeds it', async () => {
-    const {error} = await countAsZero(new Array(MAX_ZERO_COUNT_BATCH_SIZE + 1).fill(product_id));
+    const {error} = await pushZeroCounts(new Array(MAX_ZERO_COUNT_BATCH_SIZE + 1).fill(product_id));
 
     expect(error.message).toContain(String(MAX_ZERO_COUNT_BATCH_SIZE));
   });

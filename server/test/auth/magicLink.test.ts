@@ -9,7 +9,7 @@ import {
   setUpTestServer,
 } from '../support/index.ts';
 import {
-  ageMailTokens,
+  backdateMailTokens,
   getWrongCode,
   requestMail,
   takeMailedSecrets,
@@ -26,7 +26,7 @@ async function requestMagicLink(email = createUniqueEmail()) {
   return {email, ...(await requestMail(server, 'magic', email))};
 }
 
-async function guessCodes(
+async function submitWrongCodes(
   {email, code}: {email: string; code: string},
   attemptCount: number,
 ): Promise<void> {
@@ -88,7 +88,7 @@ describe('magic link', () => {
     ['15 minutes', 400],
   ])('after %s returns %i', async (age, expectedStatus) => {
     const {email, code} = await requestMagicLink();
-    await ageMailTokens(server, email, age);
+    await backdateMailTokens(server, email, age);
 
     expect((await verifyCredential({email, code})).status).toBe(expectedStatus);
   });
@@ -115,16 +115,16 @@ describe('magic link', () => {
 describe('guessed codes', () => {
   it('leave the code valid after 4 wrong attempts', async () => {
     const {email, code} = await requestMagicLink();
-    await guessCodes({email, code}, 4);
+    await submitWrongCodes({email, code}, 4);
 
     expect((await verifyCredential({email, code})).status).toBe(200);
   });
 
   it('invalidate the code after 5 wrong attempts across a resend', async () => {
     const firstMail = await requestMagicLink();
-    await guessCodes(firstMail, 3);
+    await submitWrongCodes(firstMail, 3);
     const {email, code} = await requestMagicLink(firstMail.email);
-    await guessCodes({email, code}, 2);
+    await submitWrongCodes({email, code}, 2);
 
     const response = await verifyCredential({email, code});
 
@@ -136,7 +136,7 @@ describe('guessed codes', () => {
 
   it('leave the link valid', async () => {
     const mail = await requestMagicLink();
-    await guessCodes(mail, 6);
+    await submitWrongCodes(mail, 6);
 
     expect((await verifyCredential({token: mail.token})).status).toBe(200);
   });

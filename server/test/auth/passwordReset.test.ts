@@ -1,7 +1,7 @@
 import type {Test} from 'supertest';
 import {describe, expect, it} from 'vitest';
 import {createTestUser, createUniqueEmail, setUpTestServer} from '../support/index.ts';
-import {ageMailTokens, getWrongCode, requestMail} from '../support/mailTokens.ts';
+import {backdateMailTokens, getWrongCode, requestMail} from '../support/mailTokens.ts';
 import {PASSWORD, requestLogin} from './accountRequests.ts';
 
 const server = await setUpTestServer();
@@ -52,7 +52,7 @@ describe('password reset', () => {
     ['30 minutes', 400],
   ])('after %s returns %i', async (age, expectedStatus) => {
     const {email, token} = await arrangeReset();
-    await ageMailTokens(server, email, age);
+    await backdateMailTokens(server, email, age);
 
     expect((await resetPassword({token})).status).toBe(expectedStatus);
   });

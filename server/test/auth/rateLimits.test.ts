@@ -18,7 +18,7 @@ function forwardRequest(request: Test, forwardedFor: string): Test {
   return request.set({'X-Forwarded-Proto': 'https', 'X-Forwarded-For': forwardedFor});
 }
 
-function requestLoginFrom(forwardedFor: string): Test {
+function requestLoginFromAddress(forwardedFor: string): Test {
   return forwardRequest(requestLogin(proxiedServer, createUniqueEmail()), forwardedFor);
 }
 
@@ -33,7 +33,7 @@ describe('rate limits', () => {
     expect(Number(response.headers['retry-after'])).toBeGreaterThan(0);
   });
 
-  it('forget wrong attempts after a correct password', async () => {
+  it('reset the attempt count after a correct password', async () => {
     const {email} = await signUp(server);
     await repeatRequest(9, () => requestLogin(server, email, 'wrong password'));
     await requestLogin(server, email).expect(200);
@@ -63,14 +63,14 @@ describe('rate limits', () => {
   });
 
   it('count the client address that the proxy appended, not one that the client claims', async () => {
-    await repeatRequest(2, () => requestLoginFrom('192.0.2.2'));
+    await repeatRequest(2, () => requestLoginFromAddress('192.0.2.2'));
 
-    expect((await requestLoginFrom('192.0.2.99, 192.0.2.2')).status).toBe(429);
+    expect((await requestLoginFromAddress('192.0.2.99, 192.0.2.2')).status).toBe(429);
   });
 
   it('count each client behind the proxy separately', async () => {
-    await repeatRequest(3, () => requestLoginFrom('192.0.2.3'));
+    await repeatRequest(3, () => requestLoginFromAddress('192.0.2.3'));
 
-    expect((await requestLoginFrom('192.0.2.4')).status).toBe(401);
+    expect((await requestLoginFromAddress('192.0.2.4')).status).toBe(401);
   });
 });

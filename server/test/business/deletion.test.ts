@@ -31,7 +31,7 @@ const SHARED_TABLE_NAMES = [
 ];
 
 /** Must put a row in every table of a business. */
-async function createTradingBusiness(): Promise<TestBusiness> {
+async function createPopulatedBusiness(): Promise<TestBusiness> {
   const business = await createTestBusiness(server);
   const {id: product_id} = await createProduct(business, {barcode: '036000291452'});
   const {id: order_id} = await createOrder(business, {status: 'delivered'});
@@ -76,7 +76,7 @@ async function createTradingBusiness(): Promise<TestBusiness> {
   return business;
 }
 
-async function runJobAfter(business: TestBusiness, interval: string): Promise<void> {
+async function runJobAfterInterval(business: TestBusiness, interval: string): Promise<void> {
   await server.context.database
     .updateTable('businesses')
     .set({deletion_requested_at: sql`deletion_requested_at - ${interval}::interval`})
@@ -87,7 +87,7 @@ async function runJobAfter(business: TestBusiness, interval: string): Promise<vo
 
 async function completeDeletion(business: TestBusiness): Promise<void> {
   await business.admin.api.post('/business/deletion').expect(200);
-  await runJobAfter(business, '168 hours');
+  await runJobAfterInterval(business, '168 hours');
 }
 
 /** Searches every column of every table. */
@@ -122,22 +122,22 @@ describe('business deletion', () => {
   });
 
   it('leaves no row of the business in any table', async () => {
-    const business = await createTradingBusiness();
+    const business = await createPopulatedBusiness();
     const populatedTableNames = await listTablesContaining(business.id);
     const emptyTableNames = [...(await listBusinessTableNames(server)), 'users', 'job'].filter(
       name => !populatedTableNames.includes(name),
     );
-    expect(emptyTableNames, 'tables that createTradingBusiness leaves empty').toEqual([]);
+    expect(emptyTableNames, 'tables that createPopulatedBusiness leaves empty').toEqual([]);
 
     await completeDeletion(business);
 
     expect(await listTablesContaining(business.id)).toEqual([]);
   });
 
-  it('leaves another business untouched', async () => {
+  it('leaves another business unchanged', async () => {
     const [business, otherBusiness] = await Promise.all([
-      createTradingBusiness(),
-      createTradingBusiness(),
+      createPopulatedBusiness(),
+      createPopulatedBusiness(),
     ]);
     const otherRows = await readBusinessRows(server, otherBusiness.id);
 
@@ -146,7 +146,7 @@ describe('business deletion', () => {
     expect(await readBusinessRows(server, otherBusiness.id)).toEqual(otherRows);
   });
 
-  it('tells members why they lost access', async () => {
+  it('returns business_deleted to former members', async () => {
     const business = await createTestBusiness(server);
 
     await completeDeletion(business);
@@ -161,7 +161,7 @@ describe('business deletion', () => {
     const business = await createTestBusiness(server);
     await business.admin.api.post('/business/deletion').expect(200);
 
-    await runJobAfter(business, '167 hours');
+    await runJobAfterInterval(business, '167 hours');
 
     expect((await business.sales.api.get('/sync')).status).toBe(200);
   });
@@ -171,7 +171,7 @@ describe('business deletion', () => {
     await business.admin.api.post('/business/deletion').expect(200);
     await business.admin.api.delete('/business/deletion').expect(200);
 
-    await runJobAfter(business, '8 days');
+    await runJobAfterInterval(business, '8 days');
 
     expect((await business.sales.api.get('/sync')).status).toBe(200);
   });

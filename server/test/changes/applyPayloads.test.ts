@@ -18,7 +18,7 @@ beforeEach(async () => {
   business = await createTestBusiness(server);
 });
 
-function applyTogether(payloads) {
+function applyPayloadsInTransaction(payloads) {
   const actor = {business_id: business.id, member_id: null, role: 'admin'} as const;
   return runBusinessTransaction(server.context, business.id, transaction =>
     applyPayloads(
@@ -48,7 +48,7 @@ describe('applyPayloads', () => {
       {id: randomUUID(), product_id: product.product_id, qty: 2, unit_price_cents: 100},
     ]);
 
-    await applyTogether([
+    await applyPayloadsInTransaction([
       product,
       order,
       {type: 'order.transition', order_id: order.order_id, version: 1, to_status: 'confirmed'},
@@ -61,7 +61,7 @@ describe('applyPayloads', () => {
   });
 
   it('returns a refusal for one payload and applies the others', async () => {
-    const results = await applyTogether([
+    const results = await applyPayloadsInTransaction([
       buildProductPayload(),
       buildProductPayload(),
       buildProductPayload({sku: 'TEA'}),
@@ -77,12 +77,14 @@ describe('applyPayloads', () => {
   it('moves a SKU and a barcode from one product to another', async () => {
     const {id} = await createProduct(business, {sku: 'JAM', barcode: 'A1'});
     const successor = buildProductPayload({sku: 'JAM', barcode: 'A1'});
-    await applyTogether([
+    await applyPayloadsInTransaction([
       {type: 'product.update', product_id: id, sku: 'OLD', barcode: null},
       successor,
     ]);
 
-    const [result] = await applyTogether([buildProductPayload({sku: 'TEA', barcode: 'A1'})]);
+    const [result] = await applyPayloadsInTransaction([
+      buildProductPayload({sku: 'TEA', barcode: 'A1'}),
+    ]);
 
     expect(result).toMatchObject({
       code: 'duplicate_barcode',

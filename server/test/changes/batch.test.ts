@@ -61,7 +61,7 @@ describe('POST /changes', () => {
     expect(await pushChanges(business.warehouse, [change])).toMatchObject([{status: 'rejected'}]);
   });
 
-  it('keeps the change ids of two members apart', async () => {
+  it('scopes change ids to their member', async () => {
     const change = await buildOrderChange();
     await pushChanges(business.sales, [change]);
 

@@ -2,7 +2,7 @@ import {afterEach, beforeEach, describe, expect, it, vi} from 'vitest';
 import {
   buildChange,
   commitChange,
-  createApiClient,
+  connectToServer,
   createOrder,
   createProduct,
   createTestBusiness,
@@ -23,10 +23,6 @@ beforeEach(async () => {
 });
 afterEach(() => vi.restoreAllMocks());
 
-function connectToSecondServer(member: TestBusiness['warehouse']) {
-  return {...member, api: createApiClient(secondServer.url, member.accessToken)};
-}
-
 function buildReceipt(product_id: string, delta: number) {
   return {type: 'stock.adjust', product_id, delta, reason: 'received'} as const;
 }
@@ -46,7 +42,7 @@ describe('the cached state of a business', () => {
   it('does not overwrite a change from another process', async () => {
     const {id} = await createProduct(business, {stock: 100});
     await commitChange(business.warehouse, buildReceipt(id, 1));
-    await commitChange(connectToSecondServer(business.warehouse), buildReceipt(id, 20));
+    await commitChange(connectToServer(secondServer, business.warehouse), buildReceipt(id, 20));
 
     await commitChange(business.warehouse, buildReceipt(id, 3));
 
@@ -55,7 +51,7 @@ describe('the cached state of a business', () => {
 
   it('is not combined with records that were read after a change from another process', async () => {
     const {id} = await createProduct(business, {stock: 100});
-    await commitChange(connectToSecondServer(business.warehouse), buildReceipt(id, 20));
+    await commitChange(connectToServer(secondServer, business.warehouse), buildReceipt(id, 20));
     const otherProduct = await createProduct(business);
     await commitChange(business.warehouse, buildReceipt(otherProduct.id, 1));
 
@@ -67,7 +63,7 @@ describe('the cached state of a business', () => {
   it('does not repeat a change whose result it lacks', async () => {
     const {id} = await createProduct(business, {stock: 100});
     const change = buildChange(buildReceipt(id, 20));
-    await pushChanges(connectToSecondServer(business.warehouse), [change]);
+    await pushChanges(connectToServer(secondServer, business.warehouse), [change]);
     await commitChange(business.warehouse, buildReceipt(id, 1));
 
     await pushChanges(business.warehouse, [change, buildChange(buildReceipt(id, 3))]);

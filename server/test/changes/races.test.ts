@@ -5,7 +5,7 @@ import {
   buildChange,
   buildLine,
   buildOrderPayload,
-  createApiClient,
+  connectToServer,
   createOrder,
   createProduct,
   createTestBusiness,
@@ -28,10 +28,6 @@ beforeEach(async () => {
 
 // A second server has its own write queue and pool, so its writes race as another process's do.
 const secondServer = await setUpTestServer();
-
-function connectToSecondServer(member) {
-  return {...member, api: createApiClient(secondServer.url, member.accessToken)};
-}
 
 /** Holds the business row until every request has read its records and is waiting to write. */
 async function raceRequests(startRequests: () => PromiseLike<unknown>[]) {
@@ -66,7 +62,7 @@ describe('concurrent writes', () => {
 
     const responses = await raceRequests(() => [
       requestTransition(business.sales, order, 'confirmed'),
-      requestTransition(connectToSecondServer(business.manager), order, 'confirmed'),
+      requestTransition(connectToServer(secondServer, business.manager), order, 'confirmed'),
     ]);
 
     expect(responses.map(response => response.status).sort()).toEqual([200, 409]);
@@ -84,7 +80,7 @@ describe('concurrent writes', () => {
 
     const responses = await raceRequests(() => [
       requestTransition(business.sales, firstOrder, 'confirmed'),
-      requestTransition(connectToSecondServer(business.sales), secondOrder, 'confirmed'),
+      requestTransition(connectToServer(secondServer, business.sales), secondOrder, 'confirmed'),
     ]);
 
     expect(responses.flatMap(response => response.body.error?.code ?? [])).toEqual([
@@ -104,7 +100,7 @@ describe('concurrent writes', () => {
 
     const [firstResults, secondResults] = await raceRequests(() => [
       pushChanges(business.warehouse, [change]),
-      pushChanges(connectToSecondServer(business.warehouse), [change]),
+      pushChanges(connectToServer(secondServer, business.warehouse), [change]),
     ]);
 
     expect(secondResults).toEqual(firstResults);
@@ -118,7 +114,7 @@ describe('concurrent writes', () => {
 
     await raceRequests(() => [
       pushChanges(business.sales, buildBatch()),
-      pushChanges(connectToSecondServer(business.manager), buildBatch()),
+      pushChanges(connectToServer(secondServer, business.manager), buildBatch()),
     ]);
 
     const numbers = (await pullChanges(business.admin)).orders.map(order => order.number);

@@ -177,7 +177,7 @@ describe('connections', () => {
     expect((await sendOrder()).status).toBe(401);
   });
 
-  it('accepts only the new key after a replacement, and still knows earlier orders', async () => {
+  it('accepts only the new key after a replacement, and deduplicates earlier orders', async () => {
     const {business, connectionId, sendOrder} = await createTestStore(server, 'api');
     await sendOrder();
 

@@ -18,7 +18,7 @@ async function createStoreWithWaitingOrder(): Promise<TestStore> {
   return store;
 }
 
-async function matchJam({business}: TestStore): Promise<string> {
+async function matchUnknownProduct({business}: TestStore): Promise<string> {
   const {id} = await createProduct(business, {name: 'Jam'});
   await business.manager.api
     .post('/orders-to-match/matches')
@@ -52,7 +52,7 @@ describe('orders to match', () => {
   it('creates the order with its payment once the product is matched', async () => {
     const store = await createStoreWithWaitingOrder();
 
-    const product_id = await matchJam(store);
+    const product_id = await matchUnknownProduct(store);
 
     expect(await getOnlyOrder(store.business)).toMatchObject({
       lines: [{product_id, unit_price_cents: 450}],
@@ -60,9 +60,9 @@ describe('orders to match', () => {
     });
   });
 
-  it('remembers the match for the next order', async () => {
+  it('reuses the match for the next order', async () => {
     const store = await createStoreWithWaitingOrder();
-    await matchJam(store);
+    await matchUnknownProduct(store);
 
     const response = await store.sendOrder({external_id: '502', lines: [JAM_LINE]});
 
@@ -74,7 +74,7 @@ describe('orders to match', () => {
     await store.sendOrder();
     await store.sendOrder({lines: [JAM_LINE]});
 
-    const product_id = await matchJam(store);
+    const product_id = await matchUnknownProduct(store);
 
     expect((await getOnlyOrder(store.business)).lines).toMatchObject([{product_id}]);
   });
@@ -107,7 +107,7 @@ describe('orders to match', () => {
     const [{id}] = (await api.get('/orders-to-match')).body.orders;
     await api.delete(`/orders-to-match/${id}`).expect(200);
 
-    await matchJam(store);
+    await matchUnknownProduct(store);
 
     expect(await listOrders(store.business)).toEqual([]);
   });

@@ -123,7 +123,7 @@ describe('the WooCommerce webhook', () => {
     expect(await listOrders(business)).toHaveLength(1);
   });
 
-  it('answers 200 to an order that it cannot take, and lists the reason', async () => {
+  it('returns 200 for an invalid order, and lists the reason', async () => {
     const {sendWebhook, getConnection} = await createTestStore(server, 'woocommerce');
 
     await sendWebhook('order.created', buildOrder({currency: 'EUR'})).expect(200);

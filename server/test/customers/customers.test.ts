@@ -1,10 +1,11 @@
 import {describe, expect, it} from 'vitest';
 import {refreshCustomersJob} from '../../src/customers/refreshCustomersJob.ts';
 import {getCustomerKey, WALK_IN_CUSTOMER_NAME} from '../../src/domain/index.ts';
-import {createSale, getDaysAgo, recordPayment} from '../reports/reportRequests.ts';
+import {createSale, recordPayment} from '../reports/reportRequests.ts';
 import {
   commitChange,
   createTestBusiness,
+  getDaysAgo,
   setUpTestServer,
   type TestBusiness,
 } from '../support/index.ts';

@@ -13,14 +13,14 @@ const {pool} = server.context;
 afterEach(() => vi.restoreAllMocks());
 
 /** Makes the server's queries fail with the error that PostgreSQL gives for `statement`. */
-async function failQueriesLike(statement: string): Promise<void> {
+async function injectQueryError(statement: string): Promise<void> {
   const error = await pool.query(statement).catch((failure: unknown) => failure);
   vi.spyOn(pool, 'query').mockRejectedValue(error);
 }
 
 describe('error responses', () => {
   it('hide the text of an unexpected error', async () => {
-    await failQueriesLike('select from missing_table');
+    await injectQueryError('select from missing_table');
 
     const response = await server.api.get('/health').expect(500);
 
@@ -30,7 +30,7 @@ describe('error responses', () => {
   });
 
   it('report a lost database connection as 503', async () => {
-    await failQueriesLike('select pg_terminate_backend(pg_backend_pid())');
+    await injectQueryError('select pg_terminate_backend(pg_backend_pid())');
 
     expect((await server.api.get('/health')).status).toBe(503);
   });
@@ -74,7 +74,7 @@ describe('logs', () => {
   });
 
   it('record a database error without the value that it quotes', async () => {
-    await failQueriesLike(`select 'Confidential'::uuid`);
+    await injectQueryError(`select 'Confidential'::uuid`);
 
     await server.api.get('/health').expect(500);
 

@@ -2,7 +2,7 @@ import {describe, expect, it} from 'vitest';
 import {buildWorkbook, parseOrders} from './parseFixtures.ts';
 
 /** Parses an order of 1 × TEA-1 at 12.00 with the given further columns. */
-function parseOrderWith(headers: string, cells: string): ReturnType<typeof parseOrders> {
+function parseOrderWithColumns(headers: string, cells: string): ReturnType<typeof parseOrders> {
   return parseOrders(`Order,SKU,Qty,Price,${headers}\n1,TEA-1,1,12,${cells}`);
 }
 
@@ -10,20 +10,20 @@ describe("a sheet's order details", () => {
   it.each(['Mon 4 Jan 2027', '4th January 2027', '"Monday, January 4, 2027"'])(
     'reads the date %s',
     async text => {
-      const {values} = await parseOrderWith('Date', text);
+      const {values} = await parseOrderWithColumns('Date', text);
 
       expect(values[0]?.content.created_at).toBe('2027-01-04T00:00:00.000Z');
     },
   );
 
   it('joins a first and a last name', async () => {
-    const {values} = await parseOrderWith('First name,Last name', 'Head,Chef');
+    const {values} = await parseOrderWithColumns('First name,Last name', 'Head,Chef');
 
     expect(values[0]?.content.fields.customer_name).toBe('Head Chef');
   });
 
   it('keeps the order without a phone number in scientific notation', async () => {
-    const {items} = await parseOrderWith('Phone', '4.47701E+11');
+    const {items} = await parseOrderWithColumns('Phone', '4.47701E+11');
 
     expect(items).toMatchObject([
       {
@@ -49,13 +49,13 @@ describe("a sheet's order status", () => {
     ['Picked up', 'fulfilled'],
     ['Cancelled by customer', 'cancelled'],
   ])('reads %s as %s', async (text, state) => {
-    const {values} = await parseOrderWith('Status', text);
+    const {values} = await parseOrderWithColumns('Status', text);
 
     expect(values).toMatchObject([{state}]);
   });
 
   it('warns about an unknown status', async () => {
-    const {items} = await parseOrderWith('Status', 'With courier');
+    const {items} = await parseOrderWithColumns('Status', 'With courier');
 
     expect(items).toMatchObject([
       {warnings: ['Its status was “With courier”. Check that it still needs packing.']},
@@ -68,13 +68,13 @@ describe("a sheet's order status", () => {
     ['Date paid', '01/02/2027', 'paid'],
     ['Status', 'Paid', 'paid'],
   ])('reads %s %s as %s', async (header, text, expectedStatus) => {
-    const {values} = await parseOrderWith(header, text);
+    const {values} = await parseOrderWithColumns(header, text);
 
     expect(values[0]?.content.payment_status).toBe(expectedStatus);
   });
 
   it.each(['Date paid', 'Date shipped'])('reports words under %s', async header => {
-    const {items} = await parseOrderWith(header, 'not yet');
+    const {items} = await parseOrderWithColumns(header, 'not yet');
 
     expect(items).toMatchObject([{skip_reason: expect.stringContaining('is not a date')}]);
   });
@@ -82,13 +82,13 @@ describe("a sheet's order status", () => {
 
 describe("a sheet's order amounts", () => {
   it('does not read percentage columns as amounts', async () => {
-    const {values} = await parseOrderWith('Discount (%),VAT (%)', '10,20');
+    const {values} = await parseOrderWithColumns('Discount (%),VAT (%)', '10,20');
 
     expect(values[0]?.content.fields).toMatchObject({discount_cents: 0, tax_cents: 0});
   });
 
   it('keeps an order total that includes the tax', async () => {
-    const {values} = await parseOrderWith('VAT,Order total', '2,12');
+    const {values} = await parseOrderWithColumns('VAT,Order total', '2,12');
 
     expect(values[0]?.content.grand_total_cents).toBe(1200);
   });

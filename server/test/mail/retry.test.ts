@@ -1,7 +1,7 @@
 import {describe, expect, it, vi} from 'vitest';
 import {getLocalDatabaseUrl, resetDatabase} from '../../scripts/localDatabase.ts';
 import {createUniqueEmail, setUpTestServer} from '../support/index.ts';
-import {ageMailTokens, takeMailedSecrets} from '../support/mailTokens.ts';
+import {backdateMailTokens, takeMailedSecrets} from '../support/mailTokens.ts';
 
 // In the shared database, the server of another test file could take the job.
 const DATABASE_URL = getLocalDatabaseUrl('_test_mail');
@@ -51,7 +51,7 @@ describe('mail that was requested during an SMTP outage', () => {
 
   it('is not sent once its link has expired', async () => {
     const email = await requestMailDuringOutage();
-    await ageMailTokens(server, email, '15 minutes');
+    await backdateMailTokens(server, email, '15 minutes');
 
     server.inbox.isAvailable = true;
 

@@ -25,7 +25,7 @@ beforeEach(async () => {
   return () => rm(directory, {recursive: true});
 });
 
-async function startServerOn(url: string) {
+async function startServerOnDatabase(url: string) {
   const server = await startTestServer({DATABASE_URL: url});
   onTestFinished(() => server.stop());
   return server;
@@ -55,7 +55,7 @@ describe('backUpDatabase', () => {
 
 describe('restoreDatabase', () => {
   it('gives a phone with an earlier cursor a full sync of the same records', async () => {
-    const business = await createTestBusiness(await startServerOn(databaseUrl));
+    const business = await createTestBusiness(await startServerOnDatabase(databaseUrl));
     await createOrder(business, {status: 'delivered'});
     const {cursor, orders, products} = await pullChanges(business.admin);
     await backUpDatabase(databaseUrl, backupPath);
@@ -63,7 +63,10 @@ describe('restoreDatabase', () => {
 
     await restoreDatabase(restoredUrl, backupPath);
 
-    const api = createApiClient((await startServerOn(restoredUrl)).url, business.admin.accessToken);
+    const api = createApiClient(
+      (await startServerOnDatabase(restoredUrl)).url,
+      business.admin.accessToken,
+    );
     expect(await pullChanges({...business.admin, api}, cursor)).toMatchObject({
       is_full_sync: true,
       orders,

@@ -19,7 +19,7 @@ beforeEach(async () => {
   business = await createTestBusiness(server);
 });
 
-async function createOrderFor(qty: number, productFields = {}, orderFields = {}) {
+async function createOrderWithQty(qty: number, productFields = {}, orderFields = {}) {
   const product = await createProduct(business, {stock: 10, ...productFields});
   const order = await createOrder(business, {lines: [buildLine(product, qty)], ...orderFields});
   return {productId: product.id, order};
@@ -27,7 +27,7 @@ async function createOrderFor(qty: number, productFields = {}, orderFields = {})
 
 describe('confirming', () => {
   it('writes a sale movement for each line', async () => {
-    const {productId, order} = await createOrderFor(3);
+    const {productId, order} = await createOrderWithQty(3);
 
     await requestTransition(business.sales, order, 'confirmed').expect(200);
 
@@ -41,7 +41,7 @@ describe('confirming', () => {
   it.each([{available: false}, {is_archived: true}])(
     'is refused for a product with %o',
     async fields => {
-      const {order} = await createOrderFor(1, fields);
+      const {order} = await createOrderWithQty(1, fields);
 
       const response = await requestTransition(business.admin, order, 'confirmed', {
         allow_insufficient_stock: true,
@@ -66,7 +66,7 @@ describe('confirming', () => {
   });
 
   it('takes stock below zero when a manager allows it', async () => {
-    const {productId, order} = await createOrderFor(12);
+    const {productId, order} = await createOrderWithQty(12);
 
     await requestTransition(business.manager, order, 'confirmed', {allow_insufficient_stock: true});
 
@@ -74,7 +74,7 @@ describe('confirming', () => {
   });
 
   it('forbids sales staff to allow insufficient stock', async () => {
-    const {order} = await createOrderFor(12);
+    const {order} = await createOrderWithQty(12);
 
     const response = await requestTransition(business.sales, order, 'confirmed', {
       allow_insufficient_stock: true,
@@ -84,7 +84,7 @@ describe('confirming', () => {
   });
 
   it('skips the stock check for a product that is not tracked', async () => {
-    const {order} = await createOrderFor(12, {is_stock_tracked: false});
+    const {order} = await createOrderWithQty(12, {is_stock_tracked: false});
 
     expect((await requestTransition(business.sales, order, 'confirmed')).status).toBe(200);
   });
@@ -92,7 +92,7 @@ describe('confirming', () => {
 
 describe('cancelling', () => {
   it('writes no movement for a new order', async () => {
-    const {productId, order} = await createOrderFor(3);
+    const {productId, order} = await createOrderWithQty(3);
 
     await requestTransition(business.sales, order, 'cancelled').expect(200);
 
@@ -100,7 +100,7 @@ describe('cancelling', () => {
   });
 
   it('restores the stock of a confirmed order', async () => {
-    const {productId, order} = await createOrderFor(3, {}, {status: 'confirmed'});
+    const {productId, order} = await createOrderWithQty(3, {}, {status: 'confirmed'});
 
     await requestTransition(business.sales, order, 'cancelled');
 
@@ -108,7 +108,7 @@ describe('cancelling', () => {
   });
 
   it('restores the edited quantity: stock 7, then 5, then 10', async () => {
-    const {productId, order} = await createOrderFor(3, {}, {status: 'confirmed'});
+    const {productId, order} = await createOrderWithQty(3, {}, {status: 'confirmed'});
     await commitChange(business.sales, {
       type: 'order.update',
       order_id: order.id,

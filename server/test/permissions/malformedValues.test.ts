@@ -9,7 +9,7 @@ import {
 import type {PermissionRow} from './permissionRow.ts';
 import {titledRows} from './permissionRows.ts';
 import {listFieldPaths, replaceField} from './requestFields.ts';
-import {getOutcome, sendOperationRequest, toOperationRequest} from './sendRowRequest.ts';
+import {getOutcome, sendOperationRequest, buildOperationRequest} from './sendRowRequest.ts';
 
 const SEED = 20_270_109;
 const RANDOM_RUNS_PER_FIELD = 6;
@@ -26,7 +26,7 @@ async function arrangeValidRequest(row: PermissionRow) {
       : business.admin;
   return {
     api: caller.api,
-    request: toOperationRequest(row.subject, await row.arrange({server, business, caller})),
+    request: buildOperationRequest(row.subject, await row.arrange({server, business, caller})),
   };
 }
 

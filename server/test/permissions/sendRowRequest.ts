@@ -13,7 +13,7 @@ export function getRoute(operationId: string): Route {
 }
 
 /** A change is sent as a batch of one. */
-export function toOperationRequest(subject: string, request: RowRequest): OperationRequest {
+export function buildOperationRequest(subject: string, request: RowRequest): OperationRequest {
   if ('payload' in request) {
     return {
       operationId: 'pushChanges',

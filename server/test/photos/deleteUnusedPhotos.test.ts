@@ -1,5 +1,4 @@
 import {expect, it} from 'vitest';
-import {MS_PER_DAY} from '../../src/domain/index.ts';
 import {
   deleteUnusedPhotosJob,
   UNUSED_PHOTO_RETENTION_DAYS,
@@ -9,6 +8,7 @@ import {
   createOrder,
   createProduct,
   createTestBusiness,
+  getDaysAgo,
   setUpTestServer,
 } from '../support/index.ts';
 import {uploadPhoto} from './photoRequests.ts';
@@ -20,7 +20,7 @@ const {admin} = business;
 async function runJobAfterDays(dayCount: number): Promise<void> {
   await server.context.database
     .updateTable('photos')
-    .set({created_at: new Date(Date.now() - dayCount * MS_PER_DAY).toISOString()})
+    .set({created_at: getDaysAgo(dayCount)})
     .where('business_id', '=', business.id)
     .execute();
   await deleteUnusedPhotosJob.run(server.context, {});

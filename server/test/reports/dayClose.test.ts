@@ -2,10 +2,11 @@ import {expect, it} from 'vitest';
 import {
   commitChange,
   createTestBusiness,
+  getDaysAgo,
   setUpTestServer,
   type TestBusiness,
 } from '../support/index.ts';
-import {createSale, getDaysAgo, getToday, listOrderIds, recordPayment} from './reportRequests.ts';
+import {createSale, getToday, listOrderIds, recordPayment} from './reportRequests.ts';
 
 const server = await setUpTestServer();
 

@@ -6,12 +6,13 @@ import {
   createOrder,
   createTestBusiness,
   createTestMember,
+  getDaysAgo,
   getOrder,
   requestAssignment,
   setUpTestServer,
   type TestBusiness,
 } from '../support/index.ts';
-import {createSale, getDaysAgo, getReport, listOrderIds} from './reportRequests.ts';
+import {createSale, getReport, listOrderIds} from './reportRequests.ts';
 
 const server = await setUpTestServer();
 const DAY = '2026-03-02';

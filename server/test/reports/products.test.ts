@@ -6,10 +6,11 @@ import {
   createOrder,
   createProduct,
   createTestBusiness,
+  getDaysAgo,
   setUpTestServer,
   type TestBusiness,
 } from '../support/index.ts';
-import {getDaysAgo, getReport, listOrderIds, returnUnits} from './reportRequests.ts';
+import {getReport, listOrderIds, returnUnits} from './reportRequests.ts';
 
 const server = await setUpTestServer();
 

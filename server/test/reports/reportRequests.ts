@@ -5,19 +5,13 @@ import {
   commitChange,
   createOrder,
   createProduct,
-  getMinutesAgo,
+  getDaysAgo,
   type TestBusiness,
   type TestUser,
 } from '../support/index.ts';
 
-const MINUTES_PER_DAY = 1440;
-
 type SaleOptions = NonNullable<Parameters<typeof createOrder>[1]> & {at?: string};
 type PaymentOptions = Partial<ChangePayload<'payment.record'>> & {at?: string};
-
-export function getDaysAgo(dayCount: number): string {
-  return getMinutesAgo(dayCount * MINUTES_PER_DAY);
-}
 
 /** In UTC, the time zone of a test business. */
 export function getToday(): string {

@@ -7,6 +7,8 @@ import {
 import type {SyncPage} from '../../src/sync/schemas.ts';
 import type {TestUser} from './testBusiness.ts';
 
+const MINUTES_PER_DAY = 1440;
+
 export type QueuedPayload = ChangePayload<QueuedChangeType>;
 
 export interface TestChange {
@@ -19,6 +21,10 @@ export interface TestChange {
 
 export function getMinutesAgo(minuteCount: number): string {
   return new Date(Date.now() - minuteCount * 60_000).toISOString();
+}
+
+export function getDaysAgo(dayCount: number): string {
+  return getMinutesAgo(dayCount * MINUTES_PER_DAY);
 }
 
 export function buildChange(

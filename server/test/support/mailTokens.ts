@@ -3,7 +3,7 @@ import type {Role} from '../../src/domain/index.ts';
 import type {TestBusiness} from './testBusiness.ts';
 import type {TestServer} from './testServer.ts';
 
-export interface MailedSecrets {
+interface MailedSecrets {
   token: string;
   code: string;
 }
@@ -41,7 +41,7 @@ export function getWrongCode(code: string): string {
 }
 
 /** Makes the mailed tokens of an address older by a PostgreSQL interval. */
-export async function ageMailTokens(
+export async function backdateMailTokens(
   {context}: TestServer,
   email: string,
   interval: string,

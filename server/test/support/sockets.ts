@@ -1,7 +1,7 @@
 import {io, type Socket} from 'socket.io-client';
 import {onTestFinished, vi} from 'vitest';
 
-export interface TestSocket {
+interface TestSocket {
   socket: Socket;
   /** Every event received so far, as `[name, payload]`. */
   events: [string, Record<string, unknown>][];

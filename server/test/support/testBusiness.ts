@@ -48,6 +48,11 @@ export async function createTestSession(
   return {userId, email, accessToken, refreshToken, api: createApiClient(server.url, accessToken)};
 }
 
+/** Returns `user` with an API client that sends the same access token to `server`. */
+export function connectToServer(server: TestServer, user: TestUser): TestUser {
+  return {...user, api: createApiClient(server.url, user.accessToken)};
+}
+
 /** A signed-in user with a confirmed address, no password and no business. */
 export async function createTestUser(server: TestServer): Promise<TestUser> {
   const {id, email} = await server.context.database

@@ -7,6 +7,7 @@ import {
   createProduct,
   createTestBusiness,
   createTestMember,
+  getDaysAgo,
   getMinutesAgo,
   pullChanges,
   requestAssignment,
@@ -22,11 +23,9 @@ beforeEach(async () => {
   business = await createTestBusiness(server);
 });
 
-const MINUTES_PER_DAY = 1_440;
-
-async function cancelDaysAgo(order, dayCount: number) {
+async function cancelOrderDaysAgo(order, dayCount: number) {
   await requestTransition(business.admin, order, 'cancelled', {
-    created_at: getMinutesAgo(dayCount * MINUTES_PER_DAY),
+    created_at: getDaysAgo(dayCount),
   }).expect(200);
 }
 
@@ -65,13 +64,13 @@ describe('GET /sync', () => {
     [6, 1],
     [8, 0],
   ])('a full sync holds an order closed %i days ago %i times', async (dayCount, expectedCount) => {
-    await cancelDaysAgo(await createOrder(business), dayCount);
+    await cancelOrderDaysAgo(await createOrder(business), dayCount);
 
     expect((await pullChanges(business.sales)).orders).toHaveLength(expectedCount);
   });
 
   it('a full sync holds an old cancelled order that is waiting to be unpacked', async () => {
-    await cancelDaysAgo(await createOrder(business, {status: 'packed'}), 30);
+    await cancelOrderDaysAgo(await createOrder(business, {status: 'packed'}), 30);
 
     expect((await pullChanges(business.warehouse)).orders).toHaveLength(1);
   });
@@ -79,7 +78,7 @@ describe('GET /sync', () => {
   it('returns an order that an old offline change closed', async () => {
     const order = await createOrder(business);
     const {cursor} = await pullChanges(business.sales);
-    await cancelDaysAgo(order, 30);
+    await cancelOrderDaysAgo(order, 30);
 
     expect((await pullChanges(business.sales, cursor)).orders).toMatchObject([
       {status: 'cancelled'},

@@ -9,7 +9,7 @@ import {
   setUpTestServer,
   type TestUser,
 } from '../support/index.ts';
-import {ageMailTokens, getWrongCode, inviteByMail} from '../support/mailTokens.ts';
+import {backdateMailTokens, getWrongCode, inviteByMail} from '../support/mailTokens.ts';
 
 const server = await setUpTestServer();
 
@@ -56,7 +56,7 @@ describe('invites', () => {
     ['7 days 1 hour', 400],
   ])('after %s return %i', async (age, expectedStatus) => {
     const {user, token} = await arrangeInvite();
-    await ageMailTokens(server, user.email, age);
+    await backdateMailTokens(server, user.email, age);
 
     expect((await acceptInvite(user, {token})).status).toBe(expectedStatus);
   });
@@ -89,7 +89,7 @@ describe('invites', () => {
   it('are listed as expired after 7 days', async () => {
     const {business, user, memberId} = await arrangeInvite();
     await inviteByMail(server, business, createUniqueEmail());
-    await ageMailTokens(server, user.email, '7 days 1 hour');
+    await backdateMailTokens(server, user.email, '7 days 1 hour');
 
     const response = await business.admin.api.get('/invites/expired');
 

@@ -62,7 +62,7 @@ describe.each([
     expect(responses.filter(response => response.ok)).toHaveLength(1);
   });
 
-  it("first asks where a driver's open orders go", async () => {
+  it("is refused without a choice for a driver's open orders", async () => {
     const business = await createTestBusiness(server);
     await createOrder(business, {status: 'assigned'});
     await createOrder(business, {status: 'delivered'});
@@ -104,7 +104,7 @@ describe('a removed member', () => {
     expect(decodeJwt(response.body.access_token).member_id).toBeNull();
   });
 
-  it('is told why', async () => {
+  it('receives the reason in membership_end', async () => {
     const {admin, sales} = await createTestBusiness(server);
     await removeMember(admin, sales).expect(200);
 

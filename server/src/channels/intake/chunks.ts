@@ -1,4 +1,4 @@
-/** A chunk is one transaction, which holds the business's write lock: packers wait that long. */
+/** A chunk is one transaction, which holds the business's write lock and blocks its other writes. */
 const MAX_CHUNK_ROW_COUNT = 250;
 
 /** Splits `items` in order. An item with more rows than the limit gets a chunk of its own. */

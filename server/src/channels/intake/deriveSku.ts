@@ -3,7 +3,7 @@ import {createHash} from 'node:crypto';
 const MAX_SLUG_LENGTH = 48;
 const HASH_LENGTH = 8;
 
-/** Derives the same ASCII SKU from the same text. A hash tells apart what the slug cannot. */
+/** Derives the same ASCII SKU from the same text. A hash distinguishes texts that have the same slug. */
 export function deriveSku(text: string): string {
   const words = text.toUpperCase().replace(/[\s/-]+/g, '-');
   const slug = words

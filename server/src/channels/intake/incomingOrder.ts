@@ -51,7 +51,7 @@ export interface UnmatchedLine extends Pick<IncomingLine, 'sku' | 'name' | 'unit
   match_key: string;
 }
 
-/** What Packrun remembers about an incoming order between deliveries. */
+/** The stored state of an incoming order between deliveries. */
 export interface IntakeRecord {
   latest: IncomingOrder;
   /** The version that was last applied to the order, or flagged on it. */

@@ -20,7 +20,7 @@ import {computeNewPayment, planPayment} from './planPayment.ts';
 import {planHoldRelease, planInitialAlert, planStateChange} from './planStateChange.ts';
 import {resolveContent, type ProductFinder, type ResolvedContent} from './resolveContent.ts';
 
-export interface IntakeContext {
+interface IntakeContext {
   currency: string;
   now: string;
   findProduct: ProductFinder;

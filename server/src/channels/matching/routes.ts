@@ -1,10 +1,9 @@
 import {z} from 'zod';
 import {DomainError} from '../../domain/index.ts';
 import {defineRoute} from '../../http/defineRoute.ts';
-import {createTextSchema, uuidSchema} from '../../http/schemas.ts';
+import {createTextSchema, idParamsSchema, uuidSchema} from '../../http/schemas.ts';
 import {saveMatches} from '../intake/productMatches.ts';
 import {publishIntakeUpdate} from '../publishIntakeUpdate.ts';
-import {idParamsSchema} from '../schemas.ts';
 import {ordersToMatchSchema, readOrdersToMatch} from './readOrdersToMatch.ts';
 import {retryWaitingOrders} from './waitingOrders.ts';
 

@@ -9,7 +9,7 @@ import {
 import {timestampSchema} from '../../http/schemas.ts';
 import {normalizeMultilineText, truncateText} from '../intake/text.ts';
 
-/** WooCommerce never sends an order again, so text that is too long is cut short, not refused. */
+/** WooCommerce never sends an order again, so text that is too long is truncated, not refused. */
 function createHtmlTextSchema(maxLength: number): z.ZodType<string> {
   return z
     .string()

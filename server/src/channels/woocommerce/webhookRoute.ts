@@ -4,10 +4,10 @@ import {decryptText} from '../../auth/encryption.ts';
 import type {ServerContext} from '../../context.ts';
 import {DomainError, MAX_NAME_LENGTH} from '../../domain/index.ts';
 import {defineRoute} from '../../http/defineRoute.ts';
+import {idParamsSchema} from '../../http/schemas.ts';
 import {findActiveConnection, type ActiveConnection} from '../connections.ts';
 import {insertDelivery, MAX_DELIVERY_BYTES} from '../deliveries.ts';
 import {publishIntakeUpdate} from '../publishIntakeUpdate.ts';
-import {idParamsSchema} from '../schemas.ts';
 import {processDelivery} from './processDelivery.ts';
 
 function isValidSignature(secret: string, content: Buffer, signature: string): boolean {

@@ -4,7 +4,7 @@ import {matchColumns} from './columnMapping.ts';
 
 export const HEADER_SEARCH_ROW_COUNT = 30;
 export const MAX_COLUMN_COUNT = 1_000;
-// One recognised word proves little: a title row can read "Date", and a product can be "Stock".
+// One recognised header is not sufficient: a title row can read "Date", and a product can be "Stock".
 const MIN_MATCH_COUNT = 2;
 
 interface HeaderCandidate {

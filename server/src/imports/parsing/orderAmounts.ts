@@ -4,7 +4,7 @@ import type {OrderRows} from './orderStates.ts';
 
 const CHARGE_FIELDS = ['delivery_fee', 'discount', 'tax'] as const;
 
-/** An amount of the whole order stands in one of its rows, or is repeated in each. */
+/** An amount of the whole order appears in one of its rows, or is repeated in each. */
 export function readOrderAmount(rows: OrderRows, field: OrderField): number | undefined {
   let orderCents: number | undefined;
   for (const row of rows) {

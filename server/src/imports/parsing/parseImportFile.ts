@@ -28,7 +28,7 @@ export interface FileDescription {
   problem: {code: ImportProblemCode; message: string} | null;
 }
 
-export interface ParsedFile extends FileDescription {
+interface ParsedFile extends FileDescription {
   items: ImportItem<ImportedProduct | ImportedOrder>[];
 }
 

@@ -65,7 +65,7 @@ export function readBarcodes(
   rowNumbersByBarcode: Map<string, number>,
   warnings: string[],
 ): ProductBarcodes {
-  function checkIntact(field: ProductField): boolean {
+  function checkBarcodeCell(field: ProductField): boolean {
     if (isFormulaError(row.getRawText(field))) {
       warnings.push(`${row.describeCell(field)} is a spreadsheet error, so it is left out.`);
       return false;
@@ -90,8 +90,10 @@ export function readBarcodes(
     return true;
   }
 
-  const [barcode, ...extraBarcodes] = checkIntact('barcode') ? readBarcodeCell(row, warnings) : [];
-  const listedBarcodes = checkIntact('alternate_barcodes') ? readAlternateBarcodes(row) : [];
+  const [barcode, ...extraBarcodes] = checkBarcodeCell('barcode')
+    ? readBarcodeCell(row, warnings)
+    : [];
+  const listedBarcodes = checkBarcodeCell('alternate_barcodes') ? readAlternateBarcodes(row) : [];
   const alternates = [...extraBarcodes, ...(listedBarcodes ?? [])];
   return {
     barcode: barcode && reserveBarcode(barcode) ? barcode : undefined,

@@ -35,7 +35,7 @@ function assertWithinLimit(count: number, limit: number, unit: 'rows' | 'columns
   }
 }
 
-/** Reads a CSV or XLSX file and drops its empty rows and whatever stands above the header. */
+/** Reads a CSV or XLSX file and drops its empty rows and the rows above the header. */
 export async function readTable(bytes: Uint8Array, kind: ImportKind): Promise<Table> {
   const isDelimited = !isWorkbook(bytes);
   const sheets = isDelimited

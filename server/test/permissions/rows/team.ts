@@ -1,5 +1,5 @@
 import {createOrder, createTestBusiness, createUniqueEmail} from '../../support/index.ts';
-import {ageMailTokens, inviteByMail} from '../../support/mailTokens.ts';
+import {backdateMailTokens, inviteByMail} from '../../support/mailTokens.ts';
 import {ADMIN, MEMBERS, type PermissionRow} from '../permissionRow.ts';
 
 /** Of all callers, only the removed member is free to join a business. */
@@ -44,7 +44,7 @@ export const rows: PermissionRow[] = [
     async arrange({server, business}) {
       const email = createUniqueEmail();
       await inviteByMail(server, business, email);
-      await ageMailTokens(server, email, '8 days');
+      await backdateMailTokens(server, email, '8 days');
       return {};
     },
   },
