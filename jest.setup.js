@@ -8,3 +8,11 @@ jest.mock(
 jest.mock('react-native-keyboard-controller', () =>
   require('react-native-keyboard-controller/jest'),
 );
+
+// react-native-drawer-layout reads the deprecated InteractionManager export on import.
+const logWarning = console.warn;
+console.warn = (message, ...details) => {
+  if (!String(message).startsWith('InteractionManager has been deprecated')) {
+    logWarning(message, ...details);
+  }
+};

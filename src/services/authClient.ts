@@ -36,7 +36,7 @@ export function createAuthClient(sendHttpRequest: SendRequest): AuthClient {
   // A request keeps the session that it started with, so it is never resent as another user.
   let currentSession: AuthSession | null = null;
 
-  function emitIfCurrent(session: AuthSession, event: AuthEvent): void {
+  function emitSessionEvent(session: AuthSession, event: AuthEvent): void {
     if (session === currentSession) {
       emit(event);
     }
@@ -46,10 +46,10 @@ export function createAuthClient(sendHttpRequest: SendRequest): AuthClient {
     try {
       const body = {refresh_token: session.tokens.refresh_token};
       session.tokens = await sendHttpRequest({url: '/auth/refresh', method: 'POST', body});
-      emitIfCurrent(session, {type: 'tokens_refreshed', tokens: session.tokens});
+      emitSessionEvent(session, {type: 'tokens_refreshed', tokens: session.tokens});
     } catch (error) {
       if (isUnauthenticated(error)) {
-        emitIfCurrent(session, {type: 'session_expired'});
+        emitSessionEvent(session, {type: 'session_expired'});
       }
       throw error;
     } finally {
@@ -62,14 +62,17 @@ export function createAuthClient(sendHttpRequest: SendRequest): AuthClient {
     return session.pendingRefresh;
   }
 
-  async function sendWithToken<Body>(session: AuthSession, request: ApiRequest): Promise<Body> {
+  async function sendAuthorizedRequest<Body>(
+    session: AuthSession,
+    request: ApiRequest,
+  ): Promise<Body> {
     const headers = {...request.headers, Authorization: `Bearer ${session.tokens.access_token}`};
     try {
       return await sendHttpRequest<Body>({...request, headers});
     } catch (error) {
       const code = isApiError(error) && error.code;
       if (code === 'membership_ended' || code === 'business_deleted') {
-        emitIfCurrent(session, {type: 'access_ended', reason: code});
+        emitSessionEvent(session, {type: 'access_ended', reason: code});
       }
       throw error;
     }
@@ -82,7 +85,7 @@ export function createAuthClient(sendHttpRequest: SendRequest): AuthClient {
     }
     const sentTokens = session.tokens;
     try {
-      return await sendWithToken<Body>(session, request);
+      return await sendAuthorizedRequest<Body>(session, request);
     } catch (error) {
       if (!isUnauthenticated(error) || session !== currentSession) {
         throw error;
@@ -90,7 +93,7 @@ export function createAuthClient(sendHttpRequest: SendRequest): AuthClient {
       if (session.tokens === sentTokens) {
         await refreshSession(session);
       }
-      return sendWithToken(session, request);
+      return sendAuthorizedRequest(session, request);
     }
   }
 

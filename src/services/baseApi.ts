@@ -15,7 +15,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, {e
 /** generatedApi.ts injects the endpoints. */
 export const baseApi = createApi({
   baseQuery,
-  // Other phones change the data at any time, so a cached response is only a first paint.
+  // Other phones change the data at any time, so a cached response is refetched on mount.
   refetchOnMountOrArgChange: true,
   refetchOnReconnect: true,
   tagTypes: ['Intake'],

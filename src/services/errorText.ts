@@ -139,7 +139,7 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
 /** Returns the user text for anything thrown, or for the `error` of a query or mutation. */
 export function getErrorText(error: unknown): string {
   const {code, message, details = {}} = toApiError(error);
-  // The server words an import file's problem, since it quotes the file.
+  // The server supplies the user text of an import error, because it quotes the file.
   if (details.problem) {
     return message;
   }

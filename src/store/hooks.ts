@@ -18,7 +18,7 @@ export function useActionListener<Payload>(
 
   useEffect(() => {
     const action = addListener({actionCreator, effect: ({payload}) => handleAction(payload)});
-    // The listener middleware answers this action with the function that removes the listener.
+    // Dispatching this action returns the function that removes the listener.
     return dispatch(action) as unknown as () => void;
   }, [actionCreator, dispatch]);
 }

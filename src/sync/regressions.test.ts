@@ -20,7 +20,7 @@ import {
 import {
   buildOrderCreate,
   buildTransition,
-  queueAndFlush,
+  queueAndFlushChanges,
   setConnected,
 } from './testing/changeInputs';
 
@@ -40,7 +40,7 @@ it('creates one order when the response to its batch is lost', async () => {
     await fetch(url, init);
     throw new TypeError('Network request failed');
   });
-  await queueAndFlush(app, buildOrderCreate(product));
+  await queueAndFlushChanges(app, buildOrderCreate(product));
 
   await app.clock.advanceTime(5_000);
 
@@ -52,7 +52,7 @@ it('creates one order when the response to its batch is lost', async () => {
 it('creates exactly 3 orders when reconnecting and refreshing at once', async () => {
   const app = await startOrderTakingApp();
   await setConnected(app, false);
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildOrderCreate(product),
     buildOrderCreate(product),
@@ -109,7 +109,7 @@ describe('when the session expires with 2 changes queued', () => {
 
   async function startExpiredApp(): Promise<TestStore> {
     const app = await createTestStore({products: [product], members: [otherMember]});
-    await queueAndFlush(app, buildOrderCreate(product), buildOrderCreate(product));
+    await queueAndFlushChanges(app, buildOrderCreate(product), buildOrderCreate(product));
     app.server.respondWithError('POST /auth/refresh', 'unauthenticated');
     app.server.closeSockets(true);
     await flushPromises();

@@ -2,7 +2,7 @@
 const ADDRESS_PATTERN =
   /^(?:(https?):\/\/)?((?:[a-z\d][a-z\d.-]*|\[[a-f\d:]+\])(?::\d{1,5})?)((?:\/[\w.~-]+)*)\/*$/i;
 
-export type ParsedServerAddress = {url: string} | {problem: 'invalid' | 'cleartext'};
+type ParsedServerAddress = {url: string} | {problem: 'invalid' | 'cleartext'};
 
 /** An address without a scheme is HTTPS. */
 export function parseServerAddress(text: string, allowsCleartext: boolean): ParsedServerAddress {

@@ -8,7 +8,7 @@ const TEMPLATES: Record<ImportKind, string> = {
     'Order number,Date,Customer,Phone,Address,Product,SKU,Quantity,Unit price,Delivery fee,Paid,Note\r\n',
 };
 
-export function shareCsv(name: string, text: string): AppThunk<Promise<void>> {
+function shareCsv(name: string, text: string): AppThunk<Promise<void>> {
   // Excel needs the byte-order mark to read UTF-8, and decoding a response can remove it.
   const markedText = text.startsWith('\uFEFF') ? text : `\uFEFF${text}`;
   return (_dispatch, _getState, {platform}) =>

@@ -31,14 +31,14 @@ export function ThumbnailCacheUpdater(): null {
 
   useEffect(() => {
     let isCancelled = false;
-    const prefetchInSequence = async () => {
+    const prefetchThumbnailsSerially = async () => {
       for (const url of urls) {
         if (!isCancelled && !storedUrls.has(url) && (await dispatch(prefetchThumbnail(url)))) {
           storedUrls.add(url);
         }
       }
     };
-    prefetchInSequence();
+    prefetchThumbnailsSerially();
     return () => {
       isCancelled = true;
     };

@@ -1,7 +1,7 @@
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {generatedApi} from '../../services/generatedApi';
 import {selectOrders, selectUnsentCount, syncNow} from '../../sync';
-import {buildReceipt, queueAndFlush} from '../../sync/testing/changeInputs';
+import {buildReceipt, queueAndFlushChanges} from '../../sync/testing/changeInputs';
 import {
   buildMember,
   buildOrder,
@@ -55,7 +55,7 @@ describe('tokens', () => {
 
   it('asks for a sign-in, and keeps the queue, when the keychain is unreadable', async () => {
     const app = await createTestStore({products: [product]});
-    await queueAndFlush(app, buildReceipt(product));
+    await queueAndFlushChanges(app, buildReceipt(product));
     app.platform.tokenStorage.setFailure('read');
 
     const {store} = await app.restart();
@@ -139,7 +139,7 @@ describe('signing out', () => {
 
   it("keeps unsent work for the same user's next sign-in", async () => {
     const app = await createTestStore({products: [product], isOnline: false});
-    await queueAndFlush(app, buildReceipt(product));
+    await queueAndFlushChanges(app, buildReceipt(product));
     await app.store.dispatch(signOut());
 
     await app.store.dispatch(signIn(buildTokens(app.member)));
@@ -213,7 +213,7 @@ describe('losing access', () => {
     app.server.respondWithError('POST /changes', 'business_deleted');
     app.server.respond('POST /auth/refresh', buildTokens());
 
-    await queueAndFlush(app, buildReceipt(product));
+    await queueAndFlushChanges(app, buildReceipt(product));
 
     expect(selectAccessEndReason(app.store.getState())).toBe('business_deleted');
     expect([...listKeys(app, 'cache:'), ...listKeys(app, 'change:')]).toEqual([]);

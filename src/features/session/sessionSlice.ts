@@ -46,7 +46,7 @@ export const lastSessionSlice = createSlice({
   },
 });
 
-/** The root reducer answers this by resetting every draft slice. */
+/** The root reducer resets every draft slice on this action. */
 export const draftsErased = createAction('session/draftsErased');
 
 export const {sessionChanged} = sessionSlice.actions;

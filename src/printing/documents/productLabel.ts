@@ -8,7 +8,7 @@ const SYMBOLOGIES_BY_GTIN_LENGTH: Partial<Record<number, BarcodeSymbology>> = {
   13: 'ean13',
 };
 
-function toBarcode(code: string): Barcode {
+function convertToBarcode(code: string): Barcode {
   // A GTIN-14 with a leading zero identifies the same product as the EAN-13 without it.
   const value = code.replace(/^0(?=\d{13}$)/, '');
   const symbology = SYMBOLOGIES_BY_GTIN_LENGTH[value.length];
@@ -29,7 +29,7 @@ export function createProductLabel(product: Product, currency: string): PrintDoc
       isLarge: true,
     },
     {type: 'blank'},
-    {type: 'barcode', candidates: [...listBarcodes(product).map(toBarcode), skuBarcode]},
+    {type: 'barcode', candidates: [...listBarcodes(product).map(convertToBarcode), skuBarcode]},
     {type: 'text', text: `SKU ${product.sku}`, align: 'center'},
   ];
 }

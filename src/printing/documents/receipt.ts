@@ -53,7 +53,7 @@ function createChargeBlocks(order: Order, currency: string): PairBlock[] {
   return charges.length > 0 ? [{type: 'pair', label: 'Subtotal', value: subtotal}, ...charges] : [];
 }
 
-function toLabelledAmount({amount_cents, method}: Payment): LabelledAmount {
+function convertToLabelledAmount({amount_cents, method}: Payment): LabelledAmount {
   const action = amount_cents < 0 ? 'Refunded' : 'Paid';
   return [`${action} (${PAYMENT_METHOD_LABELS[method].toLowerCase()})`, amount_cents];
 }
@@ -81,7 +81,7 @@ export function createReceipt(order: Order, business: Business): PrintDocument {
       isBold: true,
     },
     ...createNonZeroAmounts(
-      [[returnLabel, -order.returned_cents], ...order.payments.map(toLabelledAmount)],
+      [[returnLabel, -order.returned_cents], ...order.payments.map(convertToLabelledAmount)],
       currency,
     ),
     {type: 'divider'},

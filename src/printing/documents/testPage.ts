@@ -22,7 +22,7 @@ function createColumnRuler(columnCount: number): string {
   return Array.from({length: columnCount}, (_, index) => (index + 1) % 10).join('');
 }
 
-/** Returns words whose accents and symbols come out wrong if the printer lacks `codePage`. */
+/** Returns words whose accents and symbols print incorrectly if the printer lacks `codePage`. */
 export function getCharacterSample(codePage: CodePage): string {
   return SAMPLE_WORDS.filter(word => isPrintable(word, codePage)).join(' ');
 }

@@ -23,13 +23,13 @@ export function HardwareScannerInput({onCode}: HardwareScannerInputProps): React
   const [isBufferFull, setIsBufferFull] = useState(false);
 
   useEffect(() => {
-    const focusWhenIdle = () => {
+    const focusInputWhenIdle = () => {
       if (!TextInput.State.currentlyFocusedInput()) {
         inputRef.current?.focus();
       }
     };
-    focusWhenIdle();
-    const timer = setInterval(focusWhenIdle, FOCUS_POLL_INTERVAL_MS);
+    focusInputWhenIdle();
+    const timer = setInterval(focusInputWhenIdle, FOCUS_POLL_INTERVAL_MS);
     return () => clearInterval(timer);
   }, []);
 

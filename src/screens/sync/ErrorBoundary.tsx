@@ -8,7 +8,7 @@ import {StandaloneScreen} from './components/StandaloneScreen';
 // Reads no selector, because the error may have come from one.
 function CrashScreen({onRestarted}: {onRestarted: () => void}): ReactElement {
   const dispatch = useAppDispatch();
-  const restart = () => dispatch(restartSync()).then(onRestarted);
+  const restartApp = () => dispatch(restartSync()).then(onRestarted);
   return (
     <StandaloneScreen>
       <EmptyState
@@ -16,13 +16,13 @@ function CrashScreen({onRestarted}: {onRestarted: () => void}): ReactElement {
         tone="danger"
         title="Something went wrong"
         message="Your work is saved on this phone, including anything that hasn't been sent yet."
-        action={{label: 'Restart Packrun', icon: 'restart', onPress: restart}}
+        action={{label: 'Restart Packrun', icon: 'restart', onPress: restartApp}}
       />
     </StandaloneScreen>
   );
 }
 
-/** A restart reloads the queue and the cache from storage, and mounts the children afresh. */
+/** A restart reloads the queue and the cache from storage, and remounts the children. */
 export class ErrorBoundary extends Component<{children: ReactNode}, {hasError: boolean}> {
   override state = {hasError: false};
 

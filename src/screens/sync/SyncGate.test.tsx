@@ -1,7 +1,7 @@
 import {screen} from '@testing-library/react-native';
 
 import {Text} from '../../components';
-import {buildReceipt, queueAndFlush} from '../../sync/testing/changeInputs';
+import {buildReceipt, queueAndFlushChanges} from '../../sync/testing/changeInputs';
 import {
   buildOrder,
   buildProduct,
@@ -67,7 +67,7 @@ it('opens on Try again after storage could not be read', async () => {
 it('restarts after a render error and keeps the queue', async () => {
   const consoleError = jest.spyOn(console, 'error').mockImplementation();
   const testStore = await createTestStore({products: [product], isOnline: false});
-  await queueAndFlush(testStore, buildReceipt(product));
+  await queueAndFlushChanges(testStore, buildReceipt(product));
   let shouldThrow = true;
   function UnstableScreen() {
     if (shouldThrow) {

@@ -34,7 +34,7 @@ function StorageFailureScreen(): ReactElement {
   );
 }
 
-/** Holds back its children until a member's records are on the phone. A cache is enough. */
+/** Renders its children once a member's records have loaded, from the cache or the server. */
 export function SyncGate({children}: {children: ReactNode}): ReactNode {
   const sessionStatus = useAppSelector(selectSessionStatus);
   const loadState = useAppSelector(state => selectSyncStatus(state).loadState);

@@ -6,7 +6,7 @@ import {
   buildOrderCreate,
   buildScan,
   buildTransition,
-  queueAndFlush,
+  queueAndFlushChanges,
 } from '../../sync/testing/changeInputs';
 import {
   buildOrder,
@@ -33,7 +33,7 @@ async function createConflict(): Promise<TestStore> {
   const testStore = await createTestStore(records);
   testStore.server.saveRecords({orders: [{...order, address: '31 Market Square', version: 2}]});
   testStore.server.answerChanges(() => ({status: 'rejected', code: 'version_conflict'}));
-  await queueAndFlush(
+  await queueAndFlushChanges(
     testStore,
     buildAddressEdit(order, '33 Market Square'),
     buildTransition(order, 'packing'),
@@ -51,7 +51,12 @@ it('says that nothing is waiting', async () => {
 
 it("lists offline work, with an order's scans as one row", async () => {
   const testStore = await createTestStore({...records, isOnline: false});
-  await queueAndFlush(testStore, buildScan(order), buildOrderCreate(product), buildScan(order));
+  await queueAndFlushChanges(
+    testStore,
+    buildScan(order),
+    buildOrderCreate(product),
+    buildScan(order),
+  );
 
   await renderScreen('Sync', {testStore});
 
@@ -100,7 +105,7 @@ describe('a conflict', () => {
     const app = await renderScreen('Home', records);
     app.server.answerChanges(() => ({status: 'rejected', code: 'version_conflict'}));
 
-    await act(() => queueAndFlush(app, buildAddressEdit(order, '33 Market Square')));
+    await act(() => queueAndFlushChanges(app, buildAddressEdit(order, '33 Market Square')));
 
     expect(screen.getByText('Order changed on another device')).toBeOnTheScreen();
     expect(screen.getByRole('button', {name: 'Review'})).toBeOnTheScreen();
@@ -111,7 +116,7 @@ describe('a conflict', () => {
 it('only lets a forbidden change be dismissed', async () => {
   const testStore = await createTestStore(records);
   testStore.server.answerChanges(() => ({status: 'rejected', code: 'forbidden'}));
-  await queueAndFlush(testStore, buildTransition(order, 'packing'));
+  await queueAndFlushChanges(testStore, buildTransition(order, 'packing'));
 
   await renderScreen('Sync', {testStore});
 
@@ -125,7 +130,7 @@ it('offers Retry but not Discard for a change that got no answer', async () => {
   testStore.server.respond('POST /changes', () =>
     Promise.reject(new TypeError('Network request failed')),
   );
-  await queueAndFlush(testStore, buildScan(order));
+  await queueAndFlushChanges(testStore, buildScan(order));
   await testStore.clock.advanceTime(ALL_ATTEMPTS_MS);
 
   await renderScreen('Sync', {testStore});
@@ -137,7 +142,7 @@ it('offers Retry but not Discard for a change that got no answer', async () => {
 it('sends a deferred change on Retry', async () => {
   const testStore = await createTestStore(records);
   testStore.server.answerChanges(() => ({status: 'deferred'}));
-  await queueAndFlush(testStore, buildScan(order));
+  await queueAndFlushChanges(testStore, buildScan(order));
   await testStore.clock.advanceTime(ALL_ATTEMPTS_MS);
   testStore.server.answerChanges(() => ({status: 'applied'}));
   await renderScreen('Sync', {testStore});

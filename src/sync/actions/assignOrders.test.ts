@@ -3,7 +3,7 @@ import {getErrorText} from '../../services/errorText';
 import type {AssignOrdersApiArg} from '../../services/generatedApi';
 import {buildMember, buildOrder, createTestStore, type FakeRequest} from '../../testing';
 import {assignOrders, selectOrderById} from '..';
-import {buildAddressEdit, listSentChanges, queueAndFlush} from '../testing/changeInputs';
+import {buildAddressEdit, listSentChanges, queueAndFlushChanges} from '../testing/changeInputs';
 
 const ASSIGN_ROUTE = 'POST /assignments';
 
@@ -37,7 +37,7 @@ it('assigns the other orders when one is refused', async () => {
 
 it('pushes a queued edit first and builds on it', async () => {
   const app = await createTestStore(records);
-  await queueAndFlush(app, buildAddressEdit(orderWithoutAddress, '31 Market Square'));
+  await queueAndFlushChanges(app, buildAddressEdit(orderWithoutAddress, '31 Market Square'));
   app.server.answerChanges(() => ({status: 'applied'}));
 
   await app.store.dispatch(assignOrders([orderWithoutAddress.id], driver.id));

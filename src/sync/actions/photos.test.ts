@@ -1,6 +1,6 @@
 import {buildProduct, createTestStore, flushPromises} from '../../testing';
 import {savePhoto, selectFailedPhotos, selectUnsentCount} from '..';
-import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+import {buildReceipt, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
 
 const UPLOAD_ROUTE = 'PUT /photos/:id';
 const PHOTO_BASE64 = '/9j/4AAQ';
@@ -60,7 +60,7 @@ it('sends changes while an upload hangs', async () => {
   await app.store.dispatch(savePhoto(PHOTO_BASE64));
   await flushPromises();
 
-  await queueAndFlush(app, buildReceipt(product));
+  await queueAndFlushChanges(app, buildReceipt(product));
 
   expect(app.listQueuedPayloads()).toEqual([]);
 });

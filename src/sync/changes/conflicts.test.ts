@@ -20,7 +20,7 @@ import {
   buildScan,
   buildTransition,
   listSentChanges,
-  queueAndFlush,
+  queueAndFlushChanges,
 } from '../testing/changeInputs';
 
 const order = buildOrder({status: 'assigned', driver_member_id: TEST_MEMBER_ID});
@@ -66,7 +66,7 @@ async function applyFailedChangesAgain({store}: TestStore): Promise<void> {
 it('repeats pickup and delivery by itself after an edited note', async () => {
   const app = await startOutdatedApp(order, {note: 'Side door'});
 
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildTransition(order, 'out_for_delivery'),
     buildTransition(order, 'delivered'),
@@ -87,7 +87,7 @@ it.each<[string, Partial<Order>]>([
 ])('leaves a transition to the user when the %s changed', async (_field, remoteEdit) => {
   const app = await startOutdatedApp(order, remoteEdit);
 
-  await queueAndFlush(app, buildTransition(order, 'out_for_delivery'));
+  await queueAndFlushChanges(app, buildTransition(order, 'out_for_delivery'));
 
   expect(listFailures(app)).toEqual(['order.transition version_conflict']);
 });
@@ -95,7 +95,7 @@ it.each<[string, Partial<Order>]>([
 it('does not carry an edit past a conflict with the transition before it', async () => {
   const app = await startOutdatedApp(order, {note: 'Side door'});
 
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildTransition(order, 'out_for_delivery'),
     buildAddressEdit(order, 'A'),
@@ -107,7 +107,7 @@ it('does not carry an edit past a conflict with the transition before it', async
 it('rejects a dependant whose predicted version matches by accident', async () => {
   const app = await startOutdatedApp(order, {note: 'Side door'});
 
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildAddressEdit(order, 'A'),
     buildTransition(order, 'out_for_delivery'),
@@ -123,7 +123,11 @@ it('still sends the scans that follow a conflict', async () => {
   const confirmedOrder = buildOrder({status: 'confirmed'});
   const app = await startOutdatedApp(confirmedOrder, {status: 'packing'});
 
-  await queueAndFlush(app, buildTransition(confirmedOrder, 'packing'), buildScan(confirmedOrder));
+  await queueAndFlushChanges(
+    app,
+    buildTransition(confirmedOrder, 'packing'),
+    buildScan(confirmedOrder),
+  );
 
   expect(listSentChanges(app)).toMatchObject([{payload: {type: 'order.pack'}}]);
 });
@@ -132,7 +136,7 @@ it('keeps a payment between the transitions that it repeats', async () => {
   const app = await startOutdatedApp(order, {note: 'Side door'});
   const fetch = jest.spyOn(app.server, 'fetch');
 
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildTransition(order, 'out_for_delivery'),
     buildPayment(order),
@@ -153,7 +157,7 @@ it('finishes packing an order that another phone started packing first', async (
   const confirmedOrder = buildOrder({status: 'confirmed'});
   const app = await startOutdatedApp(confirmedOrder, {status: 'packing'});
 
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildTransition(confirmedOrder, 'packing'),
     buildScan(confirmedOrder),
@@ -167,14 +171,14 @@ it('finishes packing an order that another phone started packing first', async (
 it('leaves a repeated cancellation to the user, because it has its own reason', async () => {
   const app = await startOutdatedApp(order, {status: 'cancelled'});
 
-  await queueAndFlush(app, buildTransition(order, 'cancelled'));
+  await queueAndFlushChanges(app, buildTransition(order, 'cancelled'));
 
   expect(listFailures(app)).toEqual(['order.transition version_conflict']);
 });
 
 it('keeps the time of a transition that is applied again', async () => {
   const app = await startOutdatedApp(order, {address: '31 Market Square'});
-  await queueAndFlush(app, buildTransition(order, 'out_for_delivery'));
+  await queueAndFlushChanges(app, buildTransition(order, 'out_for_delivery'));
   await app.clock.advanceTime(10_000);
 
   await applyFailedChangesAgain(app);
@@ -192,7 +196,7 @@ it('does not apply a dependant again while its edit is refused', async () => {
   });
   const lines = [buildOrderLine(undefined, {unit_price_cents: 100})];
   const app = await startOutdatedApp(confirmedOrder, {lines});
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     {type: 'order.update', order_id: confirmedOrder.id, discount_cents: 500},
     buildTransition(confirmedOrder, 'packing'),
@@ -208,7 +212,7 @@ it('does not apply a dependant again while its edit is refused', async () => {
 
 it('applies an edit and its dependant again on the latest order', async () => {
   const app = await startOutdatedApp(order, {address: '31 Market Square'});
-  await queueAndFlush(
+  await queueAndFlushChanges(
     app,
     buildAddressEdit(order, '33 Market Square'),
     buildTransition(order, 'out_for_delivery'),
@@ -228,7 +232,12 @@ it('refuses a form that was opened before another phone changed the order', asyn
   const base = getOrderBase(app.store.getState(), order.id);
   app.server.publishRecords({orders: [{...order, version: 2}]});
 
-  const saving = queueAndFlush(app, {type: 'order.update', order_id: order.id, note: 'A', ...base});
+  const saving = queueAndFlushChanges(app, {
+    type: 'order.update',
+    order_id: order.id,
+    note: 'A',
+    ...base,
+  });
 
   await expect(saving).rejects.toMatchObject({code: 'version_conflict'});
 });

@@ -11,7 +11,7 @@ const DEPENDENCY_ERROR: ApiError = {
   message: 'An earlier change to the same record was rejected',
 };
 
-function toOutcome({status, sync_version, error}: ChangeResult): ChangeOutcome | undefined {
+function convertToOutcome({status, sync_version, error}: ChangeResult): ChangeOutcome | undefined {
   if (status === 'applied' && sync_version !== undefined) {
     return {status, sync_version};
   }
@@ -20,7 +20,7 @@ function toOutcome({status, sync_version, error}: ChangeResult): ChangeOutcome |
 
 /** Gives each answered change its outcome, and rejects the dependants of the rejected ones. */
 export function applyResults(waiting: PendingChange[], results: ChangeResult[]): PendingChange[] {
-  const outcomes = new Map(results.map(result => [result.id, toOutcome(result)]));
+  const outcomes = new Map(results.map(result => [result.id, convertToOutcome(result)]));
   const unanswered = waiting.filter(change => !outcomes.get(change.change_id));
   const answered = waiting.flatMap(change => {
     const outcome = outcomes.get(change.change_id);

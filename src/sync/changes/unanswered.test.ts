@@ -1,6 +1,6 @@
 import {buildProduct, createTestStore, flushPromises, type TestStore} from '../../testing';
 import {retryChanges, selectFailedChanges, selectProductById, selectUnsentCount} from '..';
-import {buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+import {buildReceipt, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
 
 /** Past the fifth attempt, and before the next backoff or poll would end. */
 const ALL_ATTEMPTS_MS = 23_000;
@@ -29,7 +29,10 @@ async function exhaustAttempts(
     }
     throw new TypeError('Network request failed');
   });
-  await queueAndFlush(app, ...Array.from({length: receiptCount}, () => buildReceipt(product)));
+  await queueAndFlushChanges(
+    app,
+    ...Array.from({length: receiptCount}, () => buildReceipt(product)),
+  );
   await app.clock.advanceTime(ALL_ATTEMPTS_MS);
   return app;
 }
@@ -64,7 +67,7 @@ describe('a change whose requests were all lost', () => {
   it('refuses a new change to its record', async () => {
     const app = await exhaustAttempts('request');
 
-    const queueing = queueAndFlush(app, buildReceipt(product));
+    const queueing = queueAndFlushChanges(app, buildReceipt(product));
 
     await expect(queueing).rejects.toMatchObject({code: 'dependency_failed'});
   });
@@ -72,7 +75,7 @@ describe('a change whose requests were all lost', () => {
   it('allows a new change to another record', async () => {
     const app = await exhaustAttempts('request');
 
-    await queueAndFlush(app, buildReceipt(otherProduct));
+    await queueAndFlushChanges(app, buildReceipt(otherProduct));
 
     expect(app.listQueuedPayloads()).toMatchObject([{product_id: otherProduct.id}]);
   });
@@ -81,7 +84,7 @@ describe('a change whose requests were all lost', () => {
     const app = await exhaustAttempts('request');
     await retryOffline(app);
 
-    await queueAndFlush(app, buildReceipt(product));
+    await queueAndFlushChanges(app, buildReceipt(product));
 
     expect(getStock(app)).toBe(12);
   });

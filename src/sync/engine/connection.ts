@@ -8,7 +8,7 @@ import type {SyncContext} from './syncContext';
 const MAX_RECONNECT_DELAY_MS = 10_000;
 
 export interface Connection {
-  /** Drops the socket, which may be dead without knowing it, and opens a new one at once. */
+  /** Closes the socket, which may be half-open, and opens a new one immediately. */
   reconnect(): void;
   isConnected(): boolean;
   close(): void;
@@ -25,7 +25,7 @@ export function createConnection(
   {auth, transport}: StoreServices,
   {onConnect, onEvent}: ConnectionListeners,
 ): Connection {
-  const retryTimer = createRetryTimer(clock, MAX_RECONNECT_DELAY_MS, reconnect);
+  const retryTimer = createRetryTimer(clock, MAX_RECONNECT_DELAY_MS, reconnectSocket);
   let closeSocket: CloseSocket | undefined;
   let isConnected = false;
   let isClosed = false;
@@ -57,21 +57,21 @@ export function createConnection(
       return;
     }
     if (isTokenRenewal) {
-      reconnect();
+      reconnectSocket();
     } else {
       retryTimer.schedule();
     }
   }
 
-  function disconnect(): void {
+  function disconnectSocket(): void {
     retryTimer.cancel();
     closeSocket?.();
     closeSocket = undefined;
     isConnected = false;
   }
 
-  function reconnect(): void {
-    disconnect();
+  function reconnectSocket(): void {
+    disconnectSocket();
     const tokens = auth.getTokens();
     if (tokens && !isClosed) {
       const listeners = {onConnect: handleConnect, onClose: handleClose, onEvent};
@@ -80,11 +80,11 @@ export function createConnection(
   }
 
   return {
-    reconnect,
+    reconnect: reconnectSocket,
     isConnected: () => isConnected,
     close() {
       isClosed = true;
-      disconnect();
+      disconnectSocket();
     },
   };
 }

@@ -16,7 +16,12 @@ import {
   selectProducts,
   syncNow,
 } from '..';
-import {buildPayment, buildReceipt, queueAndFlush, setConnected} from '../testing/changeInputs';
+import {
+  buildPayment,
+  buildReceipt,
+  queueAndFlushChanges,
+  setConnected,
+} from '../testing/changeInputs';
 
 const product = buildProduct({stock: 10});
 const order = buildOrder();
@@ -139,7 +144,7 @@ describe('after the database epoch changed', () => {
       status: 'applied',
       records: {products: [{...product, stock: 15}]},
     }));
-    await queueAndFlush(app, buildReceipt(product, 5));
+    await queueAndFlushChanges(app, buildReceipt(product, 5));
 
     await setConnected(app, true);
 
@@ -201,7 +206,7 @@ describe('the cache window', () => {
     await app.store.dispatch(loadOrder(oldOrder.id));
     await app.store.dispatch(syncNow());
 
-    await queueAndFlush(app, buildPayment(oldOrder));
+    await queueAndFlushChanges(app, buildPayment(oldOrder));
 
     expect(selectOrderById(app.store.getState(), oldOrder.id)?.amount_due_cents).toBe(0);
   });

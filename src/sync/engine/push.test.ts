@@ -16,7 +16,7 @@ import {
   buildScan,
   buildTransition,
   listSentChanges,
-  queueAndFlush,
+  queueAndFlushChanges,
   setConnected,
 } from '../testing/changeInputs';
 
@@ -46,7 +46,7 @@ describe('sending', () => {
       return {status: 'applied'};
     });
 
-    await queueAndFlush(
+    await queueAndFlushChanges(
       app,
       buildScan(order),
       buildTransition(order, 'packing'),
@@ -60,7 +60,7 @@ describe('sending', () => {
   it('names the previous versioned change and its predicted version', async () => {
     const app = await startApp();
 
-    await queueAndFlush(
+    await queueAndFlushChanges(
       app,
       buildAddressEdit(order, 'A'),
       buildScan(order),
@@ -76,7 +76,7 @@ describe('sending', () => {
     const app = await startApp();
     app.server.answerChanges(() => ({status: 'applied'}));
 
-    await queueAndFlush(app, ...Array.from({length: 501}, () => buildReceipt(product)));
+    await queueAndFlushChanges(app, ...Array.from({length: 501}, () => buildReceipt(product)));
 
     expect(app.server.listRequests('POST /changes')).toHaveLength(2);
   });
@@ -85,7 +85,7 @@ describe('sending', () => {
     const app = await startApp();
     app.server.respond('POST /changes', failConnection);
     const pullCount = app.server.listRequests('GET /sync').length;
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.store.dispatch(syncNow());
 
@@ -97,7 +97,7 @@ describe('attempts', () => {
   it('resends with the same id after the 15-second timeout', async () => {
     const app = await startApp();
     app.server.respond('POST /changes', () => new Promise(() => undefined));
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.clock.advanceTime(REQUEST_TIMEOUT_MS + 2_000);
 
@@ -112,7 +112,7 @@ describe('attempts', () => {
       attemptTimes.push(app.clock.getTime() - Date.now());
       failConnection();
     });
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.clock.advanceTime(FIVE_MINUTES_MS);
 
@@ -124,18 +124,18 @@ describe('attempts', () => {
   it('counts no attempt while offline', async () => {
     const app = await startApp();
     await setConnected(app, false);
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.clock.advanceTime(FIVE_MINUTES_MS);
 
     expect(selectWaitingChanges(app.store.getState())).toMatchObject([{attempts: 0}]);
   });
 
-  it('counts one attempt when the signal is lost without the socket noticing', async () => {
+  it('counts one attempt when the network is lost while the socket stays open', async () => {
     const app = await startApp();
     app.server.respond('POST /changes', failConnection);
     app.server.openSocket = () => () => undefined;
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.clock.advanceTime(FIVE_MINUTES_MS);
 
@@ -147,7 +147,7 @@ describe('attempts', () => {
     async code => {
       const app = await startApp();
       app.server.respondWithError('POST /orders/:id/transition', code);
-      await queueAndFlush(app, buildTransition(order, 'packing'));
+      await queueAndFlushChanges(app, buildTransition(order, 'packing'));
 
       await app.clock.advanceTime(FIVE_MINUTES_MS);
 
@@ -162,7 +162,12 @@ describe('after five attempts', () => {
     app.server.answerChanges(({type}) => ({
       status: type === 'order.update' ? 'deferred' : 'applied',
     }));
-    await queueAndFlush(app, buildAddressEdit(order, 'A'), buildScan(order), buildReceipt(product));
+    await queueAndFlushChanges(
+      app,
+      buildAddressEdit(order, 'A'),
+      buildScan(order),
+      buildReceipt(product),
+    );
 
     await app.clock.advanceTime(FIVE_MINUTES_MS);
 
@@ -175,7 +180,7 @@ describe('after five attempts', () => {
     app.server.answerChanges(({type}) => ({
       status: type === 'product.create' ? 'deferred' : 'applied',
     }));
-    await queueAndFlush(
+    await queueAndFlushChanges(
       app,
       {type: 'product.create', product_id: product.id, name: 'Honey', sku: 'HON', price_cents: 1},
       buildOrderCreate(product),
@@ -189,7 +194,7 @@ describe('after five attempts', () => {
   it('does not allow discarding a change that may have been applied', async () => {
     const app = await startApp();
     app.server.respond('POST /changes', failConnection);
-    await queueAndFlush(app, buildScan(order));
+    await queueAndFlushChanges(app, buildScan(order));
 
     await app.clock.advanceTime(FIVE_MINUTES_MS);
 
@@ -199,7 +204,7 @@ describe('after five attempts', () => {
   it('retries with the same ids in the original order', async () => {
     const app = await startApp();
     app.server.answerChanges(() => ({status: 'deferred'}));
-    await queueAndFlush(app, buildAddressEdit(order, 'A'), buildScan(order));
+    await queueAndFlushChanges(app, buildAddressEdit(order, 'A'), buildScan(order));
     await app.clock.advanceTime(FIVE_MINUTES_MS);
     const failedIds = selectFailedChanges(app.store.getState()).map(({id}) => id);
     const sentCount = listSentChanges(app).length;
@@ -229,7 +234,7 @@ describe('an audit with a rejected count', () => {
   it('does not send the apply that was queued behind it', async () => {
     const app = await startAuditApp();
 
-    await queueAndFlush(app, count, {type: 'audit.apply', audit_id: audit.id});
+    await queueAndFlushChanges(app, count, {type: 'audit.apply', audit_id: audit.id});
 
     expect(listFailedTypes(app)).toEqual(['audit.count', 'audit.apply']);
     expect(app.server.listRequests('POST /audits/:id/apply')).toEqual([]);
@@ -237,9 +242,9 @@ describe('an audit with a rejected count', () => {
 
   it('refuses to queue an apply', async () => {
     const app = await startAuditApp();
-    await queueAndFlush(app, count);
+    await queueAndFlushChanges(app, count);
 
-    const queueing = queueAndFlush(app, {type: 'audit.apply', audit_id: audit.id});
+    const queueing = queueAndFlushChanges(app, {type: 'audit.apply', audit_id: audit.id});
 
     await expect(queueing).rejects.toMatchObject({code: 'dependency_failed'});
   });

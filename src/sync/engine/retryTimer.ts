@@ -16,14 +16,14 @@ export function createRetryTimer(clock: Clock, maxDelayMs: number, retry: () => 
   let failureCount = 0;
   let cancelTimer: CancelTimer | undefined;
 
-  function cancel(): void {
+  function cancelRetry(): void {
     cancelTimer?.();
     cancelTimer = undefined;
   }
 
   return {
     schedule() {
-      cancel();
+      cancelRetry();
       failureCount += 1;
       const delayMs = Math.min(BASE_DELAY_MS * 2 ** failureCount, maxDelayMs);
       cancelTimer = clock.startTimer(
@@ -35,9 +35,9 @@ export function createRetryTimer(clock: Clock, maxDelayMs: number, retry: () => 
       );
     },
     isScheduled: () => cancelTimer !== undefined,
-    cancel,
+    cancel: cancelRetry,
     reset() {
-      cancel();
+      cancelRetry();
       failureCount = 0;
     },
   };

@@ -15,7 +15,7 @@ import {createSyncLoop, type SyncLoop} from './syncLoop';
 
 /** Events can be lost while the socket stays connected. */
 const POLL_INTERVAL_MS = 30_000;
-/** Leaves the JavaScript thread to the first screen. */
+/** Keeps the JavaScript thread free while the first screen renders. */
 const INDEX_BUILD_DELAY_MS = 500;
 
 export interface SyncEngine extends Pick<SyncLoop, 'requestSync' | 'syncNow'> {
@@ -68,15 +68,15 @@ export function startSyncEngine(
     onSynced: createPhotoUploader(context),
   });
 
-  function poll(): void {
-    cancelPoll = clock.startTimer(poll, POLL_INTERVAL_MS);
+  function pollServer(): void {
+    cancelPoll = clock.startTimer(pollServer, POLL_INTERVAL_MS);
     if (appState.isForeground()) {
       loop.requestSync();
     }
   }
 
-  /** A socket rarely survives a suspended app or another network, and reports that late. */
-  function resume(): void {
+  /** Suspension or a network change usually breaks the socket, and its close event is late. */
+  function resumeSync(): void {
     if (appState.isForeground()) {
       connection.reconnect();
       loop.resetBackoff();
@@ -84,11 +84,11 @@ export function startSyncEngine(
     }
   }
 
-  let cancelPoll = clock.startTimer(poll, POLL_INTERVAL_MS);
+  let cancelPoll = clock.startTimer(pollServer, POLL_INTERVAL_MS);
   context.onStop(() => cancelPoll());
   context.onStop(clock.startTimer(() => buildLookupIndexes(getState()), INDEX_BUILD_DELAY_MS));
-  context.onStop(appState.subscribe(resume));
-  context.onStop(network.subscribe(resume));
+  context.onStop(appState.subscribe(resumeSync));
+  context.onStop(network.subscribe(resumeSync));
   context.onStop(connection.close);
   context.onStop(loop.resetBackoff);
   connection.reconnect();

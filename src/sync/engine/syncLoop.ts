@@ -34,7 +34,7 @@ export function createSyncLoop(
   let isRequested = false;
   let isRunQueued = false;
 
-  async function pushAndPull(): Promise<void> {
+  async function pushAndPullChanges(): Promise<void> {
     do {
       await pushChanges(context, connection);
       // The pull also serves every request made during the push.
@@ -47,7 +47,7 @@ export function createSyncLoop(
   function handleFailure(error: ApiError): void {
     dispatch(statusUpdated({syncError: error}));
     retryTimer.schedule();
-    // A socket takes up to 45 s to notice a lost signal, during which attempts would be counted.
+    // A socket takes up to 45 s to detect a lost network, during which attempts would be counted.
     if (isConnectionError(error) && connection.isConnected()) {
       connection.reconnect();
     }
@@ -55,7 +55,7 @@ export function createSyncLoop(
 
   async function runSync(): Promise<ApiError | null> {
     try {
-      await pushAndPull();
+      await pushAndPullChanges();
       retryTimer.reset();
       dispatch(statusUpdated({syncError: null, hasStorageFailure: false}));
       onSynced();

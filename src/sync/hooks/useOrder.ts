@@ -20,16 +20,16 @@ export function useOrder(orderId: string): OrderQuery {
   const [error, setError] = useState<ApiError>();
   const isCached = order !== undefined;
 
-  const load = useCallback(async () => {
+  const fetchOrder = useCallback(async () => {
     setError(undefined);
     await dispatch(loadOrder(orderId)).catch(thrown => setError(toApiError(thrown)));
   }, [dispatch, orderId]);
 
   useEffect(() => {
     if (!isCached) {
-      void load();
+      void fetchOrder();
     }
-  }, [isCached, load]);
+  }, [isCached, fetchOrder]);
 
-  return {order, error: isCached ? undefined : error, retry: load};
+  return {order, error: isCached ? undefined : error, retry: fetchOrder};
 }

@@ -14,7 +14,12 @@ import {
   selectProducts,
   selectShelfQty,
 } from '..';
-import {buildOrderCreate, buildScan, buildTransition, queueAndFlush} from '../testing/changeInputs';
+import {
+  buildOrderCreate,
+  buildScan,
+  buildTransition,
+  queueAndFlushChanges,
+} from '../testing/changeInputs';
 
 const product = buildProduct({stock: 10, barcode: '036000291452', sku: 'COF-1'});
 const order = buildOrder({lines: [buildOrderLine(product, {qty: 3})]});
@@ -32,7 +37,7 @@ describe('overlay', () => {
       shownStocks.add(selectProductById(app.store.getState(), product.id)?.stock),
     );
 
-    await queueAndFlush(app, buildTransition(order, 'confirmed'));
+    await queueAndFlushChanges(app, buildTransition(order, 'confirmed'));
 
     expect([...shownStocks]).toEqual([7]);
     expect(selectIsPending(app.store.getState(), product.id)).toBe(false);
@@ -41,7 +46,7 @@ describe('overlay', () => {
   it('does not merge the event of a change whose result has not arrived', async () => {
     const app = await createTestStore({products: [product], orders: [order]});
     app.server.respond('POST /orders/:id/transition', () => new Promise(() => undefined));
-    await queueAndFlush(app, buildTransition(order, 'confirmed'));
+    await queueAndFlushChanges(app, buildTransition(order, 'confirmed'));
 
     app.server.publishRecords(confirmedRecords);
     await flushPromises();
@@ -53,7 +58,7 @@ describe('overlay', () => {
     const app = await createTestStore({products: [product], orders: [order]});
     app.server.answerChanges(() => ({status: 'rejected', code: 'insufficient_stock'}));
 
-    await queueAndFlush(app, buildTransition(order, 'confirmed'));
+    await queueAndFlushChanges(app, buildTransition(order, 'confirmed'));
 
     expect(selectProductById(app.store.getState(), product.id)?.stock).toBe(10);
   });
@@ -63,7 +68,7 @@ describe('overlay', () => {
     const creation = buildOrderCreate(product);
     const {order_id: id} = creation;
 
-    await queueAndFlush(
+    await queueAndFlushChanges(
       app,
       creation,
       buildTransition({id}, 'confirmed'),
@@ -79,7 +84,7 @@ describe('overlay', () => {
     const otherProduct = buildProduct();
     const app = await createTestStore({products: [product, otherProduct], orders: [order]});
 
-    await queueAndFlush(app, buildTransition(order, 'confirmed'));
+    await queueAndFlushChanges(app, buildTransition(order, 'confirmed'));
 
     const pendingStates = [order, product, otherProduct].map(({id}) =>
       selectIsPending(app.store.getState(), id),
@@ -100,7 +105,7 @@ describe('identity', () => {
     const otherLine = selectOtherLine();
     const products = selectProducts(app.store.getState());
 
-    await queueAndFlush(app, buildScan(packingOrder));
+    await queueAndFlushChanges(app, buildScan(packingOrder));
 
     expect(selectOtherLine()).toBe(otherLine);
     expect(selectProducts(app.store.getState())).toBe(products);
@@ -137,7 +142,11 @@ describe('product lookup', () => {
   it('follows a barcode that was replaced offline', async () => {
     const app = await createTestStore({products: [product], isOnline: false});
 
-    await queueAndFlush(app, {type: 'product.update', product_id: product.id, barcode: 'NEW'});
+    await queueAndFlushChanges(app, {
+      type: 'product.update',
+      product_id: product.id,
+      barcode: 'NEW',
+    });
 
     expect(selectProductByCode(app.store.getState(), 'NEW')?.id).toBe(product.id);
     expect(selectProductByCode(app.store.getState(), '036000291452')).toBeUndefined();
@@ -146,7 +155,7 @@ describe('product lookup', () => {
   it('counts confirmed but unscanned units as on the shelf', async () => {
     const app = await createTestStore({products: [product], orders: [order]});
 
-    await queueAndFlush(app, buildTransition(order, 'confirmed'), buildScan(order));
+    await queueAndFlushChanges(app, buildTransition(order, 'confirmed'), buildScan(order));
 
     expect(selectShelfQty(app.store.getState(), product.id)).toBe(9);
   });

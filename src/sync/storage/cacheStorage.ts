@@ -55,7 +55,7 @@ export function createCacheStorage(storage: KeyValueStorage, prefix: string): Ca
     return {records, checkpoint};
   }
 
-  async function load(allKeys: string[]): Promise<StoredCache> {
+  async function loadCache(allKeys: string[]): Promise<StoredCache> {
     const keys = filterKeys(allKeys, CACHE_ROOT);
     const foreignKeys = keys.filter(key => !key.startsWith(prefix));
     await removeCacheKeys(storage, foreignKeys);
@@ -72,7 +72,7 @@ export function createCacheStorage(storage: KeyValueStorage, prefix: string): Ca
     }
   }
 
-  async function save(records: RecordsState, checkpoint?: Checkpoint): Promise<void> {
+  async function saveCache(records: RecordsState, checkpoint?: Checkpoint): Promise<void> {
     const entries: [string, unknown][] = [];
     const removedKeys: string[] = [];
     for (const name of TABLE_NAMES) {
@@ -101,8 +101,8 @@ export function createCacheStorage(storage: KeyValueStorage, prefix: string): Ca
   }
 
   return {
-    load,
-    save: (records, checkpoint) => runExclusively(() => save(records, checkpoint)),
+    load: loadCache,
+    save: (records, checkpoint) => runExclusively(() => saveCache(records, checkpoint)),
     deleteCheckpoint: () => runExclusively(() => storage.removeMany([`${prefix}checkpoint`])),
   };
 }

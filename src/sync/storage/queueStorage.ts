@@ -25,21 +25,21 @@ function parseChange(value: string): PendingChange | undefined {
 export function createQueueStorage(storage: KeyValueStorage, prefixes: KeyPrefixes): QueueStorage {
   const getKey = (id: string) => prefixes.change + id;
 
-  function update(changes: PendingChange[]): Promise<void> {
+  function writeChanges(changes: PendingChange[]): Promise<void> {
     return writeEntries(
       storage,
       changes.map(change => [getKey(change.id), {format_version: QUEUE_FORMAT_VERSION, change}]),
     );
   }
 
-  async function add(changes: PendingChange[]): Promise<void> {
+  async function addChanges(changes: PendingChange[]): Promise<void> {
     if (changes.length <= MAX_STORAGE_BATCH_SIZE) {
-      return update(changes);
+      return writeChanges(changes);
     }
     const ids = changes.map(change => change.id);
     const rollbackKey = prefixes.rollback + ids[0];
     await writeEntries(storage, [[rollbackKey, ids]]);
-    await update(changes);
+    await writeChanges(changes);
     await storage.removeMany([rollbackKey]);
   }
 
@@ -63,8 +63,8 @@ export function createQueueStorage(storage: KeyValueStorage, prefixes: KeyPrefix
       const changes = values.map(parseChange).filter(change => change !== undefined);
       return {changes, unreadableCount: values.length - changes.length};
     },
-    add,
-    update,
+    add: addChanges,
+    update: writeChanges,
     remove: async ids => (ids.length > 0 ? storage.removeMany(ids.map(getKey)) : undefined),
   };
 }

@@ -14,7 +14,7 @@ import {
   selectSyncStatus,
   syncNow,
 } from '..';
-import {buildReceipt, buildScan, queueAndFlush, setConnected} from '../testing/changeInputs';
+import {buildReceipt, buildScan, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
 
 const product = buildProduct({stock: 10});
 
@@ -73,7 +73,10 @@ describe('queueing', () => {
       }
     });
 
-    const queueing = queueAndFlush(app, ...Array.from({length: 501}, () => buildReceipt(product)));
+    const queueing = queueAndFlushChanges(
+      app,
+      ...Array.from({length: 501}, () => buildReceipt(product)),
+    );
 
     await expect(queueing).rejects.toMatchObject({code: 'storage_failed'});
     expect(getStock(await restartOffline(app))).toBe(10);
@@ -83,10 +86,10 @@ describe('queueing', () => {
 describe('full storage', () => {
   it('refuses a new change and keeps the earlier one', async () => {
     const app = await createTestStore({products: [product], isOnline: false});
-    await queueAndFlush(app, buildReceipt(product, 1));
+    await queueAndFlushChanges(app, buildReceipt(product, 1));
     app.platform.storage.setFailure('full');
 
-    const queueing = queueAndFlush(app, buildReceipt(product, 5));
+    const queueing = queueAndFlushChanges(app, buildReceipt(product, 5));
 
     await expect(queueing).rejects.toMatchObject({code: 'storage_failed'});
     expect(getStock(app)).toBe(11);
@@ -111,7 +114,7 @@ describe('full storage', () => {
       records: {products: [{...product, stock: 15}]},
     }));
     jest.spyOn(app.platform.storage, 'removeMany').mockRejectedValue(new Error('Disk error'));
-    await queueAndFlush(app, buildReceipt(product, 5));
+    await queueAndFlushChanges(app, buildReceipt(product, 5));
 
     const restartedApp = await restartOffline(app);
 
@@ -126,7 +129,7 @@ describe('loading', () => {
       orders: [buildOrder()],
       isOnline: false,
     });
-    await queueAndFlush(app, buildReceipt(product, 5));
+    await queueAndFlushChanges(app, buildReceipt(product, 5));
     return app;
   }
 

@@ -17,7 +17,7 @@ export function createListSelector<State, Row extends Identified>(
 ): (state: State) => Row[] {
   const compareRows: Compare<Row> = (left, right) =>
     compare(left, right) || compareText(left.id, right.id);
-  const keepListed = (row?: Row) => (row && filter(row) ? row : undefined);
+  const getMatchingRow = (row?: Row) => (row && filter(row) ? row : undefined);
   let previousTable = new RecordTable<Row>();
   let list: Row[] = [];
 
@@ -26,7 +26,11 @@ export function createListSelector<State, Row extends Identified>(
     if (table !== previousTable) {
       const differences = table
         .listDifferences(previousTable)
-        .map(({id, before, after}) => ({id, before: keepListed(before), after: keepListed(after)}))
+        .map(({id, before, after}) => ({
+          id,
+          before: getMatchingRow(before),
+          after: getMatchingRow(after),
+        }))
         .filter(({before, after}) => before || after);
       list = updateSortedList(list, differences, compareRows);
       previousTable = table;

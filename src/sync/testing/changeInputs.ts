@@ -42,7 +42,10 @@ export function buildReceipt(product: Product, delta = 1): ChangePayload<'stock.
 }
 
 /** Queues the changes and lets the engine run until it waits for a timer. */
-export async function queueAndFlush({store}: TestStore, ...inputs: ChangeInput[]): Promise<void> {
+export async function queueAndFlushChanges(
+  {store}: TestStore,
+  ...inputs: ChangeInput[]
+): Promise<void> {
   await store.dispatch(queueChanges(inputs));
   await flushPromises();
 }

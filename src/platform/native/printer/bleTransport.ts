@@ -10,7 +10,7 @@ import {waitForAdapterState} from './bleAdapterState';
 import {findPrintCharacteristic} from './bleCharacteristics';
 import {
   awaitNativeCall,
-  awaitSettled,
+  awaitOptionalCall,
   CONNECT_TIMEOUT_MS,
   DISCOVERY_TIMEOUT_MS,
   QUERY_TIMEOUT_MS,
@@ -75,7 +75,7 @@ async function closeLink(peripheralId: string): Promise<void> {
     });
     BleManager.disconnect(peripheralId).catch(reject);
   });
-  await awaitSettled(disconnection);
+  await awaitOptionalCall(disconnection);
   subscription?.remove();
 }
 
@@ -91,17 +91,17 @@ export function createBleTransport(): PrinterTransport {
     return waitForAdapterState();
   }
 
-  async function disconnect(peripheralId: string): Promise<void> {
+  async function disconnectPeripheral(peripheralId: string): Promise<void> {
     characteristicsByPeripheralId.delete(peripheralId);
     await closeLink(peripheralId);
   }
 
-  async function connect(peripheralId: string): Promise<void> {
+  async function connectPeripheral(peripheralId: string): Promise<void> {
     try {
       characteristicsByPeripheralId.set(peripheralId, await openPrintCharacteristic(peripheralId));
     } catch (error) {
       // CoreBluetooth keeps a connection request pending until it is cancelled.
-      await disconnect(peripheralId);
+      await disconnectPeripheral(peripheralId);
       throw error;
     }
   }
@@ -109,8 +109,8 @@ export function createBleTransport(): PrinterTransport {
   /** BLE printers need no bond, so pairing only verifies that the peripheral is a printer. */
   async function pairDevice(peripheralId: string): Promise<void> {
     if (!characteristicsByPeripheralId.has(peripheralId)) {
-      await connect(peripheralId);
-      await disconnect(peripheralId);
+      await connectPeripheral(peripheralId);
+      await disconnectPeripheral(peripheralId);
     }
   }
 
@@ -142,10 +142,10 @@ export function createBleTransport(): PrinterTransport {
     openBluetoothSettings: () => Linking.openSettings(),
     listPairedDevices: async () => [],
     discoverDevices,
-    cancelDiscovery: () => awaitSettled(BleManager.stopScan()),
+    cancelDiscovery: () => awaitOptionalCall(BleManager.stopScan()),
     pairDevice,
-    connect,
+    connect: connectPeripheral,
     writeChunk,
-    disconnect,
+    disconnect: disconnectPeripheral,
   };
 }

@@ -11,7 +11,7 @@ import {
 } from '../../printer';
 import {
   awaitNativeCall,
-  awaitSettled,
+  awaitOptionalCall,
   CONNECT_TIMEOUT_MS,
   DISCOVERY_TIMEOUT_MS,
   PROMPT_TIMEOUT_MS,
@@ -22,7 +22,7 @@ import {
 // The native module ignores the typed `secureSocket` option and reads this key instead.
 const INSECURE_SOCKET_OPTIONS: StandardOptions & {SECURE_SOCKET: boolean} = {SECURE_SOCKET: false};
 
-function toPrinterDevices(devices: BluetoothDevice[]): PrinterDevice[] {
+function convertToPrinterDevices(devices: BluetoothDevice[]): PrinterDevice[] {
   const devicesByAddress = new Map(devices.map(device => [device.address, device]));
   return [...devicesByAddress.values()]
     .filter(device => device.type !== 'LOW_ENERGY')
@@ -42,7 +42,7 @@ async function getAdapterState(): Promise<BluetoothAdapterState> {
 }
 
 async function listPairedDevices(): Promise<PrinterDevice[]> {
-  return toPrinterDevices(
+  return convertToPrinterDevices(
     await awaitNativeCall(
       BluetoothClassic.getBondedDevices(),
       QUERY_TIMEOUT_MS,
@@ -73,7 +73,7 @@ async function openSocket(address: string, options?: StandardOptions): Promise<v
     await awaitNativeCall(attempt, CONNECT_TIMEOUT_MS, 'connection_failed');
   } catch (error) {
     // An attempt cannot be aborted. If it succeeds after the timeout, it must not hold the printer.
-    attempt.then(() => disconnect(address)).catch(() => undefined);
+    attempt.then(() => closeSocket(address)).catch(() => undefined);
     throw error;
   }
 }
@@ -88,8 +88,8 @@ async function writeChunk(address: string, chunk: Uint8Array): Promise<void> {
   );
 }
 
-function disconnect(address: string): Promise<void> {
-  return awaitSettled(BluetoothClassic.disconnectFromDevice(address));
+function closeSocket(address: string): Promise<void> {
+  return awaitOptionalCall(BluetoothClassic.disconnectFromDevice(address));
 }
 
 /** Bluetooth Classic (serial port profile). Android only. */
@@ -98,7 +98,7 @@ export function createClassicTransport(): PrinterTransport {
 
   async function cancelDiscovery(): Promise<void> {
     resolveDiscovery?.([]);
-    await awaitSettled(BluetoothClassic.cancelDiscovery());
+    await awaitOptionalCall(BluetoothClassic.cancelDiscovery());
   }
 
   async function discoverDevices(onDevice: (device: PrinterDevice) => void): Promise<void> {
@@ -115,7 +115,7 @@ export function createClassicTransport(): PrinterTransport {
     });
     try {
       const devices = await awaitNativeCall(discovery, DISCOVERY_TIMEOUT_MS, 'discovery_failed');
-      toPrinterDevices(devices).forEach(device => onDevice(device));
+      convertToPrinterDevices(devices).forEach(device => onDevice(device));
     } finally {
       subscription?.remove();
     }
@@ -126,7 +126,7 @@ export function createClassicTransport(): PrinterTransport {
     getAdapterState,
     // The library rejects when the user declines.
     requestAdapterEnabled: () =>
-      awaitSettled(BluetoothClassic.requestBluetoothEnabled(), PROMPT_TIMEOUT_MS),
+      awaitOptionalCall(BluetoothClassic.requestBluetoothEnabled(), PROMPT_TIMEOUT_MS),
     openBluetoothSettings: async () => BluetoothClassic.openBluetoothSettings(),
     listPairedDevices,
     discoverDevices,
@@ -141,6 +141,6 @@ export function createClassicTransport(): PrinterTransport {
       await openSocket(address).catch(() => openSocket(address, INSECURE_SOCKET_OPTIONS));
     },
     writeChunk,
-    disconnect,
+    disconnect: closeSocket,
   };
 }

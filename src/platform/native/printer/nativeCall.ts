@@ -29,7 +29,7 @@ export async function awaitNativeCall<Result>(
 }
 
 /** Awaits a call whose failure needs no handling, such as cleanup with the adapter already off. */
-export async function awaitSettled(
+export async function awaitOptionalCall(
   call: Promise<unknown>,
   timeoutMs = QUERY_TIMEOUT_MS,
 ): Promise<void> {

@@ -35,7 +35,7 @@ export function OpenAuditSection(): ReactElement | null {
 function OpenAuditCard({audit}: {audit: Audit}): ReactElement {
   const navigation = useNavigation();
   const startedDate = useAuditDate(audit);
-  const starter = useAppSelector(state => selectMemberById(state, audit.started_by));
+  const startedByMember = useAppSelector(state => selectMemberById(state, audit.started_by));
   const isPending = useAppSelector(state => selectIsPending(state, audit.id));
   return (
     <Card>
@@ -47,7 +47,7 @@ function OpenAuditCard({audit}: {audit: Audit}): ReactElement {
             {isPending && <PendingTag />}
           </Row>
           <Text variant="caption" color="muted">
-            {joinDetails(starter && `Started by ${starter.name}`, startedDate)}
+            {joinDetails(startedByMember && `Started by ${startedByMember.name}`, startedDate)}
           </Text>
         </Stack>
       </Row>

@@ -31,7 +31,7 @@ export function ColumnsStep({
   const [fields, setFields] = useState(request.options.fields);
   const hasEdits = fields !== request.options.fields;
   const problemReason = preview.problem && 'See the message at the top';
-  // A store's export has dozens of columns that Packrun knowingly leaves out.
+  // A store's export has dozens of columns that the importer ignores by design.
   const unusedHeaders =
     preview.source === 'sheet' ? listUnusedHeaders(preview.columns, fields ?? preview.fields) : [];
   useBackHandler(true, onBack);

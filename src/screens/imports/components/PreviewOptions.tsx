@@ -16,7 +16,7 @@ const SWITCH_TEXTS = {
   },
 };
 
-/** Shows only the options that make a difference to this file. */
+/** Shows only the options that affect the import of this file. */
 export function PreviewOptions({
   draft: {request, preview},
   onChangeOptions,

@@ -4,7 +4,7 @@ import {MAX_PASSWORD_LENGTH} from '../../../domain';
 import {useGetAccountQuery} from '../../../features/account/accountApi';
 import {deleteAccount} from '../../../features/account/departure';
 import {useAppDispatch} from '../../../store';
-import {DepartureSheet} from './DepartureSheet';
+import {EndMembershipSheet} from './EndMembershipSheet';
 
 export function DeleteAccountSheet({onClose}: SheetControlProps): ReactElement {
   const dispatch = useAppDispatch();
@@ -12,7 +12,7 @@ export function DeleteAccountSheet({onClose}: SheetControlProps): ReactElement {
   const hasPassword = useGetAccountQuery().data?.user.has_password ?? true;
   const [password, setPassword] = useState('');
   return (
-    <DepartureSheet
+    <EndMembershipSheet
       title="Delete your account?"
       message="Your name, e-mail and password are deleted at once, and this can't be undone. Orders you worked on stay with the business."
       confirmLabel="Delete account"
@@ -32,6 +32,6 @@ export function DeleteAccountSheet({onClose}: SheetControlProps): ReactElement {
           onChangeText={setPassword}
         />
       )}
-    </DepartureSheet>
+    </EndMembershipSheet>
   );
 }

@@ -2,12 +2,12 @@ import type {ReactElement} from 'react';
 import type {SheetControlProps} from '../../../components';
 import {leaveBusiness} from '../../../features/account/departure';
 import {useAppDispatch} from '../../../store';
-import {DepartureSheet} from './DepartureSheet';
+import {EndMembershipSheet} from './EndMembershipSheet';
 
 export function LeaveBusinessSheet({onClose}: SheetControlProps): ReactElement {
   const dispatch = useAppDispatch();
   return (
-    <DepartureSheet
+    <EndMembershipSheet
       title="Leave this business?"
       message="You keep your account, and can create or join another business. To come back you need a new invite."
       confirmLabel="Leave business"

@@ -40,7 +40,7 @@ export function FailedChangesCard({group}: {group: FailureGroup}): ReactElement 
   const isDriver = useAppSelector(selectCurrentRole) === 'driver';
   const title = useAppSelector(state => describeChange(state, first));
 
-  const applyAgain = async () => {
+  const reapplyChanges = async () => {
     const refusal = await dispatch(applyChangesAgain(changeIds));
     if (refusal) {
       showError(refusal);
@@ -53,7 +53,7 @@ export function FailedChangesCard({group}: {group: FailureGroup}): ReactElement 
   if (canRetry(first)) {
     action = {label: 'Retry', onPress: () => dispatch(retryChanges(changeIds)).catch(showError)};
   } else if (canApplyAgain(first)) {
-    action = {label: 'Apply again', onPress: () => applyAgain().catch(showError)};
+    action = {label: 'Apply again', onPress: () => reapplyChanges().catch(showError)};
   }
 
   return (

@@ -31,7 +31,7 @@ export function FailureCard({
   const showError = useErrorToast();
   const [isConfirming, setIsConfirming] = useState(false);
 
-  const discard = async () => {
+  const handleDiscard = async () => {
     setIsConfirming(false);
     await onDiscard?.().catch(showError);
   };
@@ -50,7 +50,7 @@ export function FailureCard({
       {children}
       <Row>
         {!action && (
-          <Button label="Dismiss" variant="secondary" size="small" fill onPress={discard} />
+          <Button label="Dismiss" variant="secondary" size="small" fill onPress={handleDiscard} />
         )}
         {action && onDiscard && (
           <Button
@@ -71,7 +71,7 @@ export function FailureCard({
         confirmLabel="Discard for good"
         cancelLabel="Keep it"
         isDestructive
-        onConfirm={discard}
+        onConfirm={handleDiscard}
       />
     </Card>
   );

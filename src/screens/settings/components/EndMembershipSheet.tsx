@@ -7,7 +7,7 @@ import {RequestSheet, type RequestSheetProps} from './RequestSheet';
 import {UnsentWorkWarning} from './UnsentWorkWarning';
 
 /** Confirms an action that ends the user's own membership. */
-export function DepartureSheet({
+export function EndMembershipSheet({
   disabledReason,
   children,
   ...sheetProps
