@@ -21,6 +21,7 @@ export * from './feedback/ToastProvider';
 export * from './feedback/useAnnouncement';
 export * from './forms/createAmountSchema';
 export * from './forms/createIntegerSchema';
+export * from './forms/createRequiredSchema';
 export * from './forms/createValidator';
 export * from './forms/FormFields';
 export * from './forms/FormScrollView';

@@ -18,7 +18,7 @@ export function createEmitter<Value>(): Emitter<Value> {
   };
 }
 
-export interface Observable<Value> {
+interface Observable<Value> {
   getValue(): Value;
   /** Notifies listeners only when `value` differs from the current one. */
   setValue(value: Value): void;

@@ -3,7 +3,7 @@ import {normalizeBarcode} from '../domain';
 /** The camera sends no event when a code leaves the view, so a period without reads implies it. */
 export const OUT_OF_VIEW_TIMEOUT_MS = 1000;
 
-export interface ReadDeduplicator {
+interface ReadDeduplicator {
   /** Returns true when `code` has just entered the view. */
   registerRead(code: string): boolean;
   reset(): void;

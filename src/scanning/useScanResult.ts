@@ -3,7 +3,7 @@ import {AccessibilityInfo} from 'react-native';
 import type {ScanResult} from './scan';
 import {useFeedback} from './useFeedback';
 
-export interface ScanResultState {
+interface ScanResultState {
   result: ScanResult | null;
   /** Sets `result`, plays its tone and haptic, and announces it to screen readers. */
   showResult: (result: ScanResult) => void;

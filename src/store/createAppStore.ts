@@ -14,7 +14,7 @@ import {storageWriteFailed} from '../sync/state/statusSlice';
 import {PERSISTED_KEYS, rootReducer} from './rootReducer';
 import type {AppStore, RootState, StoreServices} from './types';
 
-export interface AppStoreOptions {
+interface AppStoreOptions {
   transport?: Transport;
   clock?: Clock;
 }

@@ -1,6 +1,7 @@
 import {combineReducers, type Reducer} from '@reduxjs/toolkit';
 
-import {installationSlice, pendingLinkSlice} from '../features/account/accountSlices';
+import {installationSlice} from '../features/account/installationSlice';
+import {pendingLinkSlice} from '../features/account/pendingLinkSlice';
 import {catalogueSettingsSlice} from '../features/catalogue/catalogueSettingsSlice';
 import {stockReceiptSlice} from '../features/catalogue/stockReceiptSlice';
 import {stopSequenceSlice} from '../features/delivery/stopSequenceSlice';

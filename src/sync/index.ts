@@ -1,9 +1,10 @@
 // Nothing exported here imports react-native, so it also runs in Node. Hooks are in ./hooks.
 export * from './actions/assignOrders';
 export * from './actions/failedChanges';
+export * from './actions/loadOrder';
 export * from './actions/photos';
 export * from './actions/queueChanges';
-export * from './actions/refresh';
+export * from './actions/syncNow';
 export {getSubjectId, type PendingChange, type QueuedPayload} from './changes/pendingChange';
 export type {ChangeInput} from './changes/queueDraft';
 export {restartSync} from './lifecycle';

@@ -13,7 +13,7 @@ import {
   type StatusEvent,
 } from '../domain';
 
-export const TEST_BUSINESS_ID = '00000000-0000-4000-8000-0000000000b1';
+const TEST_BUSINESS_ID = '00000000-0000-4000-8000-0000000000b1';
 /** The member whom createTestStore signs in. */
 export const TEST_MEMBER_ID = '00000000-0000-4000-8000-0000000000a1';
 

@@ -2,4 +2,4 @@ export type {Tone} from './colors';
 export * from './createStyles';
 export * from './metrics';
 export * from './ThemeProvider';
-export {getForegroundColor, type ForegroundColor, type Theme} from './themes';
+export {getForegroundColor, type ForegroundColor} from './themes';

@@ -1,6 +1,6 @@
 import type {AppThunk} from '../../store';
 import {signIn, type Tokens} from '../session';
-import {linkClosed} from './accountSlices';
+import {linkClosed} from './pendingLinkSlice';
 
 /** Opens the business that a request creates or joins. */
 export function enterBusiness(tokensRequest: Promise<Tokens>): AppThunk<Promise<void>> {

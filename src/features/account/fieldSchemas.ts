@@ -1,11 +1,8 @@
 import Joi from 'joi';
+import {createRequiredSchema} from '../../components';
 import {MAIL_CODE_LENGTH, MIN_PASSWORD_LENGTH} from '../../domain';
 
 // The inputs enforce maximum lengths with `maxLength`.
-
-export function createRequiredSchema(message: string): Joi.StringSchema {
-  return Joi.string().trim().messages({'*': message});
-}
 
 export const emailSchema = createRequiredSchema(
   'Enter an e-mail address like you@example.com',

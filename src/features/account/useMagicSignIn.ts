@@ -1,7 +1,8 @@
 import {useVerifyMagicLinkMutation, type MailCredential} from '../../services/generatedApi';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {signIn} from '../session';
-import {linkClosed, selectDeviceId} from './accountSlices';
+import {selectDeviceId} from './installationSlice';
+import {linkClosed} from './pendingLinkSlice';
 
 export function useMagicSignIn(): (credential: MailCredential) => Promise<void> {
   const dispatch = useAppDispatch();

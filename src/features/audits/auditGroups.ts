@@ -1,7 +1,7 @@
 import type {AuditCount, Product} from '../../domain';
 import {indexCountsByProduct} from './auditSelectors';
 
-export interface CountGroups {
+interface CountGroups {
   /** Largest variance first. */
   differences: AuditCount[];
   matches: AuditCount[];

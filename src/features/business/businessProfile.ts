@@ -10,7 +10,7 @@ const PROFILE_FIELDS = [
   'receipt_footer',
 ] as const;
 
-export type ProfileValues = Record<(typeof PROFILE_FIELDS)[number], string>;
+type ProfileValues = Record<(typeof PROFILE_FIELDS)[number], string>;
 
 export function getProfileValues(business: Business | undefined): ProfileValues {
   return Object.fromEntries(

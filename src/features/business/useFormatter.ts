@@ -9,7 +9,7 @@ const MS_PER_MINUTE = 60_000;
 /** Applies only until the first sync has delivered the business. */
 const DEFAULT_SETTINGS = {currency: 'USD', utc_offsets: []};
 
-export interface Formatter {
+interface Formatter {
   currency: string;
   utcOffsets: UtcOffset[];
   /** YYYY-MM-DD in the business's time zone. */

@@ -5,7 +5,7 @@ import {buildAdjustment} from './stockAdjustment';
 
 type FormFields = Omit<ProductFields, 'is_archived'>;
 
-export interface ProductSubmission {
+interface ProductSubmission {
   productId: string;
   currency: string;
   /** What the form showed when it opened. */

@@ -1,5 +1,5 @@
 import Joi from 'joi';
-import {createAmountSchema, createIntegerSchema} from '../../components';
+import {createAmountSchema, createIntegerSchema, createRequiredSchema} from '../../components';
 import {
   MAX_CODE_LENGTH,
   MAX_STOCK_QTY,
@@ -13,7 +13,6 @@ import {
   selectProductsByBarcodeKey,
   selectProductsBySkuKey,
 } from '../../sync/selectors/productLookup';
-import {createRequiredSchema} from '../account/fieldSchemas';
 
 interface SchemaOptions {
   productId: string;

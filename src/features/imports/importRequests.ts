@@ -2,9 +2,9 @@ import type {OrderChannel} from '../../domain';
 import type {PickedFile} from '../../platform';
 import type {ImportJob, ImportPreview, ImportReport} from '../../services/generatedApi';
 import type {AppThunk} from '../../store';
+import type {FieldMapping} from './columnMapping';
 
 export type ImportKind = 'products' | 'orders';
-export type FieldMapping = ImportPreview['fields'][number];
 
 export interface ImportOptions {
   /** Set once the user has changed a column. */
@@ -65,27 +65,4 @@ export function startImport(request: ImportRequest): AppThunk<Promise<ImportJob>
 
 export function countImportedItems({created, updated, waiting}: ImportReport['counts']): number {
   return created + updated + waiting;
-}
-
-/** Returns the headers of the columns that have values and belong to no field. */
-export function listUnusedHeaders(
-  columns: ImportPreview['columns'],
-  fields: FieldMapping[],
-): string[] {
-  return columns
-    .filter(({header, sample}) => sample && !fields.some(mapping => mapping.header === header))
-    .map(({header}) => header);
-}
-
-/** Gives `header` to one field, and takes it from any other. */
-export function assignColumn(
-  fields: FieldMapping[],
-  {field, header}: FieldMapping,
-): FieldMapping[] {
-  return fields.map(mapping => {
-    if (mapping.field === field) {
-      return {field, header};
-    }
-    return mapping.header === header ? {...mapping, header: null} : mapping;
-  });
 }

@@ -4,7 +4,7 @@ import type {RootState} from '../../store';
 import {selectBusiness, selectProductById} from '../../sync';
 
 export type EditableFields = Partial<OrderFields & ProductFields>;
-export type FieldName = keyof EditableFields;
+type FieldName = keyof EditableFields;
 
 const FIELD_LABELS: Record<FieldName, string> = {
   customer_name: 'Customer',

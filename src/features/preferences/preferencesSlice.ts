@@ -2,7 +2,7 @@ import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
 
 export type ThemeMode = 'system' | 'light' | 'dark';
 
-export interface PreferencesState {
+interface PreferencesState {
   themeMode: ThemeMode;
   areSoundsEnabled: boolean;
 }

@@ -1,7 +1,7 @@
 import {useEffect} from 'react';
 import {useToast} from '../../components';
 import {parseAccountLink} from '../../features/account/accountLink';
-import {linkOpened} from '../../features/account/accountSlices';
+import {linkOpened} from '../../features/account/pendingLinkSlice';
 import {usePlatform} from '../../platform';
 import {useAppDispatch} from '../../store';
 

@@ -1,6 +1,6 @@
 import {useEffect, type ComponentType, type ReactElement} from 'react';
 import type {AccountLink} from '../../features/account/accountLink';
-import {linkClosed} from '../../features/account/accountSlices';
+import {linkClosed} from '../../features/account/pendingLinkSlice';
 import {selectIsSignedIn} from '../../features/account/selectIsSignedIn';
 import {selectServerUrl} from '../../features/session';
 import type {ScreenProps} from '../../navigation/routes';

@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useEffect} from 'react';
 import {useGetAccountQuery} from '../../features/account/accountApi';
-import {selectPendingLink} from '../../features/account/accountSlices';
+import {selectPendingLink} from '../../features/account/pendingLinkSlice';
 import {selectSessionStatus} from '../../features/session';
 import {useAppSelector} from '../../store';
 

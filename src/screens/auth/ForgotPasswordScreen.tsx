@@ -3,12 +3,12 @@ import Joi from 'joi';
 import type {ReactElement} from 'react';
 import {Button, Card} from '../../components';
 import {emailSchema} from '../../features/account/fieldSchemas';
-import {useRequestForm} from '../../features/account/useRequestForm';
+import {useRequestForm} from '../../features/requests/useRequestForm';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSendPasswordResetMutation} from '../../services/generatedApi';
-import {EmailField} from './components/AccountFields';
+import {EmailField} from '../components/account/AccountFields';
+import {FormErrorBanner} from '../components/forms/FormErrorBanner';
 import {AuthLayout} from './components/AuthLayout';
-import {FormErrorBanner} from './components/FormErrorBanner';
 
 const schema = Joi.object({email: emailSchema});
 

@@ -3,9 +3,9 @@ import {Card} from '../../components';
 import {useMagicSignIn} from '../../features/account/useMagicSignIn';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSendMagicLinkMutation} from '../../services/generatedApi';
+import {CodeForm} from '../components/account/CodeForm';
+import {ResendLink} from '../components/account/ResendLink';
 import {AuthLayout} from './components/AuthLayout';
-import {CodeForm} from './components/CodeForm';
-import {ResendLink} from './components/ResendLink';
 
 export function MagicCodeScreen({navigation, route}: ScreenProps<'MagicCode'>): ReactElement {
   const {email} = route.params;

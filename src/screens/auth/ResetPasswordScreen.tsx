@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSendPasswordResetMutation} from '../../services/generatedApi';
+import {ResendLink} from '../components/account/ResendLink';
 import {AuthLayout} from './components/AuthLayout';
-import {ResendLink} from './components/ResendLink';
 import {ResetPasswordForm} from './components/ResetPasswordForm';
 
 export function ResetPasswordScreen({

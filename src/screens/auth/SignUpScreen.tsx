@@ -3,20 +3,20 @@ import Joi from 'joi';
 import {useRef, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {Button, Card} from '../../components';
-import {selectDeviceId} from '../../features/account/accountSlices';
 import {
   emailSchema,
   newPasswordSchema,
   personNameSchema,
 } from '../../features/account/fieldSchemas';
-import {useRequestForm} from '../../features/account/useRequestForm';
+import {selectDeviceId} from '../../features/account/installationSlice';
+import {useRequestForm} from '../../features/requests/useRequestForm';
 import {signIn} from '../../features/session';
 import type {ScreenProps} from '../../navigation/routes';
 import {useSignUpMutation} from '../../services/generatedApi';
 import {useAppDispatch, useAppSelector} from '../../store';
-import {EmailField, NameField, NewPasswordField} from './components/AccountFields';
+import {EmailField, NameField, NewPasswordField} from '../components/account/AccountFields';
+import {FormErrorBanner} from '../components/forms/FormErrorBanner';
 import {AuthLayout} from './components/AuthLayout';
-import {FormErrorBanner} from './components/FormErrorBanner';
 import {PromptLink} from './components/PromptLink';
 import {ServerAddressRow} from './components/ServerAddressRow';
 

@@ -1,5 +1,5 @@
 import {formatOrderNumber, isTrackingExpired, type Order} from '../../domain';
-import {useOfflineReason} from '../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../features/requests/useOfflineReason';
 import {usePlatform} from '../../platform';
 import {useCreateTrackingLinkMutation} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';

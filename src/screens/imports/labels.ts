@@ -1,7 +1,5 @@
-import type {IconName} from '../../components';
 import type {ImportKind} from '../../features/imports/importRequests';
-import type {ImportField, ImportOutcome, ImportPreview} from '../../services/generatedApi';
-import type {Tone} from '../../theme';
+import type {ImportField, ImportPreview} from '../../services/generatedApi';
 
 export const ITEM_NOUNS: Record<ImportKind, string> = {products: 'product', orders: 'order'};
 
@@ -13,17 +11,6 @@ export const SOURCE_LABELS: Record<ImportPreview['source'], string> = {
   etsy: 'Etsy export',
   packrun: 'Packrun export',
   sheet: 'Spreadsheet',
-};
-
-export const OUTCOME_APPEARANCE: Record<
-  ImportOutcome,
-  {label: string; icon: IconName; tone: Tone}
-> = {
-  created: {label: 'New', icon: 'plus', tone: 'success'},
-  updated: {label: 'Changed', icon: 'pencil-outline', tone: 'info'},
-  waiting: {label: 'To match', icon: 'link-variant', tone: 'warning'},
-  unchanged: {label: 'Same', icon: 'equal', tone: 'neutral'},
-  skipped: {label: 'Skipped', icon: 'minus-circle-outline', tone: 'danger'},
 };
 
 export const FIELD_LABELS: Record<ImportField, string> = {

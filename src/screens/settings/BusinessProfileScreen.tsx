@@ -6,8 +6,8 @@ import {useUpdateBusinessMutation} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectBusiness} from '../../sync';
 import {useRefresh} from '../../sync/hooks';
+import {RequestFormScreen} from '../components/forms/RequestFormScreen';
 import {BusinessProfileFields} from './components/BusinessProfileFields';
-import {RequestFormScreen} from './components/RequestFormScreen';
 
 const schema = Joi.object({name: businessNameSchema});
 

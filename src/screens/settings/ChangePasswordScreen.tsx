@@ -4,8 +4,8 @@ import type {TextInput} from 'react-native';
 import {Banner, Card, Text} from '../../components';
 import {useChangePasswordMutation, useGetAccountQuery} from '../../features/account/accountApi';
 import {currentPasswordSchema, newPasswordSchema} from '../../features/account/fieldSchemas';
-import {NewPasswordField, PasswordField} from '../auth/components/AccountFields';
-import {RequestFormScreen} from './components/RequestFormScreen';
+import {NewPasswordField, PasswordField} from '../components/account/AccountFields';
+import {RequestFormScreen} from '../components/forms/RequestFormScreen';
 
 const firstPasswordSchema = Joi.object({password: newPasswordSchema});
 const changeSchema = firstPasswordSchema.keys({current_password: currentPasswordSchema});

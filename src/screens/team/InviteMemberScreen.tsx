@@ -5,8 +5,8 @@ import type {Role} from '../../domain';
 import {emailSchema} from '../../features/account/fieldSchemas';
 import {useSendInviteMutation} from '../../features/team/inviteApi';
 import {useRefresh} from '../../sync/hooks';
-import {EmailField} from '../auth/components/AccountFields';
-import {RequestFormScreen} from '../settings/components/RequestFormScreen';
+import {EmailField} from '../components/account/AccountFields';
+import {RequestFormScreen} from '../components/forms/RequestFormScreen';
 import {RolePicker} from './components/RolePicker';
 
 const schema = Joi.object({email: emailSchema});

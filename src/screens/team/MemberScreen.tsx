@@ -6,9 +6,9 @@ import {selectIsLastAdmin} from '../../features/team/teamSelectors';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppSelector} from '../../store';
 import {selectCurrentMember, selectMemberById} from '../../sync';
+import {ProfileSummary} from '../components/account/ProfileSummary';
 import {ChangeRoleSheet} from './components/ChangeRoleSheet';
 import {PendingInviteActions} from './components/PendingInviteActions';
-import {ProfileSummary} from './components/ProfileSummary';
 import {RemoveMemberButton} from './components/RemoveMemberButton';
 import {RolePicker} from './components/RolePicker';
 

@@ -8,7 +8,7 @@ import type {PendingChange} from './pendingChange';
 /** A transition to one of these carries no reason, override or tracking number. */
 const STATUSES_WITHOUT_INPUT: OrderStatus[] = ['confirmed', 'packing', 'out_for_delivery'];
 
-export interface ConflictResolution {
+interface ConflictResolution {
   updates: PendingChange[];
   removedIds: string[];
 }

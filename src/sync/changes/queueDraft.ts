@@ -90,12 +90,7 @@ function assertNoUnansweredDependency(state: StateWithSync, payload: QueuedPaylo
 }
 
 /** Drops the ledger and an applied audit's copy of its counts, which could exceed a storage value. */
-function convertToPredictedEffects({
-  order,
-  products,
-  audit,
-  member,
-}: ChangeEffects): PredictedEffects {
+function toPredictedEffects({order, products, audit, member}: ChangeEffects): PredictedEffects {
   const fields = {...audit?.fields};
   delete fields.counts;
   return {order, products, member, audit: audit && {...audit, fields}};
@@ -126,7 +121,7 @@ export function createQueueDraft({owner, clock, getState}: SyncContext): QueueDr
         depends_on_change_id,
         attempts: 0,
         outcome: {status: 'waiting'},
-        effects: convertToPredictedEffects(effects),
+        effects: toPredictedEffects(effects),
         order_fingerprint:
           order && payload.type === 'order.transition' ? getOrderFingerprint(order) : undefined,
         order_number: order?.number,

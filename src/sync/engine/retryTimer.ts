@@ -2,7 +2,7 @@ import type {CancelTimer, Clock} from '../../services/clock';
 
 const BASE_DELAY_MS = 1_000;
 
-export interface RetryTimer {
+interface RetryTimer {
   /** Schedules the callback, each time after a longer delay. */
   schedule(): void;
   isScheduled(): boolean;

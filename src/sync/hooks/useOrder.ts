@@ -3,11 +3,11 @@ import {useCallback, useEffect, useState} from 'react';
 import type {Order} from '../../domain';
 import {toApiError, type ApiError} from '../../services/apiError';
 import {useAppDispatch, useAppSelector} from '../../store';
-import {loadOrder} from '../actions/refresh';
+import {loadOrder} from '../actions/loadOrder';
 import {selectOrderById} from '../selectors/recordSelectors';
 
 /** The order is loading while both `order` and `error` are undefined. */
-export interface OrderQuery {
+interface OrderQuery {
   order: Order | undefined;
   error: ApiError | undefined;
   retry(): Promise<void>;

@@ -3,7 +3,7 @@ import {useEffect, useState} from 'react';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {readPendingPhoto} from '../actions/photos';
 
-export interface PendingPhotoSource {
+interface PendingPhotoSource {
   /** True while the photo exists only on this phone, so that requesting it would give 404. */
   isPending: boolean;
   /** A data URI, once read from storage. It stays set after the upload, which avoids a flicker. */

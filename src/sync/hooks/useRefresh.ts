@@ -1,7 +1,7 @@
 import {useCallback} from 'react';
 
 import {useAppDispatch} from '../../store';
-import {syncNow} from '../actions/refresh';
+import {syncNow} from '../actions/syncNow';
 import {useErrorToast} from './useErrorToast';
 
 /** Returns the `onRefresh` handler of a list or screen. */

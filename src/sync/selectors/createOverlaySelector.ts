@@ -25,7 +25,7 @@ interface RecordOverlay<Effect> {
   unconfirmed: QueuedEffect<Effect>[];
 }
 
-export interface TableOverlay<Row extends SyncedRecord, Effect> {
+interface TableOverlay<Row extends SyncedRecord, Effect> {
   confirmed: RecordTable<Row>;
   changes: RecordTable<PendingChange>;
   overlays: RecordTable<RecordOverlay<Effect>>;

@@ -29,7 +29,7 @@ export interface RecordsState {
   audits: RecordTable<Audit>;
 }
 
-export interface ReceivedRecords extends RecordLists {
+interface ReceivedRecords extends RecordLists {
   /** Replaces the cache instead of merging into it. */
   isFullSync?: boolean;
   /** The queue entries whose effects these records contain. */

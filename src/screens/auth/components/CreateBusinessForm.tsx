@@ -1,16 +1,16 @@
 import {FormikProvider} from 'formik';
 import Joi from 'joi';
 import {useState, type ReactElement} from 'react';
-import {Button} from '../../../components';
+import {Button, createRequiredSchema} from '../../../components';
 import {enterBusiness} from '../../../features/account/enterBusiness';
-import {businessNameSchema, createRequiredSchema} from '../../../features/account/fieldSchemas';
-import {useRequestForm} from '../../../features/account/useRequestForm';
+import {businessNameSchema} from '../../../features/account/fieldSchemas';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
 import {toApiError} from '../../../services/apiError';
 import {useCreateBusinessMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
-import {TimeZoneField} from '../../settings/components/TimeZoneField';
-import {BusinessNameField, CurrencyField} from './BusinessFields';
-import {FormErrorBanner} from './FormErrorBanner';
+import {BusinessNameField, CurrencyField} from '../../components/account/BusinessFields';
+import {TimeZoneField} from '../../components/account/TimeZoneField';
+import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
 
 const schema = Joi.object({
   name: businessNameSchema,

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ROLE_DETAILS} from '../../../features/team/roles';
 import type {InviteSummary} from '../../../services/generatedApi';
-import {ProfileSummary} from '../../team/components/ProfileSummary';
+import {ProfileSummary} from '../../components/account/ProfileSummary';
 
 export function InviteRow({invite: {business_name, role}}: {invite: InviteSummary}): ReactElement {
   return (

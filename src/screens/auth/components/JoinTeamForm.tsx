@@ -3,7 +3,7 @@ import {Text} from '../../../components';
 import {enterBusiness} from '../../../features/account/enterBusiness';
 import {useAcceptInviteMutation, type InviteSummary} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
-import {CodeForm} from './CodeForm';
+import {CodeForm} from '../../components/account/CodeForm';
 import {InviteRow} from './InviteRow';
 
 export function JoinTeamForm({invites}: {invites: InviteSummary[]}): ReactElement {

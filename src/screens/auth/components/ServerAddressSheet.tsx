@@ -5,11 +5,11 @@ import {Button, FormTextField, Sheet} from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../domain';
 import {connectToServer} from '../../../features/account/connectToServer';
 import {formatServerAddress, parseServerAddress} from '../../../features/account/serverAddress';
-import {useRequestForm} from '../../../features/account/useRequestForm';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
 import {selectServerUrl} from '../../../features/session';
 import {usePlatform} from '../../../platform';
 import {useAppDispatch, useAppSelector} from '../../../store';
-import {FormErrorBanner} from './FormErrorBanner';
+import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
 
 /** Converts a typed address to its URL. */
 function createAddressSchema(allowsCleartext: boolean): Joi.StringSchema {

@@ -5,13 +5,13 @@ import {useRef, type ReactElement} from 'react';
 import type {TextInput} from 'react-native';
 import {Button, Card, Row, Stack} from '../../../components';
 import {currentPasswordSchema, emailSchema} from '../../../features/account/fieldSchemas';
-import {useRequestForm} from '../../../features/account/useRequestForm';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
 import {signIn} from '../../../features/session';
 import {getErrorText} from '../../../services/errorText';
 import {useLogInMutation, useSendMagicLinkMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
-import {EmailField, PasswordField} from './AccountFields';
-import {FormErrorBanner} from './FormErrorBanner';
+import {EmailField, PasswordField} from '../../components/account/AccountFields';
+import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
 import {PromptLink} from './PromptLink';
 
 const schema = Joi.object({email: emailSchema, password: currentPasswordSchema});

@@ -1,14 +1,14 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, Row} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {
   useReplaceChannelSecretMutation,
   useRevokeChannelConnectionMutation,
   type ChannelConnection,
 } from '../../../services/generatedApi';
 import {useErrorToast} from '../../../sync/hooks';
-import {RequestSheet} from '../../settings/components/RequestSheet';
+import {RequestSheet} from '../../components/forms/RequestSheet';
 import {KIND_APPEARANCE} from '../labels';
 import {CredentialsSheet} from './CredentialsSheet';
 

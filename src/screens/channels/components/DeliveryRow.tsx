@@ -5,7 +5,7 @@ import {IconTile, ListRow, Text} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {joinDetails} from '../../../formatting';
 import type {ChannelDelivery} from '../../../services/generatedApi';
-import {OUTCOME_APPEARANCE} from '../../imports/labels';
+import {OUTCOME_APPEARANCE} from '../../components/importOutcomeAppearance';
 
 const APPEARANCE = {
   ...OUTCOME_APPEARANCE,

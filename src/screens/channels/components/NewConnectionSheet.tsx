@@ -12,8 +12,8 @@ import {
   Sheet,
 } from '../../../components';
 import {MAX_NAME_LENGTH} from '../../../domain';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
-import {useRequestForm} from '../../../features/account/useRequestForm';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
 import {
   useCreateChannelConnectionMutation,
   type ChannelConnectionKind,

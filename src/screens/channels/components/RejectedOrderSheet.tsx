@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {Banner, Text} from '../../../components';
 import {useDismissRejectedOrderMutation} from '../../../features/channels/intakeApi';
 import type {RejectedOrder} from '../../../services/generatedApi';
-import {RequestSheet} from '../../settings/components/RequestSheet';
+import {RequestSheet} from '../../components/forms/RequestSheet';
 
 interface RejectedOrderSheetProps {
   order: RejectedOrder;

@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {Button, ConfirmSheet} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {formatCount} from '../../../formatting';
 import type {MatchActions} from './useMatchActions';
 

@@ -2,10 +2,10 @@ import {useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button, RadioRow, Sheet, Text} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {suggestProductIds} from '../../../features/channels/suggestProductIds';
 import {ProductPhoto} from '../../../features/photos';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {joinDetails} from '../../../formatting';
 import type {UnmatchedProduct} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {GroupedRow, List, RadioRow, Sheet} from '../../../components';
-import type {FieldMapping} from '../../../features/imports/importRequests';
+import type {FieldMapping} from '../../../features/imports/columnMapping';
 import type {ImportPreview} from '../../../services/generatedApi';
 import {FIELD_LABELS} from '../labels';
 

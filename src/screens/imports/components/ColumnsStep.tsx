@@ -9,8 +9,8 @@ import {
   SettingsRow,
   useBackHandler,
 } from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
-import {listUnusedHeaders} from '../../../features/imports/importRequests';
+import {listUnusedHeaders} from '../../../features/imports/columnMapping';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {formatCount, joinDetails} from '../../../formatting';
 import {SOURCE_LABELS} from '../labels';
 import {FieldList} from './FieldList';

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 
 import {Button, Card, IconTile, Row, Stack, Text} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {formatCount} from '../../../formatting';
 import type {ExportSummary} from '../../../services/generatedApi';
 

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 
 import {Button, ListRow, Row, RowGroup, Tag} from '../../../components';
-import {assignColumn, type FieldMapping} from '../../../features/imports/importRequests';
+import {assignColumn, type FieldMapping} from '../../../features/imports/columnMapping';
 import {formatCount} from '../../../formatting';
 import type {ImportPreview} from '../../../services/generatedApi';
 import {FIELD_LABELS} from '../labels';

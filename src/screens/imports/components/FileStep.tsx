@@ -17,7 +17,7 @@ import {
 import {MAX_IMPORT_ROW_COUNT} from '../../../domain';
 import type {ImportKind} from '../../../features/imports/importRequests';
 import {shareTemplate} from '../../../features/imports/shareCsv';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {formatNumber} from '../../../formatting';
 import {useAppDispatch} from '../../../store';
 import {useErrorToast} from '../../../sync/hooks';

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 
 import {Banner, Button, Screen, useBackHandler} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {countImportedItems} from '../../../features/imports/importRequests';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {formatCount} from '../../../formatting';
 import {ITEM_NOUNS} from '../labels';
 import {PreviewOptions} from './PreviewOptions';

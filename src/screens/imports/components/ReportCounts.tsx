@@ -4,7 +4,7 @@ import {Card, Row, Stack, Text} from '../../../components';
 import type {ImportKind} from '../../../features/imports/importRequests';
 import {formatNumber} from '../../../formatting';
 import type {ImportOutcome, ImportReport} from '../../../services/generatedApi';
-import {OUTCOME_APPEARANCE} from '../labels';
+import {OUTCOME_APPEARANCE} from '../../components/importOutcomeAppearance';
 
 const OUTCOMES_BY_KIND: Record<ImportKind, ImportOutcome[]> = {
   products: ['created', 'updated', 'unchanged', 'skipped'],

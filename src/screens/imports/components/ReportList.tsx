@@ -5,7 +5,7 @@ import {ChipRow, GroupedRow, List, Stack, Text} from '../../../components';
 import {formatNumber} from '../../../formatting';
 import type {ImportOutcome, ImportReport} from '../../../services/generatedApi';
 import {spacing} from '../../../theme';
-import {OUTCOME_APPEARANCE} from '../labels';
+import {OUTCOME_APPEARANCE} from '../../components/importOutcomeAppearance';
 import {ReportRow} from './ReportRow';
 
 type RowFilter = ImportOutcome | 'warnings';

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {IconTile, ListRow, Text} from '../../../components';
 import {formatNumber} from '../../../formatting';
 import type {ImportRow} from '../../../services/generatedApi';
-import {OUTCOME_APPEARANCE} from '../labels';
+import {OUTCOME_APPEARANCE} from '../../components/importOutcomeAppearance';
 
 export function ReportRow({row}: {row: ImportRow}): ReactElement {
   const {icon, tone} = OUTCOME_APPEARANCE[row.outcome];

@@ -3,7 +3,8 @@ import type {ReactElement} from 'react';
 import {RowGroup, SectionHeader, SettingsRow} from '../../../components';
 import {ChangeNameSheet} from './ChangeNameSheet';
 import {SheetRow} from './SheetRow';
-import {SignOutEverywhereSheet, SignOutSheet} from './SignOutSheet';
+import {SignOutEverywhereSheet} from './SignOutEverywhereSheet';
+import {SignOutSheet} from './SignOutSheet';
 
 export function AccountSection(): ReactElement {
   const navigation = useNavigation();

@@ -8,8 +8,8 @@ import {
   BusinessNameField,
   CurrencyField,
   formatCurrencyName,
-} from '../../auth/components/BusinessFields';
-import {TimeZoneField} from './TimeZoneField';
+} from '../../components/account/BusinessFields';
+import {TimeZoneField} from '../../components/account/TimeZoneField';
 
 export function BusinessProfileFields({currency}: {currency: string}): ReactElement {
   const hasProducts = useAppSelector(state => selectProducts(state).length > 0);

@@ -4,7 +4,7 @@ import {RowGroup, SectionHeader, SettingsRow} from '../../../components';
 import {joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectBusiness, selectHasPermission} from '../../../sync';
-import {formatTimeZone} from './TimeZoneField';
+import {formatTimeZone} from '../../components/account/TimeZoneField';
 
 export function BusinessSection(): ReactElement | null {
   const navigation = useNavigation();

@@ -4,11 +4,11 @@ import type {ReactElement} from 'react';
 import {Button, Sheet, type SheetControlProps} from '../../../components';
 import {useUpdateAccountMutation} from '../../../features/account/accountApi';
 import {personNameSchema} from '../../../features/account/fieldSchemas';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
 import {useProfile} from '../../../features/account/useProfile';
-import {useRequestForm} from '../../../features/account/useRequestForm';
-import {NameField} from '../../auth/components/AccountFields';
-import {FormErrorBanner} from '../../auth/components/FormErrorBanner';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
+import {NameField} from '../../components/account/AccountFields';
+import {FormErrorBanner} from '../../components/forms/FormErrorBanner';
 
 const schema = Joi.object({name: personNameSchema});
 

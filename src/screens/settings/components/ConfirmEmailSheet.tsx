@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {Sheet, Text, useToast} from '../../../components';
 import {useConfirmEmailMutation} from '../../../features/account/accountApi';
 import {useSendEmailConfirmationMutation} from '../../../services/generatedApi';
-import {CodeForm} from '../../auth/components/CodeForm';
-import {ResendLink} from '../../auth/components/ResendLink';
+import {CodeForm} from '../../components/account/CodeForm';
+import {ResendLink} from '../../components/account/ResendLink';
 
 export function ConfirmEmailSheet({
   email,

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {TextField, useToast, type SheetControlProps} from '../../../components';
 import {MAX_PASSWORD_LENGTH} from '../../../domain';
 import {useGetAccountQuery} from '../../../features/account/accountApi';
-import {deleteAccount} from '../../../features/account/departure';
+import {deleteAccount} from '../../../features/account/endMembership';
 import {useAppDispatch} from '../../../store';
 import {EndMembershipSheet} from './EndMembershipSheet';
 

@@ -3,7 +3,7 @@ import {Banner} from '../../../components';
 import {selectCanLeaveBusiness, selectIsLastAdmin} from '../../../features/team/teamSelectors';
 import {useAppSelector} from '../../../store';
 import {selectCurrentMember} from '../../../sync';
-import {RequestSheet, type RequestSheetProps} from './RequestSheet';
+import {RequestSheet, type RequestSheetProps} from '../../components/forms/RequestSheet';
 import {UnsentWorkWarning} from './UnsentWorkWarning';
 
 /** Confirms an action that ends the user's own membership. */

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {SheetControlProps} from '../../../components';
-import {leaveBusiness} from '../../../features/account/departure';
+import {leaveBusiness} from '../../../features/account/endMembership';
 import {useAppDispatch} from '../../../store';
 import {EndMembershipSheet} from './EndMembershipSheet';
 

@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Banner, Card} from '../../../components';
 import {useGetAccountQuery} from '../../../features/account/accountApi';
 import {useProfile} from '../../../features/account/useProfile';
-import {ProfileSummary} from '../../team/components/ProfileSummary';
+import {ProfileSummary} from '../../components/account/ProfileSummary';
 import {ConfirmEmailSheet} from './ConfirmEmailSheet';
 
 export function ProfileCard(): ReactElement | null {

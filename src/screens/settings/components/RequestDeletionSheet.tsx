@@ -3,7 +3,7 @@ import {useState, type ReactElement} from 'react';
 import {Button, TextField, useToast, type SheetControlProps} from '../../../components';
 import {useRequestDeletionMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
-import {RequestSheet} from './RequestSheet';
+import {RequestSheet} from '../../components/forms/RequestSheet';
 import {useDeletionDayFormatter} from './useDeletionDayFormatter';
 
 const CONFIRMATION_WORD = 'DELETE';

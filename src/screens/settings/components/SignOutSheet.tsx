@@ -1,12 +1,10 @@
 import type {ReactElement} from 'react';
 import {ConfirmSheet, type SheetControlProps} from '../../../components';
 import {signOut} from '../../../features/session';
-import {useLogOutEverywhereMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
-import {RequestSheet} from './RequestSheet';
 import {UnsentWorkWarning} from './UnsentWorkWarning';
 
-const UNSENT_WORK_CONSEQUENCE =
+export const UNSENT_WORK_CONSEQUENCE =
   "Your team won't see that work until you sign in on this phone again.";
 
 export function SignOutSheet(sheetProps: SheetControlProps): ReactElement {
@@ -21,24 +19,5 @@ export function SignOutSheet(sheetProps: SheetControlProps): ReactElement {
       onConfirm={() => dispatch(signOut())}>
       <UnsentWorkWarning consequence={UNSENT_WORK_CONSEQUENCE} />
     </ConfirmSheet>
-  );
-}
-
-export function SignOutEverywhereSheet({onClose}: SheetControlProps): ReactElement {
-  const dispatch = useAppDispatch();
-  const [logOutEverywhere] = useLogOutEverywhereMutation();
-  return (
-    <RequestSheet
-      title="Sign out everywhere?"
-      message="Every phone that uses your account is signed out, including this one. Do this if a phone is lost."
-      confirmLabel="Sign out everywhere"
-      isDestructive
-      onClose={onClose}
-      sendRequest={async () => {
-        await logOutEverywhere().unwrap();
-        await dispatch(signOut());
-      }}>
-      <UnsentWorkWarning consequence={UNSENT_WORK_CONSEQUENCE} />
-    </RequestSheet>
   );
 }

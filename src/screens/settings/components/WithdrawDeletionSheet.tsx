@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {useToast} from '../../../components';
 import {useWithdrawDeletionMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
-import {RequestSheet} from './RequestSheet';
+import {RequestSheet} from '../../components/forms/RequestSheet';
 
 export function WithdrawDeletionSheet({onClose}: {onClose: () => void}): ReactElement {
   const showToast = useToast();

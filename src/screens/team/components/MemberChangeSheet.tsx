@@ -4,7 +4,7 @@ import type {Member} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {selectDriverOrderCount} from '../../../features/team/teamSelectors';
 import {useAppSelector} from '../../../store';
-import {RequestSheet, type RequestSheetProps} from '../../settings/components/RequestSheet';
+import {RequestSheet, type RequestSheetProps} from '../../components/forms/RequestSheet';
 import {ReplacementDriverPicker} from './ReplacementDriverPicker';
 
 interface MemberChangeSheetProps extends Omit<RequestSheetProps, 'sendRequest'> {

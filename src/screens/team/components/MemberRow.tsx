@@ -5,7 +5,7 @@ import type {Member} from '../../../domain';
 import {useIsInviteExpired} from '../../../features/team/inviteApi';
 import {useAppSelector} from '../../../store';
 import {selectCurrentMember} from '../../../sync';
-import {RoleTag} from './RoleTag';
+import {RoleTag} from '../../components/account/RoleTag';
 
 export function MemberRow({member}: {member: Member}): ReactElement {
   const navigation = useNavigation();

@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Row, useToast} from '../../../components';
 import type {Member} from '../../../domain';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
-import {useRequestToast} from '../../../features/account/useRequestToast';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
+import {useRequestToast} from '../../../features/requests/useRequestToast';
 import {useSendInviteMutation} from '../../../features/team/inviteApi';
 import {useCloseScreen} from '../../../navigation/useCloseScreen';
 import {useRevokeInviteMutation} from '../../../services/generatedApi';
 import {useRefresh} from '../../../sync/hooks';
-import {RequestSheet} from '../../settings/components/RequestSheet';
+import {RequestSheet} from '../../components/forms/RequestSheet';
 
 export function PendingInviteActions({member: {id, email, role}}: {member: Member}): ReactElement {
   const closeScreen = useCloseScreen();

@@ -3,9 +3,9 @@ import Joi from 'joi';
 import type {ReactElement} from 'react';
 import {Button} from '../../../components';
 import {codeSchema} from '../../../features/account/fieldSchemas';
-import {useRequestForm} from '../../../features/account/useRequestForm';
+import {useRequestForm} from '../../../features/requests/useRequestForm';
+import {FormErrorBanner} from '../forms/FormErrorBanner';
 import {CodeField} from './CodeField';
-import {FormErrorBanner} from './FormErrorBanner';
 
 const schema = Joi.object({code: codeSchema});
 

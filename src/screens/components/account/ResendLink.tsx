@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
-import {useRequestToast} from '../../../features/account/useRequestToast';
-import {PromptLink} from './PromptLink';
+import {useRequestToast} from '../../../features/requests/useRequestToast';
+import {PromptLink} from '../../auth/components/PromptLink';
 
 export function ResendLink({sendMail}: {sendMail: () => Promise<unknown>}): ReactElement {
   const reportRequest = useRequestToast();

@@ -1,5 +1,5 @@
 import {useToast} from '../../components';
-import {getErrorText} from '../../services/errorText';
+import {useErrorToast} from '../../sync/hooks';
 
 /** Returns a function that waits for a request, then shows its success message or its error. */
 export function useRequestToast(): (
@@ -7,9 +7,7 @@ export function useRequestToast(): (
   successMessage: string,
 ) => Promise<void> {
   const showToast = useToast();
+  const showError = useErrorToast();
   return (request, successMessage) =>
-    request.then(
-      () => showToast(successMessage, {tone: 'success'}),
-      error => showToast(getErrorText(error), {tone: 'danger'}),
-    );
+    request.then(() => showToast(successMessage, {tone: 'success'}), showError);
 }

@@ -1,6 +1,6 @@
 import {useState, type ComponentProps, type ReactElement} from 'react';
 import {Banner, ConfirmSheet} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
 import {getErrorText} from '../../../services/errorText';
 
 export type RequestSheetProps = Omit<

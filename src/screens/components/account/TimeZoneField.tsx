@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {ErrorState, SkeletonList} from '../../../components';
 import {getErrorText} from '../../../services/errorText';
 import {useListTimeZonesQuery} from '../../../services/generatedApi';
-import {SearchableSelectField} from '../../auth/components/SearchableSelectField';
+import {SearchableSelectField} from '../forms/SearchableSelectField';
 
 export function formatTimeZone(name: string): string {
   return name.replace(/_/g, ' ');

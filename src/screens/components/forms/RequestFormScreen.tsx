@@ -1,10 +1,10 @@
 import {FormikProvider, type FormikContextType, type FormikValues} from 'formik';
 import type {ReactElement, ReactNode} from 'react';
 import {Button, Screen, useDiscardGuard, useToast} from '../../../components';
-import {useOfflineReason} from '../../../features/account/useOfflineReason';
-import {useRequestForm, type RequestFormOptions} from '../../../features/account/useRequestForm';
+import {useOfflineReason} from '../../../features/requests/useOfflineReason';
+import {useRequestForm, type RequestFormOptions} from '../../../features/requests/useRequestForm';
 import {useCloseScreen} from '../../../navigation/useCloseScreen';
-import {FormErrorBanner} from '../../auth/components/FormErrorBanner';
+import {FormErrorBanner} from './FormErrorBanner';
 
 interface RequestFormScreenProps<Values> extends RequestFormOptions<Values> {
   title: string;

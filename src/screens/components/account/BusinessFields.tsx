@@ -1,7 +1,7 @@
 import type {ComponentProps, ReactElement} from 'react';
 import {CURRENCY_CODES, CURRENCY_NAMES} from '../../../domain';
+import {SearchableSelectField} from '../forms/SearchableSelectField';
 import {NameField} from './AccountFields';
-import {SearchableSelectField} from './SearchableSelectField';
 
 export function formatCurrencyName(code: string): string {
   return `${code} · ${CURRENCY_NAMES[code]}`;

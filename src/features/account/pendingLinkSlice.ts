@@ -1,5 +1,4 @@
 import {createSlice, type PayloadAction} from '@reduxjs/toolkit';
-import {v4 as createUuid} from 'uuid';
 import type {AccountLink} from './accountLink';
 
 /** A link stays pending while the user signs in, signs up or signs out in order to use it. */
@@ -13,14 +12,5 @@ export const pendingLinkSlice = createSlice({
   selectors: {selectPendingLink: link => link},
 });
 
-/** The server recognises the phone that signed up by this id. */
-export const installationSlice = createSlice({
-  name: 'installation',
-  initialState: () => ({deviceId: createUuid()}),
-  reducers: {},
-  selectors: {selectDeviceId: state => state.deviceId},
-});
-
 export const {linkOpened, linkClosed} = pendingLinkSlice.actions;
 export const {selectPendingLink} = pendingLinkSlice.selectors;
-export const {selectDeviceId} = installationSlice.selectors;

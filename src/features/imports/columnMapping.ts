@@ -1,0 +1,26 @@
+import type {ImportPreview} from '../../services/generatedApi';
+
+export type FieldMapping = ImportPreview['fields'][number];
+
+/** Returns the headers of the columns that have values and belong to no field. */
+export function listUnusedHeaders(
+  columns: ImportPreview['columns'],
+  fields: FieldMapping[],
+): string[] {
+  return columns
+    .filter(({header, sample}) => sample && !fields.some(mapping => mapping.header === header))
+    .map(({header}) => header);
+}
+
+/** Gives `header` to one field, and takes it from any other. */
+export function assignColumn(
+  fields: FieldMapping[],
+  {field, header}: FieldMapping,
+): FieldMapping[] {
+  return fields.map(mapping => {
+    if (mapping.field === field) {
+      return {field, header};
+    }
+    return mapping.header === header ? {...mapping, header: null} : mapping;
+  });
+}
