@@ -520,7 +520,7 @@ export type ListOrdersApiArg = {
   productId?: string;
   customerKey?: string;
   /** What happened to the order. The activity_* parameters narrow it */
-  activity?: 'delivery' | 'failure' | 'payment' | 'refund';
+  activity?: 'delivery' | 'failure' | 'payment' | 'received_payment' | 'refund';
   activityFrom?: string;
   /** The first excluded instant */
   activityTo?: string;
