@@ -1,5 +1,5 @@
 import {payOrder} from './deliverySteps';
-import {pressOrderMenuItem} from './orderSteps';
+import {openOrder, pressOrderMenuItem} from './orderSteps';
 import {expect, test} from './support';
 
 test('both sides learn that a prepaid order delivered offline had been reassigned', async ({
@@ -53,3 +53,35 @@ test('nothing is due once a unit refused at the door is returned', async ({
     .poll(() => business.getOrder(order.id))
     .toMatchObject({paid_cents: 2000, sales_cents: 2000, amount_due_cents: 0});
 });
+
+for (const screenName of ['Home', 'Order detail']) {
+  test(`cash entered on ${screenName} is saved after the order leaves the driver's phone`, async ({
+    business,
+    openPhone,
+  }) => {
+    const order = await business.createOrder({status: 'assigned'});
+    const {memberId} = await business.addMember('driver', 'Bike courier');
+    const phone = await openPhone('driver');
+    await phone.setOnline(false);
+    await phone.pressButton('Picked up #1');
+    if (screenName === 'Order detail') {
+      await openOrder(phone, order);
+    }
+    await phone.pressButton('Delivered');
+    await business.sendChanges([
+      {
+        type: 'order.assign',
+        order_id: order.id,
+        version: order.version,
+        driver_member_id: memberId,
+      },
+    ]);
+    await phone.setOnline(true);
+
+    await phone.pressButton('Save details');
+
+    await expect
+      .poll(() => business.getOrder(order.id))
+      .toMatchObject({payments: [{amount_cents: 1250, holder_member_id: order.driver_member_id}]});
+  });
+}

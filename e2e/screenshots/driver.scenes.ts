@@ -33,6 +33,7 @@ async function refuseUnit(phone: Phone, business: TestBusiness): Promise<void> {
     {product: await business.createProduct(), qty: 1},
   ];
   await business.createOrder({status: 'out_for_delivery', lines});
+  await dismissAlerts(phone);
   await phone.pressButton('Delivered');
   await phone.pressButton(/^Refused items/);
   await phone.pressButton('Increase Refused Wildflower honey');

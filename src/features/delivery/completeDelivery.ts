@@ -1,6 +1,6 @@
 import {sumBy, type Order} from '../../domain';
 import type {AppThunk} from '../../store';
-import {queueChanges, savePhoto, type ChangeInput} from '../../sync';
+import {queueChanges, savePhoto, selectOrderById, type ChangeInput} from '../../sync';
 import {buildTransition} from '../orders/orderPayloads';
 import {buildEnteredPayment, type PaymentValues} from '../payments/paymentValues';
 import {computeTotalsAfterReturn, type QtyByLineId} from '../returns/returnDraft';
@@ -29,7 +29,7 @@ export function deductRefusedUnits(order: Order, qtyByLineId: QtyByLineId): Orde
  * record of the delivery. An order that is no longer out for delivery gets no transition.
  */
 export function completeDelivery(order: Order, values: DeliveryValues): AppThunk<Promise<void>> {
-  return async dispatch => {
+  return async (dispatch, getState) => {
     const payableOrder = deductRefusedUnits(order, values.refusedQtyByLineId);
     const changes: ChangeInput[] =
       payableOrder.amount_due_cents > 0 ? buildEnteredPayment(payableOrder, values) : [];
@@ -43,9 +43,9 @@ export function completeDelivery(order: Order, values: DeliveryValues): AppThunk
         .map(([line_id, qty]) => ({line_id, qty}))
         .filter(({qty}) => qty > 0),
     });
-    if (order.status === 'out_for_delivery') {
+    if (selectOrderById(getState(), order.id)?.status === 'out_for_delivery') {
       changes.push(buildTransition(order.id, 'delivered'));
     }
-    await dispatch(queueChanges(changes));
+    await dispatch(queueChanges(changes, {fallbackOrder: order}));
   };
 }

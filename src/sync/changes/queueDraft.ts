@@ -1,6 +1,12 @@
 import {v4 as createUuid} from 'uuid';
 
-import {decideChange, DomainError, type ChangeEffects, type RecordReader} from '../../domain';
+import {
+  decideChange,
+  DomainError,
+  type ChangeEffects,
+  type Order,
+  type RecordReader,
+} from '../../domain';
 import {getTimestamp} from '../../services/clock';
 import type {SyncContext} from '../engine/syncContext';
 import {
@@ -40,9 +46,10 @@ export interface QueueDraft {
   addChange(input: ChangeInput, entry?: Pick<PendingChange, 'id' | 'created_at'>): PendingChange;
 }
 
-function createRecordReader(state: StateWithSync): RecordReader {
+function createRecordReader(state: StateWithSync, fallbackOrder?: Order): RecordReader {
   return {
-    getOrder: id => selectOrderById(state, id),
+    getOrder: id =>
+      selectOrderById(state, id) ?? (fallbackOrder?.id === id ? fallbackOrder : undefined),
     getProduct: id => selectProductById(state, id),
     getMember: id => selectMemberById(state, id),
     getAudit: id => selectAuditById(state, id),
@@ -96,7 +103,10 @@ function toPredictedEffects({order, products, audit, member}: ChangeEffects): Pr
   return {order, products, member, audit: audit && {...audit, fields}};
 }
 
-export function createQueueDraft({owner, clock, getState}: SyncContext): QueueDraft {
+export function createQueueDraft(
+  {owner, clock, getState}: SyncContext,
+  fallbackOrder?: Order,
+): QueueDraft {
   let state: StateWithSync = getState();
 
   return {
@@ -109,7 +119,7 @@ export function createQueueDraft({owner, clock, getState}: SyncContext): QueueDr
       }
       assertNoUnansweredDependency(state, payload);
       const actor = {...owner, role: selectCurrentRole(state)};
-      const records = createRecordReader(state);
+      const records = createRecordReader(state, fallbackOrder);
       const effects = decideChange(payload, {actor, change_id, at: created_at, records});
       const order = 'order_id' in payload ? records.getOrder(payload.order_id) : undefined;
       const change: PendingChange = {

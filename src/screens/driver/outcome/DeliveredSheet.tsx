@@ -1,7 +1,7 @@
 import {useFormik} from 'formik';
 import type {ReactElement} from 'react';
 import {Banner, createValidator, Text, useToast} from '../../../components';
-import {formatOrderNumber} from '../../../domain';
+import {formatOrderNumber, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {
   completeDelivery,
@@ -11,7 +11,8 @@ import {
 import {createPaymentSchema, createPaymentValues} from '../../../features/payments/paymentValues';
 import {joinDetails, STATUS_LABELS} from '../../../formatting';
 import {useFeedback} from '../../../scanning';
-import {useAppDispatch} from '../../../store';
+import {useAppDispatch, useAppSelector} from '../../../store';
+import {selectOrderById} from '../../../sync';
 import {useErrorToast} from '../../../sync/hooks';
 import {FormSheet} from '../../components/FormSheet';
 import {useFrozenValue} from '../../components/useFrozenValue';
@@ -23,12 +24,23 @@ import {RefusedItemsField} from './RefusedItemsField';
 
 const NO_PROOF = {recipientName: '', photoBase64: null, signaturePath: null};
 
+/** Returns undefined while the order can still be marked delivered. */
+function describeConflict(cachedOrder: Order | undefined): string | undefined {
+  if (!cachedOrder) {
+    return 'This order was given to another driver';
+  }
+  return cachedOrder.status === 'out_for_delivery'
+    ? undefined
+    : `Marked ${STATUS_LABELS[cachedOrder.status]} on another device`;
+}
+
 export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement {
   const dispatch = useAppDispatch();
   const showToast = useToast();
   const showError = useErrorToast();
   const playFeedback = useFeedback();
   const {currency} = useFormatter();
+  const conflict = useAppSelector(state => describeConflict(selectOrderById(state, order.id)));
   const number = formatOrderNumber(order);
 
   const form = useFormik<DeliveryValues>({
@@ -46,11 +58,7 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
       try {
         await dispatch(completeDelivery(order, values));
         playFeedback('success');
-        showToast(
-          order.status === 'out_for_delivery'
-            ? `${number} delivered`
-            : `Details saved on ${number}`,
-        );
+        showToast(conflict ? `Details saved on ${number}` : `${number} delivered`);
         onClose();
       } catch (error) {
         showError(error);
@@ -58,22 +66,22 @@ export function DeliveredSheet({order, onClose}: OrderSheetProps): ReactElement 
     },
   });
   const shownOrder = useFrozenValue(order, form.isSubmitting);
+  const shownConflict = useFrozenValue(conflict, form.isSubmitting);
   const payableOrder = deductRefusedUnits(shownOrder, form.values.refusedQtyByLineId);
-  const hasChangedElsewhere = shownOrder.status !== 'out_for_delivery';
 
   return (
     <FormSheet
       title={`Deliver ${number}`}
       form={form}
-      submitLabel={hasChangedElsewhere ? 'Save details' : 'Mark delivered'}
+      submitLabel={shownConflict ? 'Save details' : 'Mark delivered'}
       onClose={onClose}>
       <Text color="muted" numberOfLines={2}>
         {joinDetails(order.customer_name, order.address)}
       </Text>
-      {hasChangedElsewhere && (
+      {shownConflict !== undefined && (
         <Banner
           tone="warning"
-          message={`Marked ${STATUS_LABELS[order.status]} on another device. You can still save the proof and payment.`}
+          message={`${shownConflict}. You can still save the proof and payment.`}
         />
       )}
       <RefusedItemsField order={shownOrder} />

@@ -16,15 +16,16 @@ interface OutcomeSheet {
 }
 
 export function useOutcomeSheet(): OutcomeSheet {
-  const [request, setRequest] = useState<{orderId: string; outcome: Outcome}>();
-  const order = useAppSelector(state => selectOrderById(state, request?.orderId));
-  // Without this reset, the sheet would reopen if a reassigned order came back to this driver.
-  if (request && !order) {
-    setRequest(undefined);
-  }
+  const [request, setRequest] = useState<{order: Order; outcome: Outcome}>();
+  // A reassigned order leaves a driver's cache. The sheet stays open, so that nothing entered is lost.
+  const order =
+    useAppSelector(state => selectOrderById(state, request?.order.id)) ?? request?.order;
   const Sheet = request?.outcome === 'failed' ? FailedSheet : DeliveredSheet;
   return {
-    openOutcomeSheet: useCallback(({id}, outcome) => setRequest({orderId: id, outcome}), []),
+    openOutcomeSheet: useCallback(
+      (openedOrder, outcome) => setRequest({order: openedOrder, outcome}),
+      [],
+    ),
     outcomeSheet: order && <Sheet order={order} onClose={() => setRequest(undefined)} />,
   };
 }

@@ -1,5 +1,11 @@
-import type {ReactElement} from 'react';
-import {EmptyState, ErrorState, Screen, SkeletonList} from '../../../components';
+import {useState, type ReactElement} from 'react';
+import {
+  EmptyState,
+  ErrorState,
+  Screen,
+  SkeletonList,
+  useIsCoveredBySheet,
+} from '../../../components';
 import type {Order} from '../../../domain';
 import {getErrorText} from '../../../services/errorText';
 import {useOrder} from '../../../sync/hooks';
@@ -14,8 +20,15 @@ interface OrderLoaderProps {
 /** Renders a screen for an order, or the loading, missing and error states in its place. */
 export function OrderLoader({title, orderId, children}: OrderLoaderProps): ReactElement {
   const {order, error, retry} = useOrder(orderId);
-  if (order) {
-    return children(order);
+  const [lastOrder, setLastOrder] = useState(order);
+  if (order && order !== lastOrder) {
+    setLastOrder(order);
+  }
+  // An order that leaves the cache stays mounted under an open sheet, which may hold user input.
+  const isRetained = useIsCoveredBySheet() && lastOrder?.id === orderId;
+  const shownOrder = order ?? (isRetained ? lastOrder : undefined);
+  if (shownOrder) {
+    return children(shownOrder);
   }
   const isMissing = error?.code === 'not_found';
   return (
