@@ -147,6 +147,19 @@ test('a one-item counter sale takes 5 taps from Home', async ({business, openPho
     .toMatchObject([{status: 'delivered', channel: 'in_store', paid_cents: 1250}]);
 });
 
+test('a double tap on Cash does not press Save under the sheet', async ({business, openPhone}) => {
+  const product = await business.createProduct();
+  const phone = await openPhone('sales');
+  await phone.pressButton('Counter sale');
+  await addProduct(phone, product.name);
+  await phone.pressButton('Charge');
+
+  await phone.getButton('Cash').dblclick();
+
+  await phone.waitForText('Sale complete');
+  expect(await phone.getText('That has been saved already').count()).toBe(0);
+});
+
 test('the back button works while a toast covers the header', async ({business, openPhone}) => {
   const order = await business.createOrder();
   const phone = await openPhone('admin');

@@ -130,7 +130,8 @@ function Background({style}: BottomSheetBackgroundProps): ReactElement {
 
 const useStyles = createStyles(({colors}) => ({
   container: {flex: 1},
-  closing: {pointerEvents: 'none'},
+  // Intercepts the second tap of a double tap, which would press the control under the sheet.
+  closing: {pointerEvents: 'box-only'},
   backdrop: {backgroundColor: colors.backdrop},
   background: {
     borderTopLeftRadius: radius.sheet,
