@@ -1,5 +1,4 @@
 import {useDrawerStatus, type DrawerContentComponentProps} from '@react-navigation/drawer';
-import {getFocusedRouteNameFromRoute} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
@@ -11,30 +10,23 @@ import {DrawerHeader} from './DrawerHeader';
 import {listDrawerGroups} from './drawerItems';
 import {DrawerRow} from './DrawerRow';
 
-export function DrawerContent({state, navigation}: DrawerContentComponentProps): ReactElement {
+export function DrawerContent({navigation}: DrawerContentComponentProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const isOpen = useDrawerStatus() === 'open';
   const groups = listDrawerGroups(usePermissionCheck());
   const [isSigningOut, setIsSigningOut] = useState(false);
-  const activeTabName = getFocusedRouteNameFromRoute(state.routes[0] ?? {}) ?? 'Home';
 
-  const openScreen = (name: string, params?: object) => {
+  const openScreen = (name: string) => {
     navigation.closeDrawer();
-    navigation.navigate(name, params);
+    navigation.navigate(name);
   };
 
   return (
-    <View aria-hidden={!isOpen} style={[styles.drawer, {paddingBottom: insets.bottom}]}>
-      <ScrollView bounces={false}>
+    <View aria-hidden={!isOpen} style={styles.drawer}>
+      <ScrollView bounces={false} contentContainerStyle={{paddingBottom: insets.bottom}}>
         <DrawerHeader />
         <View style={styles.items}>
-          <DrawerRow
-            label="Home"
-            icon="view-dashboard-outline"
-            isActive={activeTabName === 'Home'}
-            onPress={() => openScreen('Tabs', {screen: 'Home'})}
-          />
           {groups.map(({title, items}) => (
             <View key={title}>
               <Text role="heading" variant="overline" color="muted" style={styles.groupTitle}>
@@ -46,10 +38,10 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
             </View>
           ))}
         </View>
+        <View style={styles.footer}>
+          <DrawerRow label="Sign out" icon="logout" onPress={() => setIsSigningOut(true)} />
+        </View>
       </ScrollView>
-      <View style={styles.footer}>
-        <DrawerRow label="Sign out" icon="logout" onPress={() => setIsSigningOut(true)} />
-      </View>
       <SignOutSheet isOpen={isSigningOut} onClose={() => setIsSigningOut(false)} />
     </View>
   );
@@ -57,7 +49,7 @@ export function DrawerContent({state, navigation}: DrawerContentComponentProps):
 
 const useStyles = createStyles(({colors}) => ({
   drawer: {flex: 1, backgroundColor: colors.background},
-  items: {padding: spacing.md},
+  items: {paddingVertical: spacing.xs, paddingHorizontal: spacing.md},
   groupTitle: {paddingTop: spacing.md, paddingBottom: spacing.xxs, paddingHorizontal: spacing.md},
   footer: {
     paddingHorizontal: spacing.md,

@@ -1,34 +1,30 @@
 import type {ReactElement} from 'react';
+import {StyleSheet} from 'react-native';
 import {Icon, Text, Touchable, type IconName} from '../components';
-import {createStyles, radius, spacing} from '../theme';
+import {spacing} from '../theme';
 
 interface DrawerRowProps {
   label: string;
   icon: IconName;
-  isActive?: boolean;
   onPress: () => void;
 }
 
-export function DrawerRow({label, icon, isActive, onPress}: DrawerRowProps): ReactElement {
-  const styles = useStyles();
-  const color = isActive ? 'primary' : 'text';
+export function DrawerRow({label, icon, onPress}: DrawerRowProps): ReactElement {
   return (
-    <Touchable aria-label={label} onPress={onPress} style={[styles.row, isActive && styles.active]}>
-      <Icon name={icon} size={24} color={color} />
-      <Text variant="bodyStrong" color={color} fill>
+    <Touchable aria-label={label} onPress={onPress} style={styles.row}>
+      <Icon name={icon} size={24} />
+      <Text variant="bodyStrong" fill>
         {label}
       </Text>
     </Touchable>
   );
 }
 
-const useStyles = createStyles(({tones}) => ({
+const styles = StyleSheet.create({
   row: {
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.lg,
     paddingHorizontal: spacing.md,
-    borderRadius: radius.control,
   },
-  active: {backgroundColor: tones.primary.tint},
-}));
+});
