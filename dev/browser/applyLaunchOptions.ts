@@ -1,7 +1,7 @@
-import type {LaunchOptions, PreviewPlatform} from '../previewPlatform';
+import {buildPhonePath, type LaunchOptions, type PreviewPlatform} from '../previewPlatform';
 import {applyFontScale} from './applyFontScale';
 
-/** Applies the options in the page URL and removes them, so that a reload is a plain restart. */
+/** Applies the options in the page URL. Only `fontScale` stays, so a reload is a plain restart. */
 export async function applyLaunchOptions(platform: PreviewPlatform): Promise<void> {
   const optionsJson = new URLSearchParams(location.search).get('launch') ?? '{}';
   const {
@@ -10,7 +10,7 @@ export async function applyLaunchOptions(platform: PreviewPlatform): Promise<voi
     fontScale,
     deniedPermissions = [],
   }: LaunchOptions = JSON.parse(optionsJson);
-  history.replaceState(null, '', location.pathname);
+  history.replaceState(null, '', buildPhonePath(fontScale ? {fontScale} : undefined));
 
   deniedPermissions.forEach(permission => platform.permissions.setStatus(permission, 'blocked'));
   if (fontScale) {

@@ -8,9 +8,14 @@ import {
   type TextVariant,
 } from '../theme';
 
-/** Body text can double. Headings stop at this size, as both systems enlarge them less. */
-const MAX_SCALED_FONT_SIZE = 32;
 const MAX_FONT_SCALE = 2;
+/** Lower limits keep headings near the size of doubled body text, and action bars short. */
+const MAX_FONT_SCALES_BY_VARIANT: Partial<Record<TextVariant, number>> = {
+  title: 1.35,
+  heading: 1.6,
+  subheading: 1.8,
+  button: 1.5,
+};
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -29,10 +34,9 @@ export function Text({
   ...textProps
 }: TextProps): ReactElement {
   const theme = useTheme();
-  const maxScale = Math.min(MAX_FONT_SCALE, MAX_SCALED_FONT_SIZE / typography[variant].fontSize);
   return (
     <NativeText
-      maxFontSizeMultiplier={maxScale}
+      maxFontSizeMultiplier={MAX_FONT_SCALES_BY_VARIANT[variant] ?? MAX_FONT_SCALE}
       {...textProps}
       style={[
         styles.base,

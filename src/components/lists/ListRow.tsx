@@ -1,10 +1,13 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, View, type AccessibilityProps} from 'react-native';
-import {spacing, type ForegroundColor} from '../../theme';
+import {StyleSheet, useWindowDimensions, View, type AccessibilityProps} from 'react-native';
+import {COMPACT_MAX_FONT_SCALE, spacing, type ForegroundColor} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
 import {Row, Stack} from '../layout/Stack';
 import {Text} from '../Text';
+
+/** At the default text size. Larger text has more lines for the same words. */
+const TITLE_LINE_COUNT = 2;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -34,11 +37,16 @@ export function ListRow({
   testID,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const content = (
+  const {fontScale} = useWindowDimensions();
+  const hasLargeText = fontScale > COMPACT_MAX_FONT_SCALE;
+  const titleLineCount = Math.ceil(TITLE_LINE_COUNT * fontScale);
+  const details = (
     <>
-      {leading}
-      <Stack gap="xxs" fill>
-        <Text variant="bodyStrong" color={isDisabled ? 'muted' : titleColor} numberOfLines={2}>
+      <Stack gap="xxs" fill={!hasLargeText} style={hasLargeText && styles.wideLabels}>
+        <Text
+          variant="bodyStrong"
+          color={isDisabled ? 'muted' : titleColor}
+          numberOfLines={titleLineCount}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (
@@ -50,6 +58,18 @@ export function ListRow({
         )}
       </Stack>
       {trailing}
+    </>
+  );
+  const content = (
+    <>
+      {leading}
+      {hasLargeText ? (
+        <Row justify="flex-end" fill wrap>
+          {details}
+        </Row>
+      ) : (
+        details
+      )}
       {hasChevron && <Icon name="chevron-right" color="muted" />}
     </>
   );
@@ -82,4 +102,6 @@ const styles = StyleSheet.create({
     minHeight: 56,
     paddingVertical: spacing.md,
   },
+  // Trailing content that needs more than the remaining width wraps under the labels.
+  wideLabels: {flexGrow: 1, flexBasis: '60%'},
 });

@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet} from 'react-native';
+import {StyleSheet, useWindowDimensions} from 'react-native';
 import {
   Card,
   CHANNEL_ICONS,
@@ -44,6 +44,7 @@ export const OrderCard = memo(
     const {formatMoney, formatTime, formatDateTime} = useFormatter();
     const isPending = useAppSelector(state => selectIsPending(state, order.id));
     const isDriver = useAppSelector(selectCurrentRole) === 'driver';
+    const nameLineCount = Math.ceil(useWindowDimensions().fontScale);
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       CHANNEL_LABELS[order.channel],
@@ -69,7 +70,7 @@ export const OrderCard = memo(
             <StatusTag status={order.status} />
           </Row>
           <Row gap="md">
-            <Text variant="subheading" numberOfLines={1} fill>
+            <Text variant="subheading" numberOfLines={nameLineCount} fill>
               {order.customer_name}
             </Text>
             <Stack gap="none" align="flex-end">
