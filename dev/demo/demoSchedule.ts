@@ -11,7 +11,7 @@ const OPENING_HOUR = 9;
 const PAST_ORDER_INTERVAL_MINUTES = 38;
 const RECENT_ORDER_INTERVAL_MINUTES = 13;
 
-const ORDER_COUNTS_BY_PAST_DAY = [10, 12, 9, 11, 13, 10, 11, 10, 12, 11, 13, 11, 13];
+const ORDER_COUNTS_BY_PAST_DAY = [9, 10, 8, 10, 11, 9, 10, 9, 10, 10, 12, 10, 13];
 /** The last orders of yesterday, which are the first of RECENT_ORDERS. */
 const OVERNIGHT_ORDER_COUNT = 7;
 // Every second order is a counter sale, which takes the fewest changes to create.
