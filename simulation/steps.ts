@@ -105,6 +105,14 @@ function fillStorage({phone: {platform, link}, random}: StepContext): void {
   link.scheduler.startTimer(() => platform.storage.setFailure(null), random.getInteger(100, 8_000));
 }
 
+function changeLinkMode({phone, random}: StepContext): void {
+  phone.link.mode = random.pickItem(['flaky', 'writes_failing']);
+}
+
+function skewClock({phone, random}: StepContext): void {
+  phone.clockSkewMs = random.getInteger(-MS_PER_DAY, MS_PER_DAY);
+}
+
 const WEIGHTED_STEPS: [weight: number, step: Step][] = [
   [60, queueRandomChanges],
   [2, takePhoto],
@@ -112,9 +120,9 @@ const WEIGHTED_STEPS: [weight: number, step: Step][] = [
   [8, resolveFailure],
   [2, ({phone}) => phone.app.store.dispatch(syncNow())],
   [10, ({phone, random}) => phone.platform.network.setConnected(random.getBoolean(0.5))],
-  [5, ({phone, random}) => (phone.link.mode = random.pickItem(['flaky', 'writes_failing']))],
+  [5, changeLinkMode],
   [6, ({phone}) => phone.app.killAtWrite()],
-  [2, ({phone, random}) => (phone.clockSkewMs = random.getInteger(-MS_PER_DAY, MS_PER_DAY))],
+  [2, skewClock],
   [3, ({phone}) => phone.link.expireTokens()],
   [3, changeRole],
   [2, fillStorage],

@@ -1,5 +1,6 @@
-import {verifyMailCredential, type MailToken} from '../auth/mailTokens.ts';
+import type {MailToken} from '../auth/mailTokens.ts';
 import type {TokenOrCode} from '../auth/schemas.ts';
+import {verifyMailCredential} from '../auth/verifyMailCredential.ts';
 import type {ServerContext} from '../context.ts';
 import {readUser} from './readAccount.ts';
 

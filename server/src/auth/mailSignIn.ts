@@ -1,18 +1,14 @@
 import {sql} from 'kysely';
 import type {ServerContext} from '../context.ts';
 import {MAX_NAME_LENGTH} from '../domain/index.ts';
-import {
-  consumeMailToken,
-  createInvalidCodeError,
-  verifyMailCredential,
-  type MailCredential,
-} from './mailTokens.ts';
+import {consumeMailToken, createInvalidCodeError} from './mailTokens.ts';
 import {hashPassword} from './passwords.ts';
 import {resetRateLimit} from './rateLimits.ts';
 import {deleteUserSessions, disconnectSessions} from './revokeSessions.ts';
 import type {Tokens} from './schemas.ts';
 import {hashToken} from './secretTokens.ts';
 import {openSession} from './sessions.ts';
+import {verifyMailCredential, type MailCredential} from './verifyMailCredential.ts';
 
 /** The values for `users` once the address has received a token or code. */
 export const CONFIRMED_EMAIL_VALUES = {

@@ -1,11 +1,9 @@
 import {createHmac, randomInt} from 'node:crypto';
 import {sql, type Selectable} from 'kysely';
-import type {ServerContext} from '../context.ts';
 import type {Database} from '../database/database.ts';
 import type {MailTokenPurpose, MailTokens} from '../database/generatedSchema.ts';
 import {DomainError, MAIL_CODE_LENGTH} from '../domain/index.ts';
 import type {ServerKeys} from './keys.ts';
-import {countAttempt, resetRateLimit} from './rateLimits.ts';
 import {generateToken, hashToken} from './secretTokens.ts';
 
 /** Each value is both a PostgreSQL interval and the wording in the mail. */
@@ -23,10 +21,7 @@ type MailTokenScope = Pick<MailToken, 'purpose' | 'email' | 'business_id'>;
 
 export type IssuedMailToken = MailTokenScope & {token: string; code: string};
 
-/** The token of a mailed link, or the code that was typed. `email` must be the recipient. */
-export type MailCredential = {email?: string; token: string} | {email: string; code: string};
-
-function hashCode(keys: ServerKeys, email: string, code: string): string {
+export function hashCode(keys: ServerKeys, email: string, code: string): string {
   return createHmac('sha256', keys.codeHash).update(`${email} ${code}`).digest('base64url');
 }
 
@@ -74,35 +69,6 @@ export function findMailToken(
     .executeTakeFirst();
 }
 
-async function verifyCode(
-  context: ServerContext,
-  purpose: MailTokenPurpose,
-  email: string,
-  code: string,
-): Promise<MailToken> {
-  // The attempt is counted before the comparison, so that parallel guesses cannot exceed the limit.
-  const {isAllowed, remainingCount} = await countAttempt(context, 'codeAttempts', email);
-  const mailToken =
-    isAllowed &&
-    (await findMailToken(context.database, {
-      purpose,
-      email,
-      code_hash: hashCode(context.keys, email, code),
-    }));
-  if (mailToken) {
-    return mailToken;
-  }
-  if (remainingCount === 0) {
-    // Links cannot be guessed and stay valid, so a third party's guesses cause no lockout.
-    await context.database
-      .updateTable('mail_tokens')
-      .set({code_hash: null})
-      .where('email', '=', email)
-      .execute();
-  }
-  throw createInvalidCodeError({remaining_attempt_count: remainingCount});
-}
-
 /** Returns the unexpired token of a link, and changes nothing. */
 export async function readLinkToken(
   database: Database,
@@ -113,26 +79,6 @@ export async function readLinkToken(
   if (!mailToken) {
     throw createInvalidCodeError();
   }
-  return mailToken;
-}
-
-/**
- * Returns the unexpired token that `credential` matches, without consuming it. Success resets the
- * address's count of wrong codes, so only the addressee may succeed.
- */
-export async function verifyMailCredential(
-  context: ServerContext,
-  purpose: MailTokenPurpose,
-  credential: MailCredential,
-): Promise<MailToken> {
-  const mailToken =
-    'token' in credential
-      ? await readLinkToken(context.database, purpose, credential.token)
-      : await verifyCode(context, purpose, credential.email, credential.code);
-  if (credential.email !== undefined && credential.email !== mailToken.email) {
-    throw new DomainError('wrong_recipient', 'token was mailed to another address');
-  }
-  await resetRateLimit(context, 'codeAttempts', mailToken.email);
   return mailToken;
 }
 

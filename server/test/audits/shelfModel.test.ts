@@ -1,5 +1,5 @@
-// Compares the server with a model of one product's physical shelf. Three phones record accurate changes
-// and send it late, in any interleaving, while units also disappear unrecorded.
+// Compares the server with a model of one product's physical shelf. Three phones record accurate
+// changes and send them late, in any interleaving, while units also disappear unrecorded.
 import {randomUUID} from 'node:crypto';
 import fc from 'fast-check';
 import {expect, it} from 'vitest';

@@ -147,7 +147,7 @@ export function planIncomingOrder(incoming: IncomingOrder, context: IntakeContex
     return {...createPlan('unchanged', 'A newer version has already arrived.'), record};
   }
   const content = incoming.content ?? record?.latest.content;
-  // An order that Packrun does not take leaves no customer details behind.
+  // The record of a skipped order stores no customer details.
   const emptyRecord = createRecord({...incoming, content: null});
   if (!order && !isActiveState(incoming.state)) {
     return {...createPlan('skipped', SKIP_REASONS[incoming.state]), record: emptyRecord};

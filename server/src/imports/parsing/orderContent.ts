@@ -27,7 +27,8 @@ import {
 
 function assertCurrency(row: OrderRow): void {
   const {currency} = row.format;
-  const isForeignCode = (row.getRawText('currency').toUpperCase() || currency) !== currency;
+  const rowCurrency = row.getRawText('currency').toUpperCase();
+  const isForeignCode = rowCurrency !== '' && rowCurrency !== currency;
   const field = isForeignCode
     ? 'currency'
     : (['unit_price', 'grand_total'] as const).find(name => row.hasForeignSign(name));

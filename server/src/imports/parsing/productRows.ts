@@ -95,8 +95,13 @@ function readProduct(
 
 /** Maps each value of `field` to the first row that has it. */
 function indexFirstRows(rows: ProductRow[], field: ProductField): Map<string, ProductRow> {
-  const rowsByValue = new Map(rows.toReversed().map(row => [row.getRawText(field), row]));
-  rowsByValue.delete('');
+  const rowsByValue = new Map<string, ProductRow>();
+  for (const row of rows) {
+    const value = row.getRawText(field);
+    if (value && !rowsByValue.has(value)) {
+      rowsByValue.set(value, row);
+    }
+  }
   return rowsByValue;
 }
 
