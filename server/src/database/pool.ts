@@ -18,6 +18,9 @@ export function createPool(databaseUrl: string, size: number): pg.Pool {
     max: size,
     connectionTimeoutMillis: CONNECTION_TIMEOUT_MS,
     types,
+    // PostgreSQL overestimates a page of orders, and would compile it for longer than it runs.
+    // eslint-disable-next-line @typescript-eslint/no-misused-promises -- pg-pool awaits this hook.
+    onConnect: client => client.query('set jit = off'),
   });
   // An unhandled 'error' event would end the process. The pool discards the broken client, and
   // any query that was using it rejects with the same error.
