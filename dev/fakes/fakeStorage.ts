@@ -50,7 +50,7 @@ export function createFakeStorage(values = new Map<string, string>()): FakeStora
 }
 
 export function assertValueSize(key: string, value: string): void {
-  const byteCount = new Blob([value]).size;
+  const byteCount = new TextEncoder().encode(value).length;
   if (byteCount > MAX_STORAGE_VALUE_BYTES) {
     throw new Error(
       `Value of "${key}" must be at most ${MAX_STORAGE_VALUE_BYTES} bytes, received ${byteCount}`,
