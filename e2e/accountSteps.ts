@@ -54,7 +54,3 @@ export async function openMember(phone: Phone, name: string): Promise<void> {
   await phone.openDrawerItem('Team');
   await phone.pressButton(new RegExp(name));
 }
-
-export async function chooseOption(phone: Phone, name: RegExp): Promise<void> {
-  await phone.page.getByRole('radio', {name}).click();
-}

@@ -1,5 +1,4 @@
 import {
-  chooseOption,
   requestMagicLink,
   requestPasswordReset,
   submitSignIn,
@@ -18,7 +17,7 @@ test('acceptance 1: a new business starts with zero orders and no products', asy
   await phone.getField('Business name').fill('Riverside Bakery');
   await phone.pressButton(/^Currency/);
   await phone.getField('Search currencies').fill('euro');
-  await chooseOption(phone, /^EUR/);
+  await phone.selectOption(/^EUR/);
   await phone.pressButton('Create business');
 
   await phone.waitForText('Riverside Bakery');

@@ -101,7 +101,7 @@ test('counting the remaining products as zero empties only those', async ({
   const phone = await openPhone('warehouse');
   await phone.pressButton('Continue counting');
   await phone.pressButton('Summary');
-  await phone.page.getByRole('radio', {name: /^Not counted/}).click();
+  await phone.selectOption(/^Not counted/);
   await phone.pressButton('Count these as zero');
   await phone.pressButton('Count as zero');
   await phone.pressButton('Apply 1 change');

@@ -5,7 +5,6 @@ import {
   swipeProductRow,
   takeProductPhoto,
 } from './catalogueSteps';
-import {selectOption} from './orderSteps';
 import {pairPrinter, readLatestPrintout} from './printerSteps';
 import {expect, test} from './support';
 
@@ -80,7 +79,7 @@ test('an adjustment appears in the history with its reason and balance', async (
   const phone = await openPhone('warehouse');
   await openProduct(phone, product.name);
   await phone.pressButton('Adjust stock');
-  await selectOption(phone, 'Damaged');
+  await phone.selectOption('Damaged', {exact: true});
   await phone.getField('Quantity').fill('2');
   await phone.getField('Note').fill('Split bags');
 
@@ -126,7 +125,7 @@ test('a product is archived by a swipe, and restored from its menu', async ({
   await swipeProductRow(phone, name);
   await phone.pressButton('Archive');
   await expect.poll(() => business.getProduct(id)).toMatchObject({is_archived: true});
-  await selectOption(phone, 'Archived 1');
+  await phone.selectOption('Archived 1', {exact: true});
   await phone.pressButton(`Actions for ${name}`);
 
   await phone.pressButton('Restore');

@@ -9,7 +9,7 @@ test('shows an order live that a store sends with a new API key', async ({busine
 
   await phone.openDrawerItem('Sales channels');
   await phone.pressButton('Connect a store');
-  await phone.page.getByRole('radio', {name: 'API key'}).click();
+  await phone.selectOption('API key');
   await phone.getField('Store name').fill('Online shop');
   await phone.pressButton('Create connection');
   await sendStoreOrder(await phone.getText(/^[0-9a-f]{48}$/).innerText());
@@ -24,7 +24,7 @@ test('adds a waiting order once its product is picked', async ({business, openPh
 
   await phone.pressButton(/Orders to match/);
   await phone.pressButton(/^Pick product/);
-  await phone.page.getByRole('radio', {name: product.name}).click();
+  await phone.selectOption(product.name);
   await phone.pressButton('Match');
 
   await phone.waitForText('Everything is matched');

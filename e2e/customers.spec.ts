@@ -1,5 +1,4 @@
-import {getDaysAgo} from './reportSteps';
-import {expect, test} from './support';
+import {expect, getDaysAgo, test} from './support';
 
 // Closed long enough ago to be absent from the phone's cache.
 const OLD_ORDER = {

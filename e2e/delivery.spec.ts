@@ -1,6 +1,7 @@
 import {getOrderLabelCode} from '../src/domain';
-import {addProof, assignToDriver, openColumn, payOrder} from './deliverySteps';
-import {addProduct, getOrderCard, openOrder, selectOption} from './orderSteps';
+import {addProof, assignToDriver, openColumn} from './deliverySteps';
+import {addProduct, getOrderCard, openOrder} from './orderSteps';
+import {recordPayment} from './paymentSteps';
 import {expect, test} from './support';
 
 test('acceptance 8: assigning, picking up and delivering add 3 timeline events', async ({
@@ -53,38 +54,38 @@ test('an order goes from New order to Delivered while a second phone follows', a
     await openPhone('sales'),
   ];
   await salesPhone.openTab('Orders');
-  const followedCard = salesPhone.getButton(/^#1 /);
+  const salesOrderCard = salesPhone.getButton(/^#1 /);
 
   await phone.pressButton('New order');
   await phone.getField('Customer name').fill('Corner Café');
   await phone.getField('Address').fill('2 Station Road');
   await addProduct(phone, product.name);
   await phone.pressButton('Save and confirm');
-  await expect(followedCard).toContainText('Confirmed');
+  await expect(salesOrderCard).toContainText('Confirmed');
 
   await phone.pressButton('Start packing');
   await phone.scanCode(product.barcode);
   await phone.pressButton('Mark packed');
-  await expect(followedCard).toContainText('Packed');
+  await expect(salesOrderCard).toContainText('Packed');
 
   await phone.pressButton('Back');
   await phone.pressButton('Assign driver');
   await assignToDriver(phone, 'Van driver');
-  await expect(followedCard).toContainText('Assigned');
+  await expect(salesOrderCard).toContainText('Assigned');
 
   await driverPhone.pressButton('Scan labels');
   await driverPhone.scanCode('ORD-1');
-  await expect(followedCard).toContainText('Out for delivery');
+  await expect(salesOrderCard).toContainText('Out for delivery');
 
   await driverPhone.pressButton(/^Ready to go/);
   await driverPhone.pressButton('Delivered');
   await driverPhone.pressButton('Mark delivered');
-  await expect(followedCard).toContainText(/Delivered.*Paid/);
+  await expect(salesOrderCard).toContainText(/Delivered.*Paid/);
 });
 
 test('a prepaid delivery takes 2 taps', async ({business, openPhone}) => {
   const order = await business.createOrder({status: 'out_for_delivery'});
-  await payOrder(business, order, 'online');
+  await recordPayment(business, order, {method: 'online'});
   const phone = await openPhone('driver');
 
   await phone.pressButton('Delivered');
@@ -173,7 +174,7 @@ test('a failed delivery reaches the Dispatch board with its reason', async ({
   const [driverPhone, phone] = [await openPhone('driver'), await openPhone('admin')];
   await openColumn(phone, 'Failed');
   await driverPhone.pressButton('Failed');
-  await selectOption(driverPhone, 'Wrong address');
+  await driverPhone.selectOption('Wrong address', {exact: true});
 
   await driverPhone.pressButton('Mark failed');
 

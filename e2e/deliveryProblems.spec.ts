@@ -1,13 +1,13 @@
-import {payOrder} from './deliverySteps';
 import {openOrder, pressOrderMenuItem} from './orderSteps';
+import {recordPayment} from './paymentSteps';
 import {expect, test} from './support';
 
-test('both sides learn that a prepaid order delivered offline had been reassigned', async ({
+test('driver and manager are alerted when a reassigned prepaid order is delivered offline', async ({
   business,
   openPhone,
 }) => {
   const order = await business.createOrder({status: 'assigned'});
-  await payOrder(business, order, 'online');
+  await recordPayment(business, order, {method: 'online'});
   const {memberId} = await business.addMember('driver', 'Bike courier');
   const [driverPhone, phone] = [await openPhone('driver'), await openPhone('admin')];
   await driverPhone.setOnline(false);

@@ -1,8 +1,6 @@
 import type {Locator} from '@playwright/test';
-import {randomUUID} from 'node:crypto';
-import type {Order, PaymentMethod} from '../src/domain';
-import type {MemberSession} from '../dev/api/accounts';
-import {expect, type Phone, type TestBusiness} from './support';
+import type {Order} from '../src/domain';
+import {expect, type Phone} from './support';
 
 const DOORSTEP_SVG = `<svg viewBox="0 0 400 300" width="400" height="300">
   <rect width="400" height="300" fill="#C9B8A3"/><rect x="110" width="180" height="230" fill="#27496D"/>
@@ -21,7 +19,7 @@ export async function openColumn(phone: Phone, label: string): Promise<void> {
 
 /** Finishes the open assign sheet. */
 export async function assignToDriver(phone: Phone, driverName: string): Promise<void> {
-  await phone.page.getByRole('radio', {name: driverName}).click();
+  await phone.selectOption(driverName);
   await phone.pressButton(`Assign to ${driverName}`);
 }
 
@@ -60,20 +58,4 @@ export async function addProof(phone: Phone): Promise<void> {
   await drawSignature(phone);
   await phone.pressButton('Done');
   await expect(phone.getButton('Change signature')).toBeVisible();
-}
-
-/** Pays the order's grand total through the API. */
-export function payOrder(
-  business: TestBusiness,
-  order: Order,
-  method: PaymentMethod,
-  member?: MemberSession,
-): Promise<void> {
-  const payment = {
-    order_id: order.id,
-    payment_id: randomUUID(),
-    amount_cents: order.grand_total_cents,
-    method,
-  };
-  return business.sendChanges([{type: 'payment.record', ...payment}], member);
 }

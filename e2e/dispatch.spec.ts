@@ -1,5 +1,6 @@
-import {assignToDriver, getParcelCheckbox, openColumn, payOrder} from './deliverySteps';
+import {assignToDriver, getParcelCheckbox, openColumn} from './deliverySteps';
 import {openOrder, pressOrderMenuItem} from './orderSteps';
+import {recordPayment} from './paymentSteps';
 import {expect, test} from './support';
 
 test('bulk assignment assigns two of three orders and names the one without an address', async ({
@@ -22,7 +23,7 @@ test('bulk assignment assigns two of three orders and names the one without an a
   await expect(driverPhone.getButton(/^Picked up/)).toHaveCount(2);
 });
 
-test('an order is assigned after its address is added on the spot', async ({
+test('an order is assigned after its address is added in the assign sheet', async ({
   business,
   openPhone,
 }) => {
@@ -85,12 +86,9 @@ test("a hand-in clears the driver's cash and shows them the difference", async (
   business,
   openPhone,
 }) => {
-  await payOrder(
-    business,
-    await business.createOrder({status: 'delivered'}),
-    'cash',
-    await business.getMember('driver'),
-  );
+  await recordPayment(business, await business.createOrder({status: 'delivered'}), {
+    member: await business.getMember('driver'),
+  });
   const [driverPhone, phone] = [await openPhone('driver'), await openPhone('admin')];
   await driverPhone.pressButton(/^1 of 1 delivered/);
   await phone.openDrawerItem('Cash in hand');

@@ -8,7 +8,7 @@ export async function chooseFile(
   content: string | Buffer,
 ): Promise<void> {
   await phone.openDrawerItem('Import');
-  await phone.page.getByRole('radio', {name: kind}).click();
+  await phone.selectOption(kind);
   await phone.pickFile(phone.getButton('Choose a file'), {
     name: `${kind.toLowerCase()}_export.csv`,
     mimeType: 'text/csv',

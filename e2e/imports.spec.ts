@@ -6,9 +6,9 @@ test('imports products after their columns are chosen', async ({business, openPh
   await chooseFile(phone, 'Products', 'Tuote;Hinta\nEarl Grey;12,50\nHoney;ask');
 
   await phone.pressButton('Name: no column');
-  await phone.page.getByRole('radio', {name: 'Tuote'}).click();
+  await phone.selectOption('Tuote');
   await phone.pressButton('Price: no column');
-  await phone.page.getByRole('radio', {name: 'Hinta'}).click();
+  await phone.selectOption('Hinta');
   await phone.pressButton('Continue');
   await phone.waitForText('Hinta “ask” in row 3 is not a number.');
   await phone.pressButton('Import 1 product');

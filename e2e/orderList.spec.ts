@@ -1,23 +1,18 @@
-import {MS_PER_DAY} from '../src/domain';
-import {getOrderCard, selectOption} from './orderSteps';
-import {expect, test} from './support';
+import {getOrderCard} from './orderSteps';
+import {expect, getDaysAgo, test} from './support';
 
 const ANY_ORDER_CARD = /^#\d+ /;
-
-function getPastDate(dayCount: number): Date {
-  return new Date(Date.now() - dayCount * MS_PER_DAY);
-}
 
 test('combines the status, channel and date filters', async ({business, openPhone}) => {
   const expectedOrder = await business.createOrder({status: 'confirmed', channel: 'web'});
   await business.createOrder({status: 'new', channel: 'web'});
   await business.createOrder({status: 'confirmed', channel: 'phone'});
-  await business.createOrder({status: 'confirmed', channel: 'web', at: getPastDate(20)});
+  await business.createOrder({status: 'confirmed', channel: 'web', at: getDaysAgo(20)});
   const phone = await openPhone('admin');
   await phone.pressButton('3 Confirmed');
   await phone.pressButton('Filters');
-  await selectOption(phone, 'Web');
-  await selectOption(phone, 'Last 7 days');
+  await phone.selectOption('Web', {exact: true});
+  await phone.selectOption('Last 7 days', {exact: true});
 
   await phone.pressButton('Show orders');
 
@@ -32,7 +27,7 @@ test('finds and opens an order that is older than the cache', async ({business, 
     status: 'cancelled',
     customer_name: 'Quayside Gym',
     customer_phone: '01632 960117',
-    at: getPastDate(40),
+    at: getDaysAgo(40),
   });
   const phone = await openPhone('admin');
   await phone.openTab('Orders');
@@ -45,7 +40,7 @@ test('finds and opens an order that is older than the cache', async ({business, 
 });
 
 test('the Unpaid filter includes older orders', async ({business, openPhone}) => {
-  const at = getPastDate(40);
+  const at = getDaysAgo(40);
   await business.createOrder({status: 'cancelled', at});
   await business.createOrder({status: 'delivered', fulfilment_method: 'collection', at});
   const phone = await openPhone('admin');
@@ -60,10 +55,10 @@ test('the Unpaid filter includes older orders', async ({business, openPhone}) =>
 
 test('loads further pages of history while scrolling', async ({business, openPhone}) => {
   const lines = [{product: await business.createProduct({stock: 100}), qty: 1}];
-  const oldestOrder = await business.createOrder({status: 'cancelled', lines, at: getPastDate(90)});
+  const oldestOrder = await business.createOrder({status: 'cancelled', lines, at: getDaysAgo(90)});
   await Promise.all(
     Array.from({length: 55}, () =>
-      business.createOrder({status: 'cancelled', lines, at: getPastDate(40)}),
+      business.createOrder({status: 'cancelled', lines, at: getDaysAgo(40)}),
     ),
   );
   const phone = await openPhone('admin');

@@ -17,10 +17,6 @@ export async function pressOrderMenuItem(phone: Phone, label: string): Promise<v
   await phone.pressButton(label);
 }
 
-export async function selectOption(phone: Phone, name: string | RegExp): Promise<void> {
-  await phone.page.getByRole('radio', {name, exact: true}).click();
-}
-
 /** Adds one unit to the open order form, in two taps. */
 export async function addProduct(phone: Phone, name: string): Promise<void> {
   await phone.pressButton('Add a product');

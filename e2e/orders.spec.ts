@@ -1,5 +1,5 @@
 import {getLatestMovement, openProduct} from './catalogueSteps';
-import {addProduct, openOrder, pressOrderMenuItem, selectOption} from './orderSteps';
+import {addProduct, openOrder, pressOrderMenuItem} from './orderSteps';
 import {expect, test, type TestBusiness} from './support';
 
 async function getStock(business: TestBusiness, productId: string) {
@@ -109,7 +109,7 @@ test('a collection order is paid and handed over', async ({business, openPhone})
   const phone = await openPhone('sales');
   await openOrder(phone, order);
   await phone.pressButton('Hand over');
-  await selectOption(phone, 'Card');
+  await phone.selectOption('Card', {exact: true});
 
   await phone.pressButton('Hand over');
 

@@ -102,7 +102,7 @@ test('an override for missing units reduces the order, and the offered count cor
   await phone.waitForText('1 of 3 packed');
 
   await phone.pressButton('Override');
-  await phone.page.getByRole('radio', {name: /^Missing/}).click();
+  await phone.selectOption(/^Missing/);
   await phone.getField('Reason').fill('Shelf is empty');
   await phone.pressButton('Override and mark packed');
   await phone.pressButton('Count now');

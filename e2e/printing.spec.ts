@@ -36,13 +36,13 @@ test('prints a receipt offline, on the 80 mm printer that was paired before a re
   const order = await business.createOrder();
   const phone = await openPhone('admin');
   await pairPrinter(phone, 'POS-80');
-  await phone.page.getByRole('radio', {name: '80 mm paper'}).click();
+  await phone.selectOption('80 mm paper');
   await phone.setOnline(false);
   await phone.waitForText('Offline');
   await phone.restartApp();
   await openPrintSheet(phone, order.customer_name);
 
-  await phone.page.getByRole('radio', {name: 'Receipt'}).click();
+  await phone.selectOption('Receipt');
   await phone.pressButton('Print receipt');
 
   await phone.waitForText('Receipt #1 sent to the printer');

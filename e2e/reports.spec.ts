@@ -1,6 +1,7 @@
+import {recordPayment} from './paymentSteps';
 import {pairPrinter, readLatestPrintout} from './printerSteps';
-import {getDaysAgo, openReports, openReportScreen, recordPayment} from './reportSteps';
-import {expect, test} from './support';
+import {openReports, openReportScreen} from './reportSteps';
+import {expect, getDaysAgo, test} from './support';
 
 test('shows the same sales for today on Home and in Reports', async ({business, openPhone}) => {
   await business.createOrder({status: 'confirmed', discount_cents: 250});

@@ -1,8 +1,6 @@
 import {openPrintSheet, pairPrinter, readLatestPrintout} from './printerSteps';
 import {UNLINKED_BARCODE} from './stockroomSteps';
-import {expect, test} from './support';
-
-const MS_PER_DAY = 86_400_000;
+import {expect, getDaysAgo, test} from './support';
 
 test('acceptance 12: Scan shows the explanation and the manual entry field when the camera is denied', async ({
   business,
@@ -41,7 +39,7 @@ test('the label of an order older than the cache opens it from the server', asyn
   business,
   openPhone,
 }) => {
-  await business.createOrder({status: 'delivered', at: new Date(Date.now() - 20 * MS_PER_DAY)});
+  await business.createOrder({status: 'delivered', at: getDaysAgo(20)});
   expect(await business.listOrders()).toEqual([]);
   const phone = await openPhone('sales');
 
@@ -61,7 +59,7 @@ test('linking an unknown code adds it beside the existing barcode', async ({
   await phone.scanCode(UNLINKED_BARCODE);
 
   await phone.pressButton('Link to product');
-  await phone.page.getByRole('radio', {name: product.name}).click();
+  await phone.selectOption(product.name);
   await phone.pressButton('Link code');
 
   await phone.waitForText('In stock');

@@ -1,4 +1,4 @@
-import {chooseOption, createUser, openMember, submitSignUp, takeAccountMail} from './accountSteps';
+import {createUser, openMember, submitSignUp, takeAccountMail} from './accountSteps';
 import {completeDeletion} from './completeDeletion';
 import {buildAccount, expect, test} from './support';
 
@@ -8,7 +8,7 @@ test('an invite link leads through sign-up into the business', async ({openPhone
   await adminPhone.openDrawerItem('Team');
   await adminPhone.pressButton('Invite someone');
   await adminPhone.getField('E-mail').fill(account.email);
-  await chooseOption(adminPhone, /^Driver/);
+  await adminPhone.selectOption(/^Driver/);
   await adminPhone.pressButton('Send invite');
 
   const phone = await launchPhone({
@@ -27,7 +27,7 @@ test('a signed-in user joins with the code of an invite', async ({business, laun
   await business.admin.api.post('/invites', {email: account.email, role: 'sales'});
   const phone = await launchPhone({account});
 
-  await chooseOption(phone, /I have an invite/);
+  await phone.selectOption(/I have an invite/);
   await phone.getField('Invite code').fill((await takeAccountMail(account.email, 'invite')).code);
 
   await expect(phone.getText('Online')).toBeVisible();
@@ -41,7 +41,7 @@ test("a role change reaches the member's phone at once", async ({business, openP
   await phone.waitForText('Corner Café');
 
   await openMember(adminPhone, name);
-  await chooseOption(adminPhone, /^Driver/);
+  await adminPhone.selectOption(/^Driver/);
   await adminPhone.pressButton('Change role');
 
   await expect(phone.getButton('New order')).toBeHidden();
@@ -59,7 +59,7 @@ test('a removed driver sees why, and their order goes to the chosen driver', asy
 
   await openMember(adminPhone, (await business.getMember('driver')).name);
   await adminPhone.pressButton('Remove from team');
-  await chooseOption(adminPhone, /Bike courier/);
+  await adminPhone.selectOption(/Bike courier/);
   await adminPhone.pressButton('Remove');
 
   await phone.waitForText(/^You were removed from Harbour/);

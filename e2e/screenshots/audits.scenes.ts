@@ -6,7 +6,7 @@ import {createShelfProducts, type ShelfProducts} from './stockroomData';
 type AuditContext = SceneContext & ShelfProducts & {auditId: string};
 
 /** The steps start on the counting view of an audit with three counts. */
-function defineAuditScene(name: string, steps: (context: AuditContext) => Promise<void>): Scene {
+function buildAuditScene(name: string, steps: (context: AuditContext) => Promise<void>): Scene {
   return {
     name,
     role: 'warehouse',
@@ -27,7 +27,7 @@ function defineAuditScene(name: string, steps: (context: AuditContext) => Promis
 
 async function showUncountedProducts(phone: Phone): Promise<void> {
   await phone.pressButton('Summary');
-  await phone.page.getByRole('radio', {name: /^Not counted/}).click();
+  await phone.selectOption(/^Not counted/);
 }
 
 /** Opens an audit that the history lists and the cache does not hold. */
@@ -96,7 +96,7 @@ defineScenes('audits', [
       await phone.waitForText("This audit didn't load");
     },
   },
-  defineAuditScene('list', async ({phone, business, bread}) => {
+  buildAuditScene('list', async ({phone, business, bread}) => {
     for (const type of ['audit.discard', 'audit.apply'] as const) {
       await business.sendChanges([{type, audit_id: await createAudit(business, [[bread, 8]])}]);
     }
@@ -104,39 +104,39 @@ defineScenes('audits', [
     await phone.openDrawerItem('Stock audits');
     await phone.waitForText(/1 difference/);
   }),
-  defineAuditScene('count', async ({phone, honey}) => {
+  buildAuditScene('count', async ({phone, honey}) => {
     await phone.scanCode(honey.barcode);
     await phone.waitForText('55 counted');
   }),
-  defineAuditScene('find-product', ({phone}) => phone.pressButton('Find product')),
-  defineAuditScene('recount', async ({phone}) => {
+  buildAuditScene('find-product', ({phone}) => phone.pressButton('Find product')),
+  buildAuditScene('recount', async ({phone}) => {
     await phone.pressButton(/^Wildflower honey/);
-    await phone.page.getByRole('radio', {name: 'Recount'}).click();
+    await phone.selectOption('Recount');
   }),
-  defineAuditScene('review', ({phone}) => phone.pressButton('Summary')),
-  defineAuditScene('not-counted', ({phone}) => showUncountedProducts(phone)),
-  defineAuditScene('count-as-zero', async ({phone}) => {
+  buildAuditScene('review', ({phone}) => phone.pressButton('Summary')),
+  buildAuditScene('not-counted', ({phone}) => showUncountedProducts(phone)),
+  buildAuditScene('count-as-zero', async ({phone}) => {
     await showUncountedProducts(phone);
     await phone.pressButton('Count these as zero');
   }),
-  defineAuditScene('confirm-apply', async ({phone}) => {
+  buildAuditScene('confirm-apply', async ({phone}) => {
     await phone.pressButton('Summary');
     await phone.pressButton('Apply 2 changes');
   }),
-  defineAuditScene('applied-offline', async ({phone}) => {
+  buildAuditScene('applied-offline', async ({phone}) => {
     await phone.setOnline(false);
     await phone.pressButton('Summary');
     await phone.pressButton('Apply 2 changes');
     await phone.pressButton('Apply audit');
     await phone.waitForText('Applied on this phone');
   }),
-  defineAuditScene('applied-with-skipped', async ({phone, business, tea}) => {
+  buildAuditScene('applied-with-skipped', async ({phone, business, tea}) => {
     await business.sendChanges([
       {type: 'stock.adjust', product_id: tea.id, delta: 12, reason: 'received'},
     ]);
     await applyAudit(phone);
   }),
-  defineAuditScene('failed-count', async ({phone, honey}) => {
+  buildAuditScene('failed-count', async ({phone, honey}) => {
     await phone.page.route('**/changes', route => {
       const {changes} = route.request().postDataJSON() as {changes: {id: string}[]};
       const error = {code: 'not_found', message: 'product_id was not found'};
@@ -148,11 +148,11 @@ defineScenes('audits', [
     await phone.pressButton('Summary');
     await expect(phone.getButton('Open Sync')).toBeVisible();
   }),
-  defineAuditScene('confirm-discard', async ({phone}) => {
+  buildAuditScene('confirm-discard', async ({phone}) => {
     await phone.pressButton('Summary');
     await phone.pressButton('Discard');
   }),
-  defineAuditScene('discarded', async ({phone, business, auditId}) => {
+  buildAuditScene('discarded', async ({phone, business, auditId}) => {
     await business.sendChanges([{type: 'audit.discard', audit_id: auditId}]);
     await phone.waitForText('Audit discarded');
   }),

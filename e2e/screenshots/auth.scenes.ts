@@ -1,5 +1,4 @@
 import {
-  chooseOption,
   createUser,
   requestMagicLink,
   requestPasswordReset,
@@ -55,7 +54,7 @@ defineScenes('auth', [
     name: 'join-team',
     async steps(context) {
       await openGetStarted(context);
-      await chooseOption(context.phone, /I have an invite/);
+      await context.phone.selectOption(/I have an invite/);
       await context.phone.getField('Invite code').fill('123456');
       await context.phone.waitForText('That code is wrong or has expired');
     },

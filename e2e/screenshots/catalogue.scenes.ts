@@ -1,5 +1,4 @@
 import {getLatestMovement, openProduct, swipeProductRow} from '../catalogueSteps';
-import {selectOption} from '../orderSteps';
 import {defineScenes} from '../support';
 import type {SceneContext} from '../support/scenes';
 
@@ -35,7 +34,7 @@ defineScenes('catalogue', [
     role: 'warehouse',
     async steps(context) {
       await openCatalogue(context);
-      await selectOption(context.phone, /^Low stock/);
+      await context.phone.selectOption(/^Low stock/);
     },
   },
   {
@@ -92,7 +91,7 @@ defineScenes('catalogue', [
       const {phone} = context;
       await createUnusualProducts(context);
       await phone.openTab('Catalogue');
-      await selectOption(phone, 'Archived 1');
+      await phone.selectOption('Archived 1', {exact: true});
       await phone.setOnline(false);
       await phone.getText('Winter hamper').click();
       await phone.waitForText(/back online/);

@@ -1,5 +1,12 @@
 import {connectStore, createFlaggedOrder, sendStoreOrder} from '../importSteps';
-import {defineScenes, expect, services, type Scene, type SceneContext} from '../support';
+import {
+  buildAdminScene,
+  defineScenes,
+  expect,
+  services,
+  type Scene,
+  type SceneContext,
+} from '../support';
 
 const GIFT_LINE = {
   name: 'Twelve teas of winter gift box with infuser and tasting notes',
@@ -57,17 +64,12 @@ const STEPS_BY_NAME: Record<string, Scene['steps']> = {
   'pick-product': createSteps(/Orders to match/, /^Pick product: Raw/),
   async 'waiting-orders'(context) {
     await createSteps(/Orders to match/)(context);
-    await context.phone.page.getByRole('radio', {name: 'Waiting orders'}).click();
+    await context.phone.selectOption('Waiting orders');
   },
   'all-matched': createSteps(/Orders to match/, 'Create all as new products', 'Create products'),
 };
 
 defineScenes(
   'channels',
-  Object.entries(STEPS_BY_NAME).map(([name, steps]) => ({
-    name,
-    steps,
-    role: 'admin',
-    data: 'empty',
-  })),
+  Object.entries(STEPS_BY_NAME).map(([name, steps]) => buildAdminScene(name, steps)),
 );

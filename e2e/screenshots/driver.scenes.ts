@@ -1,5 +1,6 @@
-import {addProof, drawSignature, payOrder} from '../deliverySteps';
-import {openOrder, selectOption} from '../orderSteps';
+import {addProof, drawSignature} from '../deliverySteps';
+import {openOrder} from '../orderSteps';
+import {recordPayment} from '../paymentSteps';
 import {defineScenes, type Phone, type TestBusiness} from '../support';
 
 const STOPS = [
@@ -13,7 +14,7 @@ const STOPS = [
   {customer_name: 'The Reading Room', address: '5 Chapel Street, Northside'},
 ];
 
-async function loadVan(phone: Phone, business: TestBusiness): Promise<void> {
+async function createDriverOrders(phone: Phone, business: TestBusiness): Promise<void> {
   for (const stop of STOPS) {
     await business.createOrder({status: 'out_for_delivery', ...stop});
   }
@@ -56,7 +57,7 @@ defineScenes('driver', [
     role: 'driver',
     async steps({phone}) {
       await phone.pressButton('Failed');
-      await selectOption(phone, 'Nobody home');
+      await phone.selectOption('Nobody home', {exact: true});
     },
   },
   {
@@ -127,7 +128,7 @@ defineScenes('driver', [
     role: 'driver',
     data: 'empty',
     async steps({phone, business}) {
-      await loadVan(phone, business);
+      await createDriverOrders(phone, business);
       await phone.getText('To pick up').scrollIntoViewIfNeeded();
     },
   },
@@ -136,7 +137,7 @@ defineScenes('driver', [
     role: 'driver',
     data: 'empty',
     async steps({phone, business}) {
-      await loadVan(phone, business);
+      await createDriverOrders(phone, business);
       await phone.pressButton('Reorder');
     },
   },
@@ -170,7 +171,9 @@ defineScenes('driver', [
     role: 'driver',
     data: 'empty',
     async steps({phone, business}) {
-      await payOrder(business, await business.createOrder({status: 'out_for_delivery'}), 'online');
+      await recordPayment(business, await business.createOrder({status: 'out_for_delivery'}), {
+        method: 'online',
+      });
       await phone.waitForText('Nothing to collect');
       await phone.pressButton('Delivered');
     },

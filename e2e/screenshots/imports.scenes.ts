@@ -1,5 +1,5 @@
 import {chooseFile} from '../importSteps';
-import {defineScenes, type Scene, type SceneContext} from '../support';
+import {buildAdminScene, defineScenes, type Scene, type SceneContext} from '../support';
 
 const PRODUCT_FILE = `Handle,Title,Type,Option1 Value,Variant SKU,Variant Price,Variant Inventory Qty,Variant Barcode
 tea,Earl Grey,Tea,250 g,TEA-250,12.00,41,036000291452
@@ -64,7 +64,7 @@ const STEPS_BY_NAME: Record<string, Scene['steps']> = {
     }),
   async result(context) {
     await runImport(context, 'Import finished');
-    await context.phone.page.getByRole('radio', {name: 'New'}).click();
+    await context.phone.selectOption('New');
   },
   failed: context => runImport(context, 'The import stopped early', {status: 'failed'}),
   async 'export-empty'({phone}) {
@@ -79,12 +79,7 @@ const STEPS_BY_NAME: Record<string, Scene['steps']> = {
 };
 
 defineScenes('imports', [
-  ...Object.entries(STEPS_BY_NAME).map(([name, steps]): Scene => ({
-    name,
-    steps,
-    role: 'admin',
-    data: 'empty',
-  })),
+  ...Object.entries(STEPS_BY_NAME).map(([name, steps]) => buildAdminScene(name, steps)),
   {
     name: 'export',
     role: 'manager',

@@ -1,4 +1,3 @@
-import {selectOption} from '../orderSteps';
 import {defineScenes} from '../support';
 
 defineScenes('order-list', [
@@ -18,8 +17,8 @@ defineScenes('order-list', [
     async steps({phone}) {
       await phone.openTab('Orders');
       await phone.pressButton('Filters');
-      await selectOption(phone, 'Web');
-      await selectOption(phone, 'Last 30 days');
+      await phone.selectOption('Web', {exact: true});
+      await phone.selectOption('Last 30 days', {exact: true});
     },
   },
   {

@@ -6,7 +6,7 @@ import {createShelfProducts, createStartedOrder, type ShelfProducts} from './sto
 type PackingContext = SceneContext & ShelfProducts & {order: Order};
 
 /** The steps start on Pack & verify for a half-packed order. */
-function definePackingScene(
+function buildPackingScene(
   name: string,
   steps: (context: PackingContext) => Promise<void>,
   options: Partial<Scene> = {},
@@ -32,15 +32,15 @@ async function startFullPickList(phone: Phone): Promise<void> {
 }
 
 defineScenes('packing', [
-  definePackingScene('scan-accepted', async ({phone, honey}) => {
+  buildPackingScene('scan-accepted', async ({phone, honey}) => {
     await phone.scanCode(honey.barcode);
     await phone.waitForText('2 more to scan');
   }),
-  definePackingScene('unknown-code', async ({phone}) => {
+  buildPackingScene('unknown-code', async ({phone}) => {
     await phone.scanCode(UNLINKED_BARCODE);
     await phone.waitForText('Unknown code');
   }),
-  definePackingScene(
+  buildPackingScene(
     'not-on-order',
     async ({phone, tea}) => {
       await phone.scanCode(tea.barcode);
@@ -48,35 +48,35 @@ defineScenes('packing', [
     },
     {role: 'warehouse'},
   ),
-  definePackingScene('one-too-many-offline', async ({phone, coffee}) => {
+  buildPackingScene('one-too-many-offline', async ({phone, coffee}) => {
     await phone.setOnline(false);
     await phone.scanCode(coffee.barcode);
     await phone.waitForText('One too many');
   }),
-  definePackingScene('camera-denied', ({phone}) => phone.waitForText('Camera access is off'), {
+  buildPackingScene('camera-denied', ({phone}) => phone.waitForText('Camera access is off'), {
     launchOptions: {deniedPermissions: ['camera']},
   }),
-  definePackingScene('link-code', async ({phone}) => {
+  buildPackingScene('link-code', async ({phone}) => {
     await phone.scanCode(UNLINKED_BARCODE);
     await phone.pressButton('Link to product');
-    await phone.page.getByRole('radio', {name: /sourdough/}).click();
+    await phone.selectOption(/sourdough/);
   }),
-  definePackingScene('quantity', async ({phone, honey}) => {
+  buildPackingScene('quantity', async ({phone, honey}) => {
     await phone.scanCode(honey.barcode);
     await phone.pressButton('Enter quantity');
   }),
-  definePackingScene('scan-first', ({phone}) => phone.pressButton(/^Wildflower honey/)),
-  definePackingScene('override', async ({phone}) => {
+  buildPackingScene('scan-first', ({phone}) => phone.pressButton(/^Wildflower honey/)),
+  buildPackingScene('override', async ({phone}) => {
     await phone.pressButton('Override');
-    await phone.page.getByRole('radio', {name: /^Missing/}).click();
+    await phone.selectOption(/^Missing/);
   }),
-  definePackingScene('edited', async ({phone, business, order}) => {
+  buildPackingScene('edited', async ({phone, business, order}) => {
     await business.sendChanges([
       {type: 'order.update', order_id: order.id, version: order.version, note: 'No gift wrap.'},
     ]);
     await phone.waitForText(/just edited/);
   }),
-  definePackingScene('packed', async ({phone, business, honey, tea, bread}) => {
+  buildPackingScene('packed', async ({phone, business, honey, tea, bread}) => {
     const lines = [{product: tea, qty: 4}];
     await business.createOrder({status: 'confirmed', customer_name: 'Corner Café', lines});
     await phone.pressButton(`Tick one ${bread.name}`);
@@ -86,14 +86,14 @@ defineScenes('packing', [
     await phone.pressButton('Mark packed');
     await phone.waitForText('Order packed');
   }),
-  definePackingScene('packed-short', async ({phone}) => {
+  buildPackingScene('packed-short', async ({phone}) => {
     await phone.pressButton('Override');
-    await phone.page.getByRole('radio', {name: /^Missing/}).click();
+    await phone.selectOption(/^Missing/);
     await phone.getField('Reason').fill('Shelf is empty');
     await phone.pressButton('Override and mark packed');
     await phone.waitForText('Stock may be wrong');
   }),
-  definePackingScene('unpack', async ({phone, business, order}) => {
+  buildPackingScene('unpack', async ({phone, business, order}) => {
     await cancelOrder(business, order.id);
     await phone.waitForText('Order cancelled');
   }),

@@ -1,12 +1,13 @@
-import {openColumn, payOrder} from '../deliverySteps';
+import {openColumn} from '../deliverySteps';
 import {openOrder, pressOrderMenuItem} from '../orderSteps';
+import {recordPayment} from '../paymentSteps';
 import {defineScenes, type SceneContext} from '../support';
 
 async function createHandIns({business}: SceneContext): Promise<void> {
   const driver = await business.getMember('driver');
   const product = await business.createProduct({price_cents: 30_000});
   const order = await business.createOrder({status: 'delivered', lines: [{product, qty: 1}]});
-  await payOrder(business, order, 'cash', driver);
+  await recordPayment(business, order, {member: driver});
   const handIn = {type: 'cash.hand_in', driver_member_id: driver.memberId} as const;
   await business.sendChanges([
     {...handIn, expected_cents: 12_000, received_cents: 12_000},
@@ -22,8 +23,8 @@ async function openCash(context: SceneContext): Promise<void> {
 
 async function openOverpaidOrder({phone, business}: SceneContext): Promise<void> {
   const order = await business.createOrder({status: 'delivered'});
-  await payOrder(business, order, 'online');
-  await payOrder(business, order, 'cash', await business.getMember('driver'));
+  await recordPayment(business, order, {method: 'online'});
+  await recordPayment(business, order, {member: await business.getMember('driver')});
   await openOrder(phone, order);
   await phone.waitForText('Possible duplicate payment');
 }
@@ -37,7 +38,7 @@ async function openReturn(
     {product: await business.createProduct(), qty: 1},
   ];
   const order = await business.createOrder({status, lines});
-  await payOrder(business, order, 'card');
+  await recordPayment(business, order, {method: 'card'});
   await openOrder(phone, order);
   await pressOrderMenuItem(phone, 'Return to stock');
 }

@@ -1,15 +1,11 @@
 import type {FakePrinterState} from '../../dev/fakes/printer/FakePrinterTransport';
 import {openProduct} from '../catalogueSteps';
 import {openPrintSheet, pairPrinter, setPrinterState} from '../printerSteps';
-import {defineScenes} from '../support';
+import {buildAdminScene, defineScenes} from '../support';
 import type {Scene, SceneContext} from '../support/scenes';
 
-function createScene(name: string, steps: Scene['steps']): Scene {
-  return {name, role: 'admin', data: 'empty', steps};
-}
-
-function createPrintersScene(name: string, state: Partial<FakePrinterState>, text: string): Scene {
-  return createScene(name, async ({phone}) => {
+function buildPrintersScene(name: string, state: Partial<FakePrinterState>, text: string): Scene {
+  return buildAdminScene(name, async ({phone}) => {
     await setPrinterState(phone, state);
     await phone.openDrawerItem('Printers');
     await phone.waitForText(text);
@@ -36,9 +32,9 @@ async function openOrderSheet(
   await openPrintSheet(phone, customerName);
 }
 
-async function pairAndReturn({phone}: SceneContext, width = 58): Promise<void> {
+async function pairPrinterAndGoBack({phone}: SceneContext, width = 58): Promise<void> {
   await pairPrinter(phone, `POS-${width}`);
-  await phone.page.getByRole('radio', {name: `${width} mm paper`}).click();
+  await phone.selectOption(`${width} mm paper`);
   await phone.pressButton('Back');
   await phone.getText(/sent to the printer/).waitFor({state: 'hidden'});
 }
@@ -54,61 +50,61 @@ async function openProductSheet(
 }
 
 defineScenes('printing', [
-  createPrintersScene('devices', {pairedDeviceIds: ['02:00:00:00:00:80']}, 'POS-58'),
-  createPrintersScene('bluetooth-off', {adapterState: 'off'}, 'Bluetooth is off'),
-  createPrintersScene(
+  buildPrintersScene('devices', {pairedDeviceIds: ['02:00:00:00:00:80']}, 'POS-58'),
+  buildPrintersScene('bluetooth-off', {adapterState: 'off'}, 'Bluetooth is off'),
+  buildPrintersScene(
     'permission-denied',
     {adapterState: 'unauthorized'},
     'Bluetooth access is off',
   ),
-  createPrintersScene('nothing-found', {isPoweredOn: false}, 'No printers found'),
-  createScene('scanning', async ({phone}) => {
+  buildPrintersScene('nothing-found', {isPoweredOn: false}, 'No printers found'),
+  buildAdminScene('scanning', async ({phone}) => {
     await phone.page.evaluate(() => {
       previewPlatform.printer.discoverDevices = () => new Promise(() => undefined);
     });
     await phone.openDrawerItem('Printers');
     await phone.waitForText(/Looking for printers/);
   }),
-  createScene('pairing-failed', async ({phone}) => {
+  buildAdminScene('pairing-failed', async ({phone}) => {
     await setPrinterState(phone, {isPairingAccepted: false});
     await phone.openDrawerItem('Printers');
     await phone.pressButton('Pair POS-58');
     await phone.waitForText('Pairing failed');
   }),
-  createScene('paired', ({phone}) => pairPrinter(phone)),
-  createScene('character-set', async ({phone}) => {
+  buildAdminScene('paired', ({phone}) => pairPrinter(phone)),
+  buildAdminScene('character-set', async ({phone}) => {
     await pairPrinter(phone);
     await phone.pressButton(/Character set/);
     await phone.waitForText('Cyrillic');
   }),
-  createScene('sheet-label', async context => {
-    await pairAndReturn(context);
+  buildAdminScene('sheet-label', async context => {
+    await pairPrinterAndGoBack(context);
     await openOrderSheet(context);
   }),
-  createScene('sheet-slip-no-printer', async context => {
+  buildAdminScene('sheet-slip-no-printer', async context => {
     await openOrderSheet(context);
-    await context.phone.page.getByRole('radio', {name: 'Slip'}).click();
+    await context.phone.selectOption('Slip');
   }),
-  createScene('sheet-receipt-80mm', async context => {
-    await pairAndReturn(context, 80);
+  buildAdminScene('sheet-receipt-80mm', async context => {
+    await pairPrinterAndGoBack(context, 80);
     await openOrderSheet(context);
-    await context.phone.page.getByRole('radio', {name: 'Receipt'}).click();
+    await context.phone.selectOption('Receipt');
   }),
-  createScene('sheet-missing-characters', context =>
+  buildAdminScene('sheet-missing-characters', context =>
     openOrderSheet(context, 'Győr Tea House 茶 and Delicatessen on the Harbour'),
   ),
-  createScene('sheet-product-label', async context => {
-    await pairAndReturn(context);
+  buildAdminScene('sheet-product-label', async context => {
+    await pairPrinterAndGoBack(context);
     await openProductSheet(context, {
       name: 'Wildflower honey 340 g',
       sku: 'HON-WF-340',
       barcode: '4006381333931',
     });
   }),
-  createScene('sheet-product-label-no-barcode', context =>
+  buildAdminScene('sheet-product-label-no-barcode', context =>
     openProductSheet(context, {name: 'Winter hamper', sku: 'HAMPER-WINTER-LARGE', barcode: null}),
   ),
-  createScene('job-interrupted', async ({phone}) => {
+  buildAdminScene('job-interrupted', async ({phone}) => {
     await pairPrinter(phone);
     await setPrinterState(phone, {isPoweredOn: false});
     await phone.pressButton('Print test page');
@@ -117,8 +113,8 @@ defineScenes('printing', [
     await phone.pressButton('View');
     await phone.waitForText('Packrun closed before printing finished');
   }),
-  createScene('sheet-failed', async context => {
-    await pairAndReturn(context);
+  buildAdminScene('sheet-failed', async context => {
+    await pairPrinterAndGoBack(context);
     await setPrinterState(context.phone, {adapterState: 'off'});
     await openOrderSheet(context);
     await context.phone.pressButton('Print label');

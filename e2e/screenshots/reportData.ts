@@ -1,7 +1,8 @@
-import {getDaysAgo, recordPayment} from '../reportSteps';
+import {recordPayment} from '../paymentSteps';
+import {getDaysAgo} from '../support';
 import type {TestBusiness} from '../support/testBusiness';
 
-export const LONG_CUSTOMER_NAME = 'The Old Lighthouse Keepers’ Cottage Tea Rooms and Delicatessen';
+const LONG_CUSTOMER_NAME = 'The Old Lighthouse Keepers’ Cottage Tea Rooms and Delicatessen';
 
 /** Creates long names and seven-digit amounts in two periods, with a refund and a debt. */
 export async function createLargeSales(business: TestBusiness): Promise<void> {

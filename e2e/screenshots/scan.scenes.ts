@@ -3,7 +3,7 @@ import {defineScenes, type Scene} from '../support';
 import {createShelfProducts} from './stockroomData';
 
 /** The steps start on the Scan tab. */
-function defineScanScene(name: string, steps: Scene['steps'], options: Partial<Scene> = {}): Scene {
+function buildScanScene(name: string, steps: Scene['steps'], options: Partial<Scene> = {}): Scene {
   return {
     name,
     role: 'admin',
@@ -17,16 +17,16 @@ function defineScanScene(name: string, steps: Scene['steps'], options: Partial<S
 }
 
 defineScenes('scan', [
-  defineScanScene('ready', ({phone}) => phone.waitForText('Scan a product or an order label')),
-  defineScanScene('camera-denied', ({phone}) => phone.waitForText('Camera access is off'), {
+  buildScanScene('ready', ({phone}) => phone.waitForText('Scan a product or an order label')),
+  buildScanScene('camera-denied', ({phone}) => phone.waitForText('Camera access is off'), {
     launchOptions: {deniedPermissions: ['camera']},
   }),
-  defineScanScene('product', async ({phone, business}) => {
+  buildScanScene('product', async ({phone, business}) => {
     const {honey} = await createShelfProducts(business);
     await phone.scanCode(honey.barcode);
     await phone.waitForText(honey.name);
   }),
-  defineScanScene(
+  buildScanScene(
     'unavailable-product',
     async ({phone, business}) => {
       const product = await business.createProduct({
@@ -41,15 +41,15 @@ defineScenes('scan', [
     },
     {role: 'sales'},
   ),
-  defineScanScene('unknown-code', async ({phone}) => {
+  buildScanScene('unknown-code', async ({phone}) => {
     await phone.scanCode(UNLINKED_BARCODE);
     await phone.waitForText('Unknown code');
   }),
-  defineScanScene('order-not-found', async ({phone}) => {
+  buildScanScene('order-not-found', async ({phone}) => {
     await phone.scanCode('ORD-1047');
     await phone.waitForText('Order not found');
   }),
-  defineScanScene('order-offline', async ({phone}) => {
+  buildScanScene('order-offline', async ({phone}) => {
     await phone.setOnline(false);
     await phone.scanCode('ORD-1047');
     await phone.waitForText('Not on this phone');

@@ -1,4 +1,4 @@
-import {defineScenes, expect} from '../support';
+import {buildAdminScene, defineScenes, expect} from '../support';
 import type {Phone} from '../support/phone';
 import type {Scene} from '../support/scenes';
 
@@ -8,20 +8,15 @@ async function openScanner(phone: Phone): Promise<void> {
   await phone.getButton('Turn torch on').waitFor();
 }
 
-function createScene(name: string, steps: Scene['steps']): Scene {
-  return {
-    name,
-    role: 'admin',
-    data: 'empty',
-    async steps(context) {
-      await openScanner(context.phone);
-      await steps(context);
-    },
-  };
+function buildScannerScene(name: string, steps: Scene['steps']): Scene {
+  return buildAdminScene(name, async context => {
+    await openScanner(context.phone);
+    await steps(context);
+  });
 }
 
 defineScenes('scanner', [
-  createScene('accepted', async ({phone, business}) => {
+  buildScannerScene('accepted', async ({phone, business}) => {
     const product = await business.createProduct({name: 'Wildflower honey 340 g'});
     await phone.pressButton('Turn torch on');
     await expect(async () => {
@@ -29,19 +24,19 @@ defineScenes('scanner', [
       await expect(phone.getText(/^Added 1/)).toBeVisible({timeout: 500});
     }).toPass();
   }),
-  createScene('unknown-code', async ({phone}) => {
+  buildScannerScene('unknown-code', async ({phone}) => {
     await phone.page.evaluate(() => previewPlatform.camera.holdInView('2000000000015'));
     await phone.waitForText('Unknown code');
   }),
-  createScene('manual-entry', async ({phone}) => {
+  buildScannerScene('manual-entry', async ({phone}) => {
     await phone.pressButton('Type a code');
     await phone.getField('Barcode or SKU').fill('5012345678900');
   }),
-  createScene('permission-denied', async ({phone}) => {
+  buildScannerScene('permission-denied', async ({phone}) => {
     await phone.setPermission('camera', 'blocked');
     await phone.waitForText('Camera access is off');
   }),
-  createScene('camera-failed', async ({phone}) => {
+  buildScannerScene('camera-failed', async ({phone}) => {
     await phone.page.evaluate(() => previewPlatform.camera.failToStart());
     await phone.waitForText("The camera didn't start");
   }),

@@ -1,5 +1,4 @@
 import {openProduct} from '../catalogueSteps';
-import {selectOption} from '../orderSteps';
 import {defineScenes} from '../support';
 import type {SceneContext} from '../support/scenes';
 
@@ -29,7 +28,7 @@ defineScenes('stock', [
       await openProduct(phone, 'Raspberry jam 340 g');
       await phone.pressButton('Adjust stock');
       await phone.getField('Quantity').fill('2');
-      await selectOption(phone, 'Remove');
+      await phone.selectOption('Remove', {exact: true});
     },
   },
   {

@@ -1,5 +1,5 @@
 import type {SendInviteApiResponse} from '../../src/services/generatedApi';
-import {chooseOption, openMember} from '../accountSteps';
+import {openMember} from '../accountSteps';
 import {buildAccount, defineScenes, type Scene} from '../support';
 
 const NEW_ADMIN = {role: 'admin', data: 'empty'} satisfies Partial<Scene>;
@@ -61,7 +61,7 @@ defineScenes('team', [
     ...NEW_ADMIN,
     async steps({phone, business}) {
       await openMember(phone, (await business.getMember('sales')).name);
-      await chooseOption(phone, /^Manager/);
+      await phone.selectOption(/^Manager/);
     },
   },
   {

@@ -1,3 +1,4 @@
+export {getDaysAgo} from './dates';
 export {expect} from '@playwright/test';
 export * from './fixtures';
 export * from './phone';

@@ -58,6 +58,10 @@ export class Phone {
     await this.pressButton(name);
   }
 
+  async selectOption(name: string | RegExp, {exact = false} = {}): Promise<void> {
+    await this.page.getByRole('radio', {name, exact}).click();
+  }
+
   /** Shows `code` to the camera once, so that it counts as one scan. */
   async scanCode(code: string): Promise<void> {
     await this.page.waitForFunction(() => previewPlatform.camera.getMountedCount() > 0);

@@ -63,6 +63,11 @@ async function openBusiness({role, data = role ? 'demo' : 'empty'}: Scene): Prom
   return new TestBusiness(services, await openDemoShop(services, test.info().parallelIndex));
 }
 
+/** Builds a scene for the Admin of a new business. */
+export function buildAdminScene(name: string, steps: Scene['steps']): Scene {
+  return {name, role: 'admin', data: 'empty', steps};
+}
+
 /** Declares a test for each scene, which checks its accessibility and writes four images. */
 export function defineScenes(area: string, scenes: Scene[]): void {
   for (const scene of scenes) {

@@ -9,7 +9,7 @@ import type {Order, OrderFields, OrderStatus, Product, ProductFields, Role} from
 
 export type TestProduct = Pick<Product, 'id' | 'name' | 'sku' | 'price_cents'> & {barcode: string};
 
-export interface TestOrderOptions extends Partial<OrderFields> {
+interface TestOrderOptions extends Partial<OrderFields> {
   status?: OrderStatus;
   /** Defaults to one unit of a new product. */
   lines?: {product: Pick<Product, 'id' | 'price_cents'>; qty: number}[];
