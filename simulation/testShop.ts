@@ -66,7 +66,7 @@ export async function addInitialRecords(
     );
   }
   await sendChanges(changes);
-  // Only a sales channel raises alerts.
+  // No queued change raises an alert directly.
   await queryRows(
     `with business as (update businesses set sync_version = sync_version + 1 where id = $1)
     update orders set alert = 'Edited in the store' where business_id = $1 and number = 1`,
