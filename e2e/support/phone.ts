@@ -40,16 +40,21 @@ export class Phone {
     return this.page.getByText(text, {exact: true}).and(exposedElements).filter({visible: true});
   }
 
-  /** Waits until the press cannot be the second tap of a double tap, which a button ignores. */
-  async pressButton(name: string | RegExp): Promise<void> {
+  /** Waits until the next press cannot be the second tap of a double tap, which controls ignore. */
+  private async waitForDoubleTapInterval(): Promise<void> {
     await this.page.waitForFunction(
       intervalMs => performance.now() - (globalThis.lastClickTime ?? 0) > intervalMs,
       DOUBLE_TAP_INTERVAL_MS,
     );
+  }
+
+  async pressButton(name: string | RegExp): Promise<void> {
+    await this.waitForDoubleTapInterval();
     await this.getButton(name).click();
   }
 
   async openTab(name: string): Promise<void> {
+    await this.waitForDoubleTapInterval();
     await this.page.getByRole('tab', {name}).click();
   }
 

@@ -1,4 +1,4 @@
-import type {ReactElement} from 'react';
+import {useId, type ReactElement} from 'react';
 import {
   Pressable,
   StyleSheet,
@@ -8,7 +8,7 @@ import {
   type ViewStyle,
 } from 'react-native';
 import {MIN_TOUCH_SIZE} from '../../theme';
-import {recordTap} from './doubleTap';
+import {isSecondTapOfOtherControl, recordTap} from './doubleTap';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -21,11 +21,16 @@ export function Touchable({
   onPress,
   ...pressableProps
 }: TouchableProps): ReactElement {
+  const controlId = useId();
+
   const handlePress = (event: GestureResponderEvent) => {
+    if (event && isSecondTapOfOtherControl(event, controlId)) {
+      return;
+    }
     onPress?.(event);
     // Recorded after `onPress`, which compares this tap with the previous one.
     if (event) {
-      recordTap(event);
+      recordTap(event, controlId);
     }
   };
 

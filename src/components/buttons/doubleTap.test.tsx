@@ -1,5 +1,6 @@
 import {fireEvent, render, screen} from '@testing-library/react-native';
 import {Button} from './Button';
+import {recordTap} from './doubleTap';
 import {Touchable} from './Touchable';
 
 function tapControl(timeStamp: number, pageX: number): void {
@@ -15,6 +16,8 @@ function renderReplacementButton(): jest.Mock {
   render(<Button label="Start packing" onPress={onPress} />);
   return onPress;
 }
+
+beforeEach(() => recordTap({timeStamp: -Infinity, nativeEvent: {pageX: 0, pageY: 0}}, ''));
 
 describe('a button that replaces the tapped control', () => {
   it('ignores the second tap of a double tap', () => {
@@ -39,5 +42,28 @@ describe('a button that replaces the tapped control', () => {
     tapControl(150, 44);
 
     expect(onPress).toHaveBeenCalledTimes(1);
+  });
+});
+
+describe('a Touchable', () => {
+  it('ignores the second tap of a double tap that began on another control', () => {
+    const onPress = jest.fn();
+    render(<Button label="Save product" onPress={jest.fn()} />);
+    tapControl(1000, 0);
+    screen.rerender(<Touchable onPress={onPress} />);
+
+    tapControl(1150, 6);
+
+    expect(onPress).not.toHaveBeenCalled();
+  });
+
+  it('accepts both taps of its own double tap', () => {
+    const onPress = jest.fn();
+    render(<Touchable onPress={onPress} />);
+    tapControl(2000, 0);
+
+    tapControl(2150, 6);
+
+    expect(onPress).toHaveBeenCalledTimes(2);
   });
 });

@@ -9,10 +9,10 @@ export interface Tap {
 }
 
 // Shared by all controls, because the first tap can replace the control that the second one hits.
-let previousTap = {timeStamp: -Infinity, pageX: 0, pageY: 0};
+let previousTap = {timeStamp: -Infinity, pageX: 0, pageY: 0, controlId: ''};
 
-export function recordTap({timeStamp, nativeEvent: {pageX, pageY}}: Tap): void {
-  previousTap = {timeStamp, pageX, pageY};
+export function recordTap({timeStamp, nativeEvent: {pageX, pageY}}: Tap, controlId: string): void {
+  previousTap = {timeStamp, pageX, pageY, controlId};
 }
 
 export function isSecondTap({timeStamp, nativeEvent: {pageX, pageY}}: Tap): boolean {
@@ -20,4 +20,9 @@ export function isSecondTap({timeStamp, nativeEvent: {pageX, pageY}}: Tap): bool
     Math.abs(timeStamp - previousTap.timeStamp) < DOUBLE_TAP_INTERVAL_MS &&
     Math.hypot(pageX - previousTap.pageX, pageY - previousTap.pageY) < DOUBLE_TAP_RADIUS
   );
+}
+
+/** True when `tap` completes a double tap that began on a control other than `controlId`. */
+export function isSecondTapOfOtherControl(tap: Tap, controlId: string): boolean {
+  return controlId !== previousTap.controlId && isSecondTap(tap);
 }
