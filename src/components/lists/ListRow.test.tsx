@@ -1,12 +1,12 @@
 import {render, screen} from '@testing-library/react-native';
-import {Dimensions} from 'react-native';
+import {setFontScale} from '../../testing/fontScale';
 import {ListRow} from './ListRow';
 
 test.each([
   {fontScale: 1, expected: 2},
   {fontScale: 2, expected: 4},
 ])('allows $expected title lines at font scale $fontScale', ({fontScale, expected}) => {
-  Dimensions.set({window: {...Dimensions.get('window'), fontScale}});
+  setFontScale(fontScale);
 
   render(<ListRow title="Oat biscuits" />);
 

@@ -1,13 +1,11 @@
 import type {ReactElement, ReactNode} from 'react';
-import {StyleSheet, useWindowDimensions, View, type AccessibilityProps} from 'react-native';
-import {COMPACT_MAX_FONT_SCALE, spacing, type ForegroundColor} from '../../theme';
+import {StyleSheet, View, type AccessibilityProps} from 'react-native';
+import {spacing, type ForegroundColor} from '../../theme';
 import {Touchable} from '../buttons/Touchable';
 import {Icon} from '../Icon';
 import {Row, Stack} from '../layout/Stack';
+import {useTextScale} from '../layout/useTextScale';
 import {Text} from '../Text';
-
-/** At the default text size. Larger text has more lines for the same words. */
-const TITLE_LINE_COUNT = 2;
 
 export interface ListRowProps extends AccessibilityProps {
   title: string;
@@ -37,16 +35,14 @@ export function ListRow({
   testID,
   ...accessibilityProps
 }: ListRowProps): ReactElement {
-  const {fontScale} = useWindowDimensions();
-  const hasLargeText = fontScale > COMPACT_MAX_FONT_SCALE;
-  const titleLineCount = Math.ceil(TITLE_LINE_COUNT * fontScale);
+  const {hasLargeText, scaleLineCount} = useTextScale();
   const details = (
     <>
       <Stack gap="xxs" fill={!hasLargeText} style={hasLargeText && styles.wideLabels}>
         <Text
           variant="bodyStrong"
           color={isDisabled ? 'muted' : titleColor}
-          numberOfLines={titleLineCount}>
+          numberOfLines={scaleLineCount(2)}>
           {title}
         </Text>
         {typeof subtitle === 'string' ? (

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ProgressBar, Row, Stack, Text} from '../../components';
+import {ProgressBar, Stack, Text, TitleRow, useTextScale} from '../../components';
 import {formatNumber} from '../../formatting';
 import {spacing} from '../../theme';
 
@@ -14,17 +14,20 @@ interface ProgressHeaderProps {
 
 /** Stays above a checklist while it scrolls. */
 export function ProgressHeader({title, value, max, suffix}: ProgressHeaderProps): ReactElement {
+  const {scaleLineCount} = useTextScale();
   const progressText = `${formatNumber(value)} of ${formatNumber(max)} ${suffix}`;
   return (
     <Stack gap="sm" style={styles.header}>
-      <Row gap="md">
-        <Text variant="bodyStrong" numberOfLines={1} fill>
-          {title}
-        </Text>
+      <TitleRow
+        title={
+          <Text variant="bodyStrong" numberOfLines={scaleLineCount(1)}>
+            {title}
+          </Text>
+        }>
         <Text variant="captionStrong" color={value > 0 && value === max ? 'success' : 'muted'}>
           {progressText}
         </Text>
-      </Row>
+      </TitleRow>
       <ProgressBar value={value} max={max} label={progressText} />
     </Stack>
   );

@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {ListRow, Row, Text, type ListRowProps} from '../../components';
+import {ListRow, Row, Text, useTextScale, type ListRowProps} from '../../components';
 import type {Order} from '../../domain';
 import {useFormatter} from '../../features/business/useFormatter';
 import {formatParcelName} from '../../features/dispatch/parcelLabels';
@@ -27,10 +27,11 @@ export function ParcelRow({order, ...rowProps}: ParcelRowProps): ReactElement {
 }
 
 function StopDetails({order}: {order: Order}): ReactElement {
+  const {scaleLineCount} = useTextScale();
   const {formatMoney} = useFormatter();
   return (
     <>
-      <Text variant="caption" color="muted" numberOfLines={2}>
+      <Text variant="caption" color="muted" numberOfLines={scaleLineCount(2)}>
         {order.address}
       </Text>
       {order.status === 'out_for_delivery' && order.amount_due_cents > 0 && (

@@ -1,6 +1,15 @@
 import {memo} from 'react';
 import {View} from 'react-native';
-import {Card, Icon, Row, Stack, Text, Touchable, useIsCompactWidth} from '../../../components';
+import {
+  Card,
+  Icon,
+  Row,
+  Stack,
+  Text,
+  Touchable,
+  useIsCompactWidth,
+  useTextScale,
+} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {ProductPhoto} from '../../../features/photos';
 import {createStyles, MIN_TOUCH_SIZE, radius, spacing} from '../../../theme';
@@ -18,6 +27,7 @@ const LONG_STOCK = 10_000;
 export const ProductCard = memo(({product, actions}: ProductItemProps) => {
   const styles = useStyles();
   const isCompact = useIsCompactWidth();
+  const {scaleLineCount} = useTextScale();
   const {formatMoney} = useFormatter();
   const openMenu = () => actions.openMenu(product);
 
@@ -39,7 +49,10 @@ export const ProductCard = memo(({product, actions}: ProductItemProps) => {
           </Row>
         </View>
         <Stack gap="xxs" justify="space-between" style={styles.texts}>
-          <Text variant="captionStrong" style={!isCompact && styles.name} numberOfLines={2}>
+          <Text
+            variant="captionStrong"
+            style={!isCompact && styles.name}
+            numberOfLines={scaleLineCount(2)}>
             {product.name}
           </Text>
           <Row gap="xs">

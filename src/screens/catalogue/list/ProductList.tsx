@@ -1,7 +1,7 @@
 import type {FlashListRef} from '@shopify/flash-list';
 import {memo, useEffect, useRef} from 'react';
 import {StyleSheet} from 'react-native';
-import {CardSeparator, List} from '../../../components';
+import {CardSeparator, List, useTextScale} from '../../../components';
 import type {Product} from '../../../domain';
 import {selectIsGridLayout} from '../../../features/catalogue/catalogueSettingsSlice';
 import {useAppSelector} from '../../../store';
@@ -22,8 +22,9 @@ export const ProductList = memo(({products, actions, filterKey}: ProductListProp
   const listRef = useRef<FlashListRef<Product>>(null);
   const isGrid = useAppSelector(selectIsGridLayout);
   const refresh = useRefresh();
+  const {hasLargeText} = useTextScale();
   const Item = isGrid ? ProductCard : ProductRow;
-  const columnCount = isGrid ? 2 : 1;
+  const columnCount = isGrid && !hasLargeText ? 2 : 1;
 
   useEffect(() => {
     listRef.current?.scrollToOffset({offset: 0, animated: false});
@@ -31,7 +32,7 @@ export const ProductList = memo(({products, actions, filterKey}: ProductListProp
 
   return (
     <List
-      key={columnCount}
+      key={isGrid ? `grid-${columnCount}` : 'list'}
       ref={listRef}
       data={products}
       numColumns={columnCount}

@@ -8,6 +8,7 @@ import {
   Text,
   Touchable,
   useIsCompactWidth,
+  useTextScale,
 } from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {ProductPhoto} from '../../../features/photos';
@@ -20,6 +21,7 @@ import {SwipeActions} from './SwipeActions';
 
 export const ProductRow = memo(({product, actions}: ProductItemProps) => {
   const isCompact = useIsCompactWidth();
+  const {scaleLineCount} = useTextScale();
   const {formatMoney} = useFormatter();
   const {restock, toggleArchived} = actions.getMenuItems(product);
 
@@ -35,10 +37,10 @@ export const ProductRow = memo(({product, actions}: ProductItemProps) => {
             style={styles.summary}>
             {!isCompact && <ProductPhoto productId={product.id} name={product.name} size={56} />}
             <Stack gap="xxs" fill>
-              <Text variant="bodyStrong" numberOfLines={2}>
+              <Text variant="bodyStrong" numberOfLines={scaleLineCount(2)}>
                 {product.name}
               </Text>
-              <Text variant="caption" color="muted" numberOfLines={1}>
+              <Text variant="caption" color="muted" numberOfLines={scaleLineCount(1)}>
                 <Text variant="captionStrong" color="link">
                   {formatMoney(product.price_cents)}
                 </Text>

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {Icon, PendingTag, Row, Stack, Tag, Text} from '../../../components';
+import {Icon, PendingTag, Row, Stack, Tag, Text, useTextScale} from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {joinDetails, STATUS_LABELS} from '../../../formatting';
@@ -10,6 +10,7 @@ import {DueTag} from '../../orders/components/DueTag';
 
 export function DeliverySummary({order}: {order: Order}): ReactElement {
   const {formatMoney, formatRelativeTime} = useFormatter();
+  const {scaleLineCount} = useTextScale();
   const isPending = useAppSelector(state => selectIsPending(state, order.id));
   const driver = useAppSelector(state => selectMemberById(state, order.driver_member_id));
   const latestEvent = order.events.at(-1);
@@ -19,19 +20,19 @@ export function DeliverySummary({order}: {order: Order}): ReactElement {
   return (
     <Stack gap="sm" fill>
       <Stack gap="xxs">
-        <Text variant="overline" color="muted" numberOfLines={1}>
+        <Text variant="overline" color="muted" numberOfLines={scaleLineCount(1)}>
           {joinDetails(
             formatOrderNumber(order),
             latestEvent && `${eventLabel} ${formatRelativeTime(latestEvent.at)}`,
           )}
         </Text>
-        <Text variant="subheading" numberOfLines={1}>
+        <Text variant="subheading" numberOfLines={scaleLineCount(2)}>
           {order.customer_name}
         </Text>
         {order.address ? (
           <Row gap="xs" align="flex-start">
             <Icon name="map-marker-outline" size={17} color="muted" />
-            <Text variant="caption" color="muted" numberOfLines={2} fill>
+            <Text variant="caption" color="muted" numberOfLines={scaleLineCount(2)} fill>
               {order.address}
             </Text>
           </Row>
@@ -39,7 +40,7 @@ export function DeliverySummary({order}: {order: Order}): ReactElement {
         {order.status === 'failed' && (
           <Row gap="xs" align="flex-start">
             <Icon name="alert-circle-outline" size={17} color="danger" />
-            <Text variant="captionStrong" color="danger" numberOfLines={2} fill>
+            <Text variant="captionStrong" color="danger" numberOfLines={scaleLineCount(2)} fill>
               {latestEvent?.reason}
             </Text>
           </Row>

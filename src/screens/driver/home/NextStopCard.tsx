@@ -12,6 +12,7 @@ import {
   Text,
   Touchable,
   useIsCompactWidth,
+  useTextScale,
 } from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
@@ -32,6 +33,7 @@ interface NextStopCardProps {
 export function NextStopCard({order, children}: NextStopCardProps): ReactElement {
   const navigation = useNavigation();
   const isCompact = useIsCompactWidth();
+  const {scaleLineCount} = useTextScale();
   const {callCustomer, openDirections} = useCustomerLinks();
   const isPending = useAppSelector(state => selectIsPending(state, order.id));
   const {address, customer_phone, note} = order;
@@ -50,10 +52,10 @@ export function NextStopCard({order, children}: NextStopCardProps): ReactElement
               </Text>
               {isPending ? <PendingTag /> : <StatusTag status={order.status} />}
             </Row>
-            <Text variant={isCompact ? 'heading' : 'title'} numberOfLines={4}>
+            <Text variant={isCompact ? 'heading' : 'title'} numberOfLines={scaleLineCount(4)}>
               {address}
             </Text>
-            <Text color="muted" numberOfLines={2}>
+            <Text color="muted" numberOfLines={scaleLineCount(2)}>
               {order.customer_name}
             </Text>
           </Stack>

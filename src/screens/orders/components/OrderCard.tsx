@@ -1,5 +1,5 @@
 import {memo} from 'react';
-import {StyleSheet, useWindowDimensions} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {
   Card,
   CHANNEL_ICONS,
@@ -10,6 +10,8 @@ import {
   Stack,
   StatusTag,
   Text,
+  TitleRow,
+  useTextScale,
 } from '../../../components';
 import {formatOrderNumber, isClosedStatus, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
@@ -44,7 +46,7 @@ export const OrderCard = memo(
     const {formatMoney, formatTime, formatDateTime} = useFormatter();
     const isPending = useAppSelector(state => selectIsPending(state, order.id));
     const isDriver = useAppSelector(selectCurrentRole) === 'driver';
-    const nameLineCount = Math.ceil(useWindowDimensions().fontScale);
+    const {scaleLineCount} = useTextScale();
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       CHANNEL_LABELS[order.channel],
@@ -69,10 +71,12 @@ export const OrderCard = memo(
             {isPending && <PendingTag />}
             <StatusTag status={order.status} />
           </Row>
-          <Row gap="md">
-            <Text variant="subheading" numberOfLines={nameLineCount} fill>
-              {order.customer_name}
-            </Text>
+          <TitleRow
+            title={
+              <Text variant="subheading" numberOfLines={scaleLineCount(2)}>
+                {order.customer_name}
+              </Text>
+            }>
             <Stack gap="none" align="flex-end">
               <Text variant="subheading">{formatMoney(amountCents)}</Text>
               {amountCents !== order.grand_total_cents && (
@@ -81,18 +85,22 @@ export const OrderCard = memo(
                 </Text>
               )}
             </Stack>
-          </Row>
-          <Row gap="xs">
-            <Icon
-              name={isDriver ? 'map-marker-outline' : CHANNEL_ICONS[order.channel]}
-              size={16}
-              color="muted"
-            />
-            <Text variant="caption" color="muted" numberOfLines={1} fill>
-              {isDriver ? order.address : details}
-            </Text>
+          </TitleRow>
+          <TitleRow
+            title={
+              <Row gap="xs">
+                <Icon
+                  name={isDriver ? 'map-marker-outline' : CHANNEL_ICONS[order.channel]}
+                  size={16}
+                  color="muted"
+                />
+                <Text variant="caption" color="muted" numberOfLines={scaleLineCount(1)} fill>
+                  {isDriver ? order.address : details}
+                </Text>
+              </Row>
+            }>
             <PaymentStatusText order={order} />
-          </Row>
+          </TitleRow>
           {order.due_date !== null && !isClosedStatus(order.status) && (
             <Row>
               <DueTag order={order} />
