@@ -50,7 +50,8 @@ describe('a Touchable', () => {
     const onPress = jest.fn();
     render(<Button label="Save product" onPress={jest.fn()} />);
     tapControl(1000, 0);
-    screen.rerender(<Touchable onPress={onPress} />);
+    screen.unmount();
+    render(<Touchable onPress={onPress} />);
 
     tapControl(1150, 6);
 
