@@ -42,9 +42,7 @@ export function selectOtherPacker(
 ): Member | undefined {
   const order = selectOrderById(state, orderId);
   const packerId = order && getPackerId(order, status);
-  return packerId === selectCurrentMember(state)?.id
-    ? undefined
-    : selectMemberById(state, packerId);
+  return packerId === selectMemberId(state) ? undefined : selectMemberById(state, packerId);
 }
 
 const selectLineProductIds = createSelector(
@@ -80,14 +78,27 @@ export const selectOrdersToUnpack = createListSelector(selectOrderTable, {
   compare: compareNewestFirst,
 });
 
-/**
- * Prefers an order that this member has started, then the pick list's orders, then the earliest
- * due. Skips orders that another member is packing, so that two packers never share a parcel.
- */
-export const selectNextOrderToPack = createSelector(
-  [selectOrdersToPack, selectPickListOrders, (state: RootState) => selectCurrentMember(state)?.id],
-  (orders, pickListOrders, memberId): Order | undefined =>
+/** Skips orders that another member is packing, so that two packers never share a parcel. */
+function findOrderToPack(orders: Order[], memberId: string | undefined): Order | undefined {
+  return (
     orders.find(
       order => order.status === 'packing' && getPackerId(order, 'packing') === memberId,
-    ) ?? [...pickListOrders, ...orders].find(order => order.status === 'confirmed'),
+    ) ?? orders.find(order => order.status === 'confirmed')
+  );
+}
+
+function selectMemberId(state: RootState): string | undefined {
+  return selectCurrentMember(state)?.id;
+}
+
+/** Prefers an order that this member has started, then the pick list's, then the earliest due. */
+export const selectNextOrderToPack = createSelector(
+  [selectOrdersToPack, selectPickListOrders, selectMemberId],
+  (orders, pickListOrders, memberId) => findOrderToPack([...pickListOrders, ...orders], memberId),
+);
+
+/** Falls back to an order that another member has started, since the user chose it for the list. */
+export const selectNextPickListOrder = createSelector(
+  [selectPickListOrders, selectMemberId],
+  (orders, memberId) => findOrderToPack(orders, memberId) ?? orders[0],
 );

@@ -10,6 +10,7 @@ import {
   SectionHeader,
 } from '../../../components';
 import {sumBy} from '../../../domain';
+import {selectNextPickListOrder} from '../../../features/packing/packingSelectors';
 import {
   selectPickedUnitCount,
   selectPickItems,
@@ -41,7 +42,7 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
   const orders = useAppSelector(selectPickListOrders);
   const items = useAppSelector(selectPickItems);
   const pickedCount = useAppSelector(selectPickedUnitCount);
-  const firstOrder = orders.find(order => order.status === 'confirmed') ?? orders[0];
+  const nextOrder = useAppSelector(selectNextPickListOrder);
   const unitCount = sumBy(items, item => item.qty);
 
   const renderItem = ({item, index}: {item: PickItem; index: number}) => {
@@ -67,24 +68,26 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
       footer={
         <Row>
           <Button label="New list" variant="secondary" onPress={onNewList} />
-          {firstOrder && (
+          {nextOrder && (
             <Button
-              label={getStartPackingLabel(firstOrder)}
+              label={getStartPackingLabel(nextOrder)}
               fill
-              onPress={() => startPacking(firstOrder)}
+              onPress={() => startPacking(nextOrder)}
             />
           )}
         </Row>
       }>
-      <ProgressHeader
-        title={joinDetails(
-          formatCount(orders.length, 'order'),
-          formatCount(items.length, 'product'),
-        )}
-        value={pickedCount}
-        max={unitCount}
-        suffix="picked"
-      />
+      {items.length > 0 && (
+        <ProgressHeader
+          title={joinDetails(
+            formatCount(orders.length, 'order'),
+            formatCount(items.length, 'product'),
+          )}
+          value={pickedCount}
+          max={unitCount}
+          suffix="picked"
+        />
+      )}
       <List
         data={items}
         keyExtractor={item => item.product.id}

@@ -1,5 +1,5 @@
 import {screen} from '@testing-library/react-native';
-import {buildOrder, buildOrderLine} from '../../../testing';
+import {buildOrder, buildOrderLine, buildStatusEvent, TEST_MEMBER_ID} from '../../../testing';
 import {pressButton, pressControl} from '../../../testing/interactions';
 import {renderScreen, type RenderOptions} from '../../../testing/renderScreen';
 import {honey, tea} from '../testing/renderPackScreen';
@@ -79,4 +79,26 @@ it('opens Pack & verify for the first order that nobody has started', async () =
     name: 'Pack',
     params: {orderId: bakeryOrder.id},
   });
+});
+
+it('continues the order that this member started before it starts another', async () => {
+  const events = [buildStatusEvent({to_status: 'packing', member_id: TEST_MEMBER_ID})];
+  const orders = [bakeryOrder, {...cafeOrder, events}];
+  const {navigation} = await renderScreen('PickList', {...OPTIONS, orders});
+  await pickAllOrders();
+
+  await pressButton('Continue packing');
+
+  expect(navigation.getCurrentRoute()).toMatchObject({params: {orderId: cafeOrder.id}});
+});
+
+it('shows no progress figures when every item has been scanned', async () => {
+  const lines = [buildOrderLine(honey, {qty: 4, packed_qty: 4})];
+  await renderScreen('PickList', {...OPTIONS, orders: [{...cafeOrder, lines}]});
+  await pressButton('Select all');
+
+  await pressButton('Pick 1 order');
+
+  expect(screen.getByText('Nothing left to pick')).toBeOnTheScreen();
+  expect(screen.queryByText('0 of 0 picked')).toBeNull();
 });
