@@ -33,7 +33,7 @@ export function isApiError(value: unknown): value is ApiError {
 }
 
 /** Converts anything thrown, including a DomainError, to plain data. */
-export function toApiError(error: unknown): ApiError {
+export function convertToApiError(error: unknown): ApiError {
   if (!isApiError(error)) {
     return {code: 'unexpected_error', message: String(error)};
   }

@@ -1,6 +1,6 @@
 import {createApi, type BaseQueryFn} from '@reduxjs/toolkit/query/react';
 
-import {toApiError, type ApiError} from './apiError';
+import {convertToApiError, type ApiError} from './apiError';
 import type {ApiRequest, SendRequest} from './httpClient';
 
 const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, {extra}) => {
@@ -8,7 +8,7 @@ const baseQuery: BaseQueryFn<ApiRequest, unknown, ApiError> = async (request, {e
   try {
     return {data: await sendRequest(request)};
   } catch (error) {
-    return {error: toApiError(error)};
+    return {error: convertToApiError(error)};
   }
 };
 

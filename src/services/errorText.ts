@@ -10,7 +10,7 @@ import {
   type OrderStatus,
 } from '../domain';
 import {formatCount, formatNumber, STATUS_LABELS} from '../formatting';
-import {toApiError} from './apiError';
+import {convertToApiError} from './apiError';
 
 type ClientErrorCode =
   | 'network_error'
@@ -138,7 +138,7 @@ const TEXTS_BY_CODE: Partial<Record<ErrorCode, ErrorText>> & Record<ClientErrorC
 
 /** Returns the user text for anything thrown, or for the `error` of a query or mutation. */
 export function getErrorText(error: unknown): string {
-  const {code, message, details = {}} = toApiError(error);
+  const {code, message, details = {}} = convertToApiError(error);
   // The server supplies the user text of an import error, because it quotes the file.
   if (details.problem) {
     return message;

@@ -4,20 +4,22 @@ import {baseApi} from '../../services/baseApi';
 import type {AuditSummary, ListAuditsApiResponse} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {compareText, createListSelector, selectAuditTable, selectIsOnline} from '../../sync';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
+import {
+  CURSOR_PAGINATION,
+  getHistoryStatus,
+  loadNextPage,
+  type PagedHistory,
+} from '../requests/pagination';
 import {getVariance} from './auditGroups';
 
-interface PastAudits {
+interface PastAudits extends PagedHistory {
   audits: AuditSummary[];
-  historyStatus: HistoryStatus;
-  /** Loads the next page, or repeats the request that failed. */
-  loadMore: () => void;
 }
 
 const {useAuditHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     auditHistory: build.infiniteQuery<ListAuditsApiResponse, void, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({pageParam}) => ({url: '/audits', params: {cursor: pageParam ?? undefined}}),
     }),
   }),
@@ -58,6 +60,6 @@ export function usePastAudits(): PastAudits {
   return {
     audits,
     historyStatus: getHistoryStatus(history, isOnline),
-    loadMore: () => (pages ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => loadNextPage(history),
   };
 }

@@ -11,18 +11,20 @@ import {
   type PendingChange,
   type QueuedPayload,
 } from '../../sync';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
+import {
+  CURSOR_PAGINATION,
+  getHistoryStatus,
+  loadNextPage,
+  type PagedHistory,
+} from '../requests/pagination';
 
 export interface ListedMovement extends Omit<StockMovement, 'product_id' | 'position'> {
   isPending?: boolean;
 }
 
-interface StockMovements {
+interface StockMovements extends PagedHistory {
   /** Latest first. */
   movements: ListedMovement[];
-  historyStatus: HistoryStatus;
-  /** Loads the next page, or repeats the request that failed. */
-  loadMore: () => void;
 }
 
 /** `sync_version` is part of the cache key, so the history reloads when the product changes. */
@@ -31,7 +33,7 @@ type HistoryKey = Pick<Product, 'id' | 'sync_version'>;
 const {useMovementHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     movementHistory: build.infiniteQuery<ListStockMovementsApiResponse, HistoryKey, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({queryArg, pageParam}) => ({
         url: `/products/${queryArg.id}/movements`,
         params: {cursor: pageParam},
@@ -103,6 +105,6 @@ export function useStockMovements(product: Product): StockMovements {
   return {
     movements,
     historyStatus: isOnServer ? getHistoryStatus(history, isOnline) : 'complete',
-    loadMore: () => (history.currentData ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => loadNextPage(history),
   };
 }

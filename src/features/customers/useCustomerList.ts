@@ -7,20 +7,22 @@ import type {
 } from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectIsOnline, selectOrders} from '../../sync';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
-import {useDebouncedValue} from '../useDebouncedValue';
-import {useRefetchOnReturn} from '../useRefetchOnReturn';
+import {
+  CURSOR_PAGINATION,
+  getHistoryStatus,
+  loadNextPage,
+  type PagedHistory,
+} from '../requests/pagination';
+import {useRefetchOnReturn} from '../requests/useRefetchOnReturn';
+import {useDebouncedValue} from '../search/useDebouncedValue';
 import {searchCachedCustomers, type CustomerContact} from './cachedCustomers';
 
 const MAX_OFFLINE_CUSTOMER_COUNT = 200;
 
 export type CustomerSort = NonNullable<ListCustomersApiArg['sort']>;
 
-export interface CustomerList {
+export interface CustomerList extends PagedHistory {
   customers: (Customer | CustomerContact)[];
-  status: HistoryStatus;
-  /** Loads the next page, or repeats the request that failed. */
-  loadMore: () => unknown;
   refetch: () => unknown;
 }
 
@@ -31,7 +33,7 @@ const {useCustomerPagesInfiniteQuery} = baseApi.injectEndpoints({
       ListCustomersApiArg,
       string | null
     >({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({queryArg, pageParam}) => ({
         url: '/customers',
         params: {...queryArg, cursor: pageParam ?? undefined},
@@ -60,8 +62,8 @@ export function useCustomerList(search: string, sort: CustomerSort): CustomerLis
   const isFetching = query.isFetching || appliedSearch !== search.trim();
   return {
     customers,
-    status: isOnline ? getHistoryStatus({...query, isFetching}, isOnline) : 'offline',
-    loadMore: () => (pages && query.hasNextPage ? query.fetchNextPage() : query.refetch()),
+    historyStatus: isOnline ? getHistoryStatus({...query, isFetching}, isOnline) : 'offline',
+    loadMore: () => loadNextPage(query),
     refetch: query.refetch,
   };
 }

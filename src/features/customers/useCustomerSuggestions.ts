@@ -5,8 +5,8 @@ import {useListCustomersQuery} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectIsOnline, selectOrders} from '../../sync';
 import {getCachedSearchText} from '../orders/orderFilter';
-import {useDebouncedValue} from '../useDebouncedValue';
-import {useSearchIndexing} from '../useSearchIndexing';
+import {useDebouncedValue} from '../search/useDebouncedValue';
+import {useSearchIndexing} from '../search/useSearchIndexing';
 import {getCachedCustomerKey, searchCachedCustomers, type CustomerContact} from './cachedCustomers';
 
 const MIN_SEARCH_LENGTH = 2;

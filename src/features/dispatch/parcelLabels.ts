@@ -1,4 +1,4 @@
-import {formatOrderNumber, parseOrderLabelCode, type Order, type OrderLabel} from '../../domain';
+import {parseOrderLabelCode, type OrderLabel} from '../../domain';
 import type {Scan, ScanResult} from '../../scanning';
 
 export const NOT_A_LABEL_RESULT: ScanResult = {
@@ -10,9 +10,4 @@ export const NOT_A_LABEL_RESULT: ScanResult = {
 /** A bare number counts only when typed: scanned, it is a product's barcode. */
 export function parseScannedLabel({value, source}: Scan): OrderLabel | undefined {
   return parseOrderLabelCode(source === 'manual' ? value.replace(/^#?(?=\d+$)/, 'ORD-') : value);
-}
-
-/** Returns "#1047 Riverside Bakery". */
-export function formatParcelName(order: Order): string {
-  return `${formatOrderNumber(order)} ${order.customer_name}`;
 }

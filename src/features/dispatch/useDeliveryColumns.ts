@@ -16,7 +16,7 @@ export type DeliveryStatus = (typeof DELIVERY_STATUSES)[number];
 export type DeliveryColumns = Record<DeliveryStatus, Order[]>;
 
 /** `orders` are sorted latest first, so the older ones in the cache are never visited. */
-function takeClosedSince(orders: Order[], start: string): Order[] {
+function takeOrdersClosedSince(orders: Order[], start: string): Order[] {
   const olderIndex = orders.findIndex(order => (order.closed_at ?? '') < start);
   return olderIndex === -1 ? orders : orders.slice(0, olderIndex);
 }
@@ -44,7 +44,7 @@ export function useDeliveryColumns(driverId: string | null = null): DeliveryColu
       packed: filterByStatus(orders, 'packed'),
       assigned: filterByStatus(driverOrders, 'assigned'),
       out_for_delivery: filterByStatus(driverOrders, 'out_for_delivery'),
-      delivered: takeClosedSince(completedOrders, todayStart).filter(matchesDriver),
+      delivered: takeOrdersClosedSince(completedOrders, todayStart).filter(matchesDriver),
       failed: filterByStatus(driverOrders, 'failed'),
     };
   }, [openOrders, completedOrders, driverId, today, utcOffsets]);

@@ -1,6 +1,7 @@
 import {addDays, CLOSED_RECORD_RETENTION_DAYS} from '../../domain';
 import {baseApi} from '../../services/baseApi';
 import type {ListOrdersApiArg, ListOrdersApiResponse} from '../../services/generatedApi';
+import {CURSOR_PAGINATION} from '../requests/pagination';
 import type {BusinessCalendar, OrderFilter} from './orderFilter';
 
 export type HistoryQuery = Omit<ListOrdersApiArg, 'cursor' | 'limit'>;
@@ -19,7 +20,7 @@ function convertToParams(query: ListOrdersApiArg) {
 export const {useOrderHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     orderHistory: build.infiniteQuery<ListOrdersApiResponse, HistoryQuery, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({queryArg, pageParam}) => ({
         url: '/orders',
         params: convertToParams({...queryArg, cursor: pageParam ?? undefined}),

@@ -3,9 +3,7 @@ import {
   addDays,
   getDayStart,
   isClosedStatus,
-  sumBy,
   type Order,
-  type OrderLine,
   type OrderStatus,
   type UtcOffset,
 } from '../../domain';
@@ -15,13 +13,9 @@ import type {BusinessCalendar} from './orderFilter';
 /** Must not exceed CLOSED_RECORD_RETENTION_DAYS, beyond which the cache lacks closed orders. */
 const TREND_DAY_COUNT = 7;
 
-export interface DayTotals {
+interface DayTotals {
   salesCents: number;
   orderCount: number;
-}
-
-export function countUnits(lines: readonly Pick<OrderLine, 'qty'>[]): number {
-  return sumBy(lines, line => line.qty);
 }
 
 const selectTable = (orders: RecordTable<Order>) => orders;

@@ -1,7 +1,7 @@
 import type {Order, OrderStatus, StatusEvent} from '../../domain';
 import {STATUS_LABELS} from '../../formatting';
 
-export interface TimelineEntry {
+interface TimelineEntry {
   id: string;
   status: OrderStatus;
   title: string;

@@ -4,17 +4,14 @@ import type {Order} from '../../domain';
 import {useAppSelector} from '../../store';
 import {compareNewestFirst, selectIsOnline, selectOrders, selectOrderTable} from '../../sync';
 import {useFormatter} from '../business/useFormatter';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
-import {useDebouncedValue} from '../useDebouncedValue';
-import {useSearchIndexing} from '../useSearchIndexing';
+import {getHistoryStatus, loadNextPage, type PagedHistory} from '../requests/pagination';
+import {useDebouncedValue} from '../search/useDebouncedValue';
+import {useSearchIndexing} from '../search/useSearchIndexing';
 import {filterOrders, getCachedSearchText, type OrderFilter} from './orderFilter';
 import {buildHistoryQuery, useOrderHistoryInfiniteQuery} from './orderHistory';
 
-interface OrderList {
+interface OrderList extends PagedHistory {
   orders: Order[];
-  historyStatus: HistoryStatus;
-  /** Loads the next page of history, or repeats the request that failed. */
-  loadMore: () => void;
 }
 
 /** Lists the cached orders that match `filter`, merged with older ones from the server. */
@@ -45,7 +42,7 @@ export function useOrderList(filter: OrderFilter): OrderList {
   return {
     orders,
     historyStatus: query ? getHistoryStatus({...history, isFetching}, isOnline) : 'complete',
-    loadMore: () => (pages ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => loadNextPage(history),
   };
 }
 

@@ -2,17 +2,14 @@ import {useMemo} from 'react';
 import type {Order} from '../../domain';
 import {useAppSelector} from '../../store';
 import {compareNewestFirst, selectIsOnline, selectOrderTable} from '../../sync';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
-import {useRefetchOnReturn} from '../useRefetchOnReturn';
+import {getHistoryStatus, loadNextPage, type PagedHistory} from '../requests/pagination';
+import {useRefetchOnReturn} from '../requests/useRefetchOnReturn';
 import {useOrderHistoryInfiniteQuery, type HistoryQuery} from './orderHistory';
 
 const NO_ORDERS: Order[] = [];
 
-export interface OrderResults {
+export interface OrderResults extends PagedHistory {
   orders: Order[];
-  historyStatus: HistoryStatus;
-  /** Loads the next page, or repeats the request that failed. */
-  loadMore: () => unknown;
   refetch: () => unknown;
 }
 
@@ -35,7 +32,7 @@ export function useOrderQuery(query: HistoryQuery, knownOrders = NO_ORDERS): Ord
   return {
     orders,
     historyStatus: getHistoryStatus(history, isOnline),
-    loadMore: () => (pages && history.hasNextPage ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => loadNextPage(history),
     refetch: history.refetch,
   };
 }

@@ -2,7 +2,7 @@ import {findLineToPack, type PackingOverride} from '../../domain';
 import type {AppThunk} from '../../store';
 import {queueChange, queueChanges, selectOrderById, type ChangeInput} from '../../sync';
 import {buildTransition} from '../orders/orderPayloads';
-import {countUnits} from '../orders/orderStatistics';
+import {countUnits} from '../orders/unitCount';
 import {selectOrderLines} from './packingSelectors';
 
 export type PackOutcome =
@@ -37,7 +37,10 @@ export function packUnit(orderId: string, productId: string): AppThunk<Promise<P
   };
 }
 
-export function markPacked(orderId: string, override?: OverrideInput): AppThunk<Promise<void>> {
+export function markOrderPacked(
+  orderId: string,
+  override?: OverrideInput,
+): AppThunk<Promise<void>> {
   return (dispatch, getState) => {
     // The order is still confirmed if the server rejected the transition that started packing.
     const isStarted = selectOrderById(getState(), orderId)?.status !== 'confirmed';

@@ -13,13 +13,13 @@ export function countRemainingUnits(lines: readonly OrderLine[]): number {
 }
 
 /** Only a product that has no barcode to scan can be ticked by hand. */
-export function canTickByHand(product: Product | undefined): boolean {
+export function canPackWithoutScan(product: Product | undefined): boolean {
   return product !== undefined && listBarcodes(product).length === 0;
 }
 
 /** One scan verifies the product. After that, its quantity can be typed. */
 export function canEnterQuantity(line: OrderLine, product: Product | undefined): boolean {
-  return line.packed_qty > 0 || canTickByHand(product);
+  return line.packed_qty > 0 || canPackWithoutScan(product);
 }
 
 /** Returns the member who started or finished packing the order. */

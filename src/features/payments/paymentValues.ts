@@ -30,7 +30,7 @@ export function createPaymentValues(cents: number, currency: string): PaymentVal
   };
 }
 
-export function getEnteredCents({amount, currency}: PaymentValues): number {
+function getEnteredCents({amount, currency}: PaymentValues): number {
   return parseAmount(amount, currency) ?? 0;
 }
 

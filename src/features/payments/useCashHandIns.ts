@@ -3,22 +3,24 @@ import {baseApi} from '../../services/baseApi';
 import type {CashHandIn, ListCashHandInsApiResponse} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectIsOnline, selectMembers, selectWaitingChanges} from '../../sync';
-import {getHistoryStatus, type HistoryStatus} from '../historyStatus';
+import {
+  CURSOR_PAGINATION,
+  getHistoryStatus,
+  loadNextPage,
+  type PagedHistory,
+} from '../requests/pagination';
 
 export type ListedHandIn = CashHandIn & {isPending?: boolean};
 
-interface CashHandIns {
+interface CashHandIns extends PagedHistory {
   handIns: ListedHandIn[];
-  historyStatus: HistoryStatus;
-  /** Loads the next page, or repeats the request that failed. */
-  loadMore: () => void;
 }
 
 const {useHandInHistoryInfiniteQuery} = baseApi.injectEndpoints({
   endpoints: build => ({
     // The argument is only a cache key.
     handInHistory: build.infiniteQuery<ListCashHandInsApiResponse, number, string | null>({
-      infiniteQueryOptions: {initialPageParam: null, getNextPageParam: page => page.next_cursor},
+      infiniteQueryOptions: CURSOR_PAGINATION,
       query: ({pageParam}) => ({url: '/cash-hand-ins', params: {cursor: pageParam ?? undefined}}),
     }),
   }),
@@ -48,6 +50,6 @@ export function useCashHandIns(): CashHandIns {
   return {
     handIns: [...pendingHandIns, ...pages.flatMap(page => page.hand_ins)],
     historyStatus: getHistoryStatus(history, isOnline),
-    loadMore: () => (history.currentData ? history.fetchNextPage() : history.refetch()),
+    loadMore: () => loadNextPage(history),
   };
 }

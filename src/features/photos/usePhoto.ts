@@ -1,6 +1,6 @@
 import {skipToken} from '@reduxjs/toolkit/query/react';
 import {useEffect, useRef} from 'react';
-import {toApiError} from '../../services/apiError';
+import {convertToApiError} from '../../services/apiError';
 import {baseApi} from '../../services/baseApi';
 import {useAppSelector, type StoreServices} from '../../store';
 import {selectIsOnline} from '../../sync';
@@ -22,7 +22,7 @@ const {usePhotoUriQuery} = baseApi.injectEndpoints({
       queryFn: ({url, size}, {extra}) =>
         loadPhoto(extra as StoreServices, url, size).then(
           base64 => ({data: getImageUri(base64)}),
-          error => ({error: toApiError(error)}),
+          error => ({error: convertToApiError(error)}),
         ),
     }),
   }),

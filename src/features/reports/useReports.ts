@@ -8,7 +8,7 @@ import {
   type ProductReport,
   type SalesReport,
 } from '../../services/generatedApi';
-import type {DayRange} from './dayRanges';
+import type {DayRange} from '../business/dayRanges';
 
 export interface ReportQuery<Report> {
   currentData?: Report;
@@ -17,7 +17,7 @@ export interface ReportQuery<Report> {
   refetch: () => unknown;
 }
 
-export interface Reports {
+interface Reports {
   sales: SalesReport;
   products: ProductReport;
   fulfilment: FulfilmentReport;

@@ -2,7 +2,7 @@ import {useFormik, type FormikContextType, type FormikValues} from 'formik';
 import type Joi from 'joi';
 import {useRef} from 'react';
 import {createValidator} from '../../components';
-import {toApiError} from '../../services/apiError';
+import {convertToApiError} from '../../services/apiError';
 import {getErrorText} from '../../services/errorText';
 
 export interface RequestFormOptions<Values> {
@@ -34,7 +34,7 @@ export function useRequestForm<Values extends FormikValues>({
       try {
         await sendRequest(values);
       } catch (error) {
-        const fieldName = fieldsByErrorCode[toApiError(error).code];
+        const fieldName = fieldsByErrorCode[convertToApiError(error).code];
         if (fieldName) {
           setFieldError(fieldName, getErrorText(error));
         } else {

@@ -1,6 +1,6 @@
 import type {Business, Order, OrderLine} from '../../domain';
-import {countUnits} from '../../features/orders/orderStatistics';
-import {formatCount, formatDay, FULFILMENT_LABELS} from '../../formatting';
+import {formatUnitCount} from '../../features/orders/unitCount';
+import {formatDay, FULFILMENT_LABELS} from '../../formatting';
 import type {PrintDocument, TextBlock} from '../layout/types';
 import {
   createCustomerBlocks,
@@ -38,7 +38,7 @@ export function createPackingSlip(order: Order, business: Business): PrintDocume
     {
       type: 'pair',
       label: FULFILMENT_LABELS[order.fulfilment_method],
-      value: formatCount(countUnits(order.lines), 'item'),
+      value: formatUnitCount(order.lines),
       isBold: true,
     },
     {type: 'text', prefix: 'Note: ', text: order.note},

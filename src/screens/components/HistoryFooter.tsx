@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Banner, Button, SkeletonList} from '../../components';
-import type {HistoryStatus} from '../../features/historyStatus';
+import type {HistoryStatus} from '../../features/requests/pagination';
 
 interface HistoryFooterProps {
   /** The plural name of the listed records, such as "orders". */

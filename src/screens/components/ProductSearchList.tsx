@@ -13,7 +13,10 @@ interface ProductSearchListProps {
   renderRow: (product: Product) => ReactElement;
 }
 
-function sortSuggestedFirst(products: Product[], suggestedIds: readonly string[] = []): Product[] {
+function sortSuggestionsFirst(
+  products: Product[],
+  suggestedIds: readonly string[] = [],
+): Product[] {
   const ids = new Set(suggestedIds);
   return [...products.filter(({id}) => ids.has(id)), ...products.filter(({id}) => !ids.has(id))];
 }
@@ -24,7 +27,7 @@ export function ProductSearchList({suggestedIds, renderRow}: ProductSearchListPr
   const appliedQuery = useDeferredValue(query);
   const products = useAppSelector(selectProducts);
   const matches = useMemo(
-    () => sortSuggestedFirst(searchProducts(products, appliedQuery), suggestedIds),
+    () => sortSuggestionsFirst(searchProducts(products, appliedQuery), suggestedIds),
     [products, appliedQuery, suggestedIds],
   );
 

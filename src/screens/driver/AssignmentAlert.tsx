@@ -1,8 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {useRef} from 'react';
 import {useToast} from '../../components';
-import {formatParcelName} from '../../features/dispatch/parcelLabels';
-import {formatNumber} from '../../formatting';
+import {formatNumber, formatOrderName} from '../../formatting';
 import {navigateToTab} from '../../navigation/navigateToTab';
 import {useFeedback} from '../../scanning';
 import {useActionListener, useAppStore} from '../../store';
@@ -29,7 +28,7 @@ export function AssignmentAlert(): null {
     showToast(
       isSameBatch
         ? `${formatNumber(count)} new deliveries`
-        : `New delivery: ${formatParcelName(order)}`,
+        : `New delivery: ${formatOrderName(order)}`,
       {
         tone: 'info',
         action: {label: 'View', onPress: () => navigateToTab(navigation, 'Home')},
@@ -40,7 +39,7 @@ export function AssignmentAlert(): null {
   useActionListener(orderUnassigned, ({id}) => {
     const order = selectOrderById(store.getState(), id);
     if (order) {
-      showToast(`${formatParcelName(order)} is no longer yours to deliver`, {tone: 'warning'});
+      showToast(`${formatOrderName(order)} is no longer yours to deliver`, {tone: 'warning'});
     }
   });
 

@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ListRow, Row, Text, useTextScale, type ListRowProps} from '../../components';
 import type {Order} from '../../domain';
 import {useFormatter} from '../../features/business/useFormatter';
-import {formatParcelName} from '../../features/dispatch/parcelLabels';
+import {formatOrderName} from '../../formatting';
 import {AlertTag} from '../orders/components/AlertTag';
 import {DueTag} from '../orders/components/DueTag';
 
@@ -17,7 +17,7 @@ export function ParcelRow({order, ...rowProps}: ParcelRowProps): ReactElement {
   return (
     <ListRow
       {...rowProps}
-      title={formatParcelName(order)}
+      title={formatOrderName(order)}
       subtitle={
         order.status === 'failed' ? order.events.at(-1)?.reason : <StopDetails order={order} />
       }

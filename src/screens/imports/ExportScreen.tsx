@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 
 import {ChipRow, ErrorState, Screen, SectionHeader, SkeletonList, Text} from '../../components';
-import {addDays} from '../../domain';
+import {getRecentRange} from '../../features/business/dayRanges';
 import {useFormatter} from '../../features/business/useFormatter';
 import {shareExport} from '../../features/imports/shareCsv';
 import {getErrorText} from '../../services/errorText';
@@ -22,7 +22,7 @@ export function ExportScreen(): ReactElement {
   const showError = useErrorToast();
   const {today} = useFormatter();
   const [dayCount, setDayCount] = useState<number | null>(null);
-  const from = dayCount === null ? undefined : addDays(today, 1 - dayCount);
+  const from = dayCount === null ? undefined : getRecentRange(dayCount, today).firstDay;
   const {currentData, error, refetch} = useListExportsQuery({from});
 
   return (

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {Row, Text} from '../../components';
 import {formatOrderNumber, type Order} from '../../domain';
-import {countUnits} from '../../features/orders/orderStatistics';
-import {formatCount, joinDetails} from '../../formatting';
+import {formatUnitCount} from '../../features/orders/unitCount';
+import {joinDetails} from '../../formatting';
 import {DueTag} from '../orders/components/DueTag';
 
 /** The second line of a row for an order that is waiting to be packed. */
@@ -12,7 +12,7 @@ export function OrderSubtitle({order}: {order: Order}): ReactElement {
       <Text variant="caption" color="muted">
         {joinDetails(
           formatOrderNumber(order),
-          formatCount(countUnits(order.lines), 'item'),
+          formatUnitCount(order.lines),
           order.status === 'packing' && 'Started',
         )}
       </Text>

@@ -13,7 +13,6 @@ import {
   useToast,
 } from '../../components';
 import {sumBy, type Order} from '../../domain';
-import {formatParcelName} from '../../features/dispatch/parcelLabels';
 import {
   buildReturnLines,
   createReturnDraft,
@@ -21,7 +20,7 @@ import {
   setReturnQty,
   type ReturnQtyField,
 } from '../../features/returns/returnDraft';
-import {formatCount} from '../../formatting';
+import {formatCount, formatOrderName} from '../../formatting';
 import type {ScreenProps} from '../../navigation/routes';
 import {useAppStore} from '../../store';
 import {getOrderBase} from '../../sync';
@@ -96,7 +95,7 @@ function ReturnForm({order}: {order: Order}): ReactElement {
               <Banner message="The whole parcel came back. Write off anything that can't be sold again." />
             )}
             <SectionHeader
-              title={formatParcelName(order)}
+              title={formatOrderName(order)}
               action={isFullReturn ? undefined : returnAllAction}
             />
           </Stack>

@@ -1,5 +1,5 @@
 import {MAX_BATCH_CHANGE_COUNT} from '../../domain';
-import {toApiError, type ApiError} from '../../services/apiError';
+import {convertToApiError, type ApiError} from '../../services/apiError';
 import type {AssignOrdersApiArg, AssignOrdersApiResponse} from '../../services/generatedApi';
 import type {AppThunk} from '../../store';
 import type {SyncContext} from '../engine/syncContext';
@@ -59,7 +59,7 @@ export function assignOrders(
       try {
         results.push(...(await context.lockNetwork(() => sendAssignments(context, body))));
       } catch (error) {
-        failure = toApiError(error);
+        failure = convertToApiError(error);
       }
     }
     requestSync();

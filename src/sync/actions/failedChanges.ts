@@ -1,5 +1,5 @@
 // The actions of "Needs attention". Each ignores the ids of changes that do not allow it.
-import {toApiError, type ApiError} from '../../services/apiError';
+import {convertToApiError, type ApiError} from '../../services/apiError';
 import type {AppThunk} from '../../store';
 import {dependsOnRejected, listDependants} from '../changes/dependants';
 import {markForRetry} from '../changes/outcomes';
@@ -48,7 +48,7 @@ function rebuildChange(draft: QueueDraft, change: PendingChange): PendingChange 
       change,
     );
   } catch (error) {
-    return {...change, outcome: {status: 'rejected', error: toApiError(error)}};
+    return {...change, outcome: {status: 'rejected', error: convertToApiError(error)}};
   }
 }
 

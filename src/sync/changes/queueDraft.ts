@@ -97,7 +97,12 @@ function assertNoUnansweredDependency(state: StateWithSync, payload: QueuedPaylo
 }
 
 /** Drops the ledger and an applied audit's copy of its counts, which could exceed a storage value. */
-function toPredictedEffects({order, products, audit, member}: ChangeEffects): PredictedEffects {
+function convertToPredictedEffects({
+  order,
+  products,
+  audit,
+  member,
+}: ChangeEffects): PredictedEffects {
   const fields = {...audit?.fields};
   delete fields.counts;
   return {order, products, member, audit: audit && {...audit, fields}};
@@ -131,7 +136,7 @@ export function createQueueDraft(
         depends_on_change_id,
         attempts: 0,
         outcome: {status: 'waiting'},
-        effects: toPredictedEffects(effects),
+        effects: convertToPredictedEffects(effects),
         order_fingerprint:
           order && payload.type === 'order.transition' ? getOrderFingerprint(order) : undefined,
         order_number: order?.number,

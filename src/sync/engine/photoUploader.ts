@@ -1,5 +1,5 @@
 import {getPhotoUrl} from '../../domain';
-import {isConnectionError, toApiError, type RequestError} from '../../services/apiError';
+import {isConnectionError, convertToApiError, type RequestError} from '../../services/apiError';
 import {MAX_ATTEMPT_COUNT} from '../changes/outcomes';
 import {selectWaitingPhotos} from '../selectors/queueSelectors';
 import {photoRemoved, photosSaved, type PendingPhoto} from '../state/queueSlice';
@@ -28,7 +28,9 @@ export async function removePhoto(context: SyncContext, photoId: string): Promis
 function recordFailure({dispatch}: SyncContext, photo: PendingPhoto, error: RequestError): void {
   const attempts = photo.attempts + 1;
   const hasFailed = isRejection(error) || attempts >= MAX_ATTEMPT_COUNT;
-  dispatch(photosSaved([{...photo, attempts, error: hasFailed ? toApiError(error) : undefined}]));
+  dispatch(
+    photosSaved([{...photo, attempts, error: hasFailed ? convertToApiError(error) : undefined}]),
+  );
   if (hasFailed) {
     dispatch(changeFailed({code: 'photo_upload_failed', message: `Photo ${photo.id} failed`}));
   }

@@ -1,4 +1,4 @@
-import {isConnectionError, toApiError, type ApiError} from '../../services/apiError';
+import {isConnectionError, convertToApiError, type ApiError} from '../../services/apiError';
 import {buildLookupIndexes} from '../selectors/productLookup';
 import {selectHasUnconfirmedChanges} from '../selectors/queueSelectors';
 import {statusUpdated} from '../state/statusSlice';
@@ -61,7 +61,7 @@ export function createSyncLoop(
       onSynced();
       return null;
     } catch (thrown) {
-      const error = toApiError(thrown);
+      const error = convertToApiError(thrown);
       if (context.isRunning()) {
         handleFailure(error);
       }

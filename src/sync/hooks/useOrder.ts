@@ -1,7 +1,7 @@
 import {useCallback, useEffect, useState} from 'react';
 
 import type {Order} from '../../domain';
-import {toApiError, type ApiError} from '../../services/apiError';
+import {convertToApiError, type ApiError} from '../../services/apiError';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {loadOrder} from '../actions/loadOrder';
 import {selectOrderById} from '../selectors/recordSelectors';
@@ -22,7 +22,7 @@ export function useOrder(orderId: string): OrderQuery {
 
   const fetchOrder = useCallback(async () => {
     setError(undefined);
-    await dispatch(loadOrder(orderId)).catch(thrown => setError(toApiError(thrown)));
+    await dispatch(loadOrder(orderId)).catch(thrown => setError(convertToApiError(thrown)));
   }, [dispatch, orderId]);
 
   useEffect(() => {

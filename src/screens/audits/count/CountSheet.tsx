@@ -6,7 +6,6 @@ import {
   createIntegerSchema,
   createOptions,
   createValidator,
-  FormTextField,
   Row,
   SegmentedControl,
   Sheet,
@@ -21,6 +20,7 @@ import {formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector, useAppStore} from '../../../store';
 import {selectProductById} from '../../../sync';
 import {useQueueChange} from '../../../sync/hooks';
+import {SheetQuantityField} from '../../components/forms/SheetQuantityField';
 
 const MODE_OPTIONS = createOptions(COUNT_MODES, {edit: 'Edit', add: 'Add', recount: 'Recount'});
 
@@ -111,16 +111,7 @@ export function CountSheet({
             onChange={changeMode}
           />
         )}
-        <FormTextField
-          name="qty"
-          {...(count ? FIELD_TEXTS[mode] : {label: 'Counted'})}
-          background="surface"
-          keyboardType="number-pad"
-          returnKeyType="done"
-          autoFocus
-          selectTextOnFocus
-          onSubmitEditing={() => form.submitForm()}
-        />
+        <SheetQuantityField {...(count ? FIELD_TEXTS[mode] : {label: 'Counted'})} />
       </Sheet>
     </FormikProvider>
   );

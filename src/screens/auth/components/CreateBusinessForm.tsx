@@ -5,7 +5,7 @@ import {Button, createRequiredSchema} from '../../../components';
 import {enterBusiness} from '../../../features/account/enterBusiness';
 import {businessNameSchema} from '../../../features/account/fieldSchemas';
 import {useRequestForm} from '../../../features/requests/useRequestForm';
-import {toApiError} from '../../../services/apiError';
+import {convertToApiError} from '../../../services/apiError';
 import {useCreateBusinessMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
 import {BusinessNameField, CurrencyField} from '../../components/account/BusinessFields';
@@ -31,7 +31,7 @@ export function CreateBusinessForm(): ReactElement {
     sendRequest: body => dispatch(enterBusiness(createBusiness({body}).unwrap())),
   });
   // A phone can report a bare offset, or a zone that is newer than the server's data.
-  const isTimeZoneRefused = toApiError(error).details?.field === 'time_zone';
+  const isTimeZoneRefused = convertToApiError(error).details?.field === 'time_zone';
   return (
     <FormikProvider value={form}>
       <BusinessNameField />

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
 import {Button, Card} from '../../../components';
-import {toApiError} from '../../../services/apiError';
+import {convertToApiError} from '../../../services/apiError';
 import {getErrorText} from '../../../services/errorText';
 import {useTheme} from '../../../theme';
 import {AuthLayout} from '../components/AuthLayout';
@@ -31,7 +31,7 @@ export function LinkProgress({title, error, onRetry, onClose}: LinkProgressProps
       title="That link didn't work"
       subtitle={getErrorText(error)}>
       <Card>
-        {!FINAL_ERROR_CODES.includes(toApiError(error).code) && (
+        {!FINAL_ERROR_CODES.includes(convertToApiError(error).code) && (
           <Button label="Try again" onPress={onRetry} />
         )}
         <Button label="Close" variant="secondary" onPress={onClose} />

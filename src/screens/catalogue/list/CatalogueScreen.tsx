@@ -17,7 +17,7 @@ import {
   filterProductsByQuery,
   getProductSearchText,
 } from '../../../features/catalogue/productSearch';
-import {useSearchIndexing} from '../../../features/useSearchIndexing';
+import {useSearchIndexing} from '../../../features/search/useSearchIndexing';
 import type {TabScreenProps} from '../../../navigation/routes';
 import {useAppSelector} from '../../../store';
 import {selectProducts} from '../../../sync';

@@ -5,7 +5,7 @@ import {selectOrdersByCustomerKey} from '../../../features/customers/cachedCusto
 import {useOrderAgain} from '../../../features/customers/useOrderAgain';
 import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
 import {useOrderQuery} from '../../../features/orders/useOrderQuery';
-import {useRefetchOnReturn} from '../../../features/useRefetchOnReturn';
+import {useRefetchOnReturn} from '../../../features/requests/useRefetchOnReturn';
 import {formatCount} from '../../../formatting';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useGetCustomerQuery} from '../../../services/generatedApi';

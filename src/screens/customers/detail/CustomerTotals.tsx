@@ -4,7 +4,7 @@ import {Banner, Row, Skeleton, StatCard} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {HistoryQuery} from '../../../features/orders/orderHistory';
 import type {ReportQuery} from '../../../features/reports/useReports';
-import {toApiError} from '../../../services/apiError';
+import {convertToApiError} from '../../../services/apiError';
 import type {Customer} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
 import {selectIsOnline} from '../../../sync';
@@ -29,7 +29,7 @@ export function CustomerTotals({
   }
   if (error) {
     // The server has no order of this customer: the only one is still pending, or was edited.
-    return toApiError(error).code === 'not_found' ? null : (
+    return convertToApiError(error).code === 'not_found' ? null : (
       <Banner
         tone="warning"
         message="Totals didn't load."

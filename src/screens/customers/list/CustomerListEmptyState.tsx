@@ -10,15 +10,15 @@ interface CustomerListEmptyStateProps {
 }
 
 export function CustomerListEmptyState({
-  list: {status, refetch},
+  list: {historyStatus, refetch},
   search,
   sort,
 }: CustomerListEmptyStateProps): ReactElement {
   const navigation = useNavigation();
-  if (status === 'loading') {
+  if (historyStatus === 'loading') {
     return <SkeletonList />;
   }
-  if (status === 'failed') {
+  if (historyStatus === 'failed') {
     return (
       <ErrorState
         title="Customers didn't load"
@@ -36,7 +36,7 @@ export function CustomerListEmptyState({
       />
     );
   }
-  if (status === 'offline') {
+  if (historyStatus === 'offline') {
     return <EmptyState icon="cloud-off-outline" tone="neutral" title="No recent customers" />;
   }
   if (sort === 'owed') {

@@ -26,8 +26,8 @@ export function CustomerListScreen(): ReactElement {
   const [search, setSearch] = useState('');
   const [sort, setSort] = useState<CustomerSort>('recent');
   const list = useCustomerList(search, sort);
-  const {customers, status, loadMore, refetch} = list;
-  const isOffline = status === 'offline';
+  const {customers, historyStatus, loadMore, refetch} = list;
+  const isOffline = historyStatus === 'offline';
 
   return (
     <Screen title="Customers" layout="fixed">
@@ -53,14 +53,14 @@ export function CustomerListScreen(): ReactElement {
           </GroupedRow>
         )}
         onRefresh={refetch}
-        onEndReached={status === 'more' ? loadMore : undefined}
+        onEndReached={historyStatus === 'more' ? loadMore : undefined}
         keyboardDismissMode="on-drag"
         contentContainerStyle={styles.content}
         ListEmptyComponent={<CustomerListEmptyState list={list} search={search} sort={sort} />}
         ListFooterComponentStyle={styles.footer}
         ListFooterComponent={
           customers.length > 0 && !isOffline ? (
-            <HistoryFooter subject="customers" status={status} onLoadMore={loadMore} />
+            <HistoryFooter subject="customers" status={historyStatus} onLoadMore={loadMore} />
           ) : null
         }
       />

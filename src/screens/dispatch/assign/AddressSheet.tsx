@@ -4,7 +4,7 @@ import type {ReactElement} from 'react';
 import {Button, createValidator, FormTextField, Text} from '../../../components';
 import {MAX_TEXT_LENGTH} from '../../../domain';
 import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
-import {formatParcelName} from '../../../features/dispatch/parcelLabels';
+import {formatOrderName} from '../../../formatting';
 import {useQueueChange} from '../../../sync/hooks';
 import {FormSheet} from '../../components/FormSheet';
 import type {OrderSheetProps} from '../../components/useSheetAction';
@@ -33,7 +33,7 @@ export function AddressSheet({
 
   return (
     <FormSheet title="Add an address" form={form} submitLabel="Save address" onClose={onClose}>
-      <Text color="muted">{formatParcelName(order)}</Text>
+      <Text color="muted">{formatOrderName(order)}</Text>
       <FormTextField
         name="address"
         label="Address"

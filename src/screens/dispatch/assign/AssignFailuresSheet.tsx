@@ -1,8 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {Banner, Button, Card, ConfirmSheet, Stack, Text} from '../../../components';
 import type {Member} from '../../../domain';
-import {formatParcelName} from '../../../features/dispatch/parcelLabels';
-import {formatCount} from '../../../formatting';
+import {formatCount, formatOrderName} from '../../../formatting';
 import {getErrorText} from '../../../services/errorText';
 import {useAppSelector} from '../../../store';
 import {selectOrderById, type AssignmentResult} from '../../../sync';
@@ -64,7 +63,7 @@ function FailureCard({orderId, error}: AssignmentResult): ReactElement | null {
     <Card>
       <Stack gap="xxs">
         <Text variant="bodyStrong" numberOfLines={2}>
-          {formatParcelName(order)}
+          {formatOrderName(order)}
         </Text>
         <Text variant="caption" color={isResolved ? 'success' : 'danger'}>
           {isResolved ? 'Address added. Ready to try again.' : getErrorText(error)}

@@ -1,12 +1,8 @@
 import type {ReactElement, ReactNode} from 'react';
 import {formatOrderNumber, isAssignable, type Order} from '../../../domain';
-import {
-  formatParcelName,
-  NOT_A_LABEL_RESULT,
-  parseScannedLabel,
-} from '../../../features/dispatch/parcelLabels';
+import {NOT_A_LABEL_RESULT, parseScannedLabel} from '../../../features/dispatch/parcelLabels';
 import {selectOrderByLabel} from '../../../features/orders/orderLabels';
-import {FULFILMENT_LABELS, STATUS_LABELS} from '../../../formatting';
+import {formatOrderName, FULFILMENT_LABELS, STATUS_LABELS} from '../../../formatting';
 import {ScannerSheet, useScanResult, type Scan, type ScanResult} from '../../../scanning';
 import {useAppStore} from '../../../store';
 import {selectMemberById} from '../../../sync';
@@ -45,7 +41,7 @@ export function SelectionScanner({footer, onSelect, onClose}: SelectionScannerPr
     onSelect(order.id, true);
     const driver = selectMemberById(store.getState(), order.driver_member_id);
     const detail = driver ? `Selected. Last assigned to ${driver.name}` : 'Selected';
-    return {status: 'success', title: formatParcelName(order), detail};
+    return {status: 'success', title: formatOrderName(order), detail};
   };
 
   return (

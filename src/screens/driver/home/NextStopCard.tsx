@@ -16,8 +16,8 @@ import {
 } from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {formatCount, joinDetails} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
+import {joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending} from '../../../sync';
 import {OrderAlertBanner} from '../../orders/detail/OrderAlertBanner';
@@ -45,10 +45,7 @@ export function NextStopCard({order, children}: NextStopCardProps): ReactElement
           <Stack gap="xs">
             <Row justify="space-between" wrap>
               <Text variant="overline" color="muted">
-                {joinDetails(
-                  formatOrderNumber(order),
-                  formatCount(countUnits(order.lines), 'item'),
-                )}
+                {joinDetails(formatOrderNumber(order), formatUnitCount(order.lines))}
               </Text>
               {isPending ? <PendingTag /> : <StatusTag status={order.status} />}
             </Row>

@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import {formatOrderNumber} from '../../../domain';
 import type {Stops} from '../../../features/delivery/useStops';
-import {formatParcelName} from '../../../features/dispatch/parcelLabels';
+import {formatOrderName} from '../../../formatting';
 import {StopNumber} from './StopNumber';
 
 export function StopSequenceSheet({
@@ -33,7 +33,7 @@ export function StopSequenceSheet({
           <GroupedRow isFirst={index === 0} isLast={index === lastIndex}>
             <ListRow
               title={order.address ?? ''}
-              subtitle={formatParcelName(order)}
+              subtitle={formatOrderName(order)}
               leading={<StopNumber value={index + 1} />}
               control={
                 <Row gap="none">

@@ -7,7 +7,7 @@ import {
   deductRefusedUnits,
   type DeliveryValues,
 } from '../../../features/delivery/completeDelivery';
-import {countUnits} from '../../../features/orders/orderStatistics';
+import {countUnits} from '../../../features/orders/unitCount';
 import type {QtyByLineId} from '../../../features/returns/returnDraft';
 import {formatNumber} from '../../../formatting';
 import {RefusedItemsSheet} from './RefusedItemsSheet';

@@ -13,7 +13,7 @@ import {
 import type {Order, OrderLine} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {countRefusedUnits} from '../../../features/delivery/completeDelivery';
-import {countUnits} from '../../../features/orders/orderStatistics';
+import {countUnits} from '../../../features/orders/unitCount';
 import type {QtyByLineId} from '../../../features/returns/returnDraft';
 import {formatNumber} from '../../../formatting';
 import {spacing} from '../../../theme';

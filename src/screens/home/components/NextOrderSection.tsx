@@ -14,9 +14,9 @@ import {
 } from '../../../components';
 import {formatOrderNumber} from '../../../domain';
 import {selectOrdersToPack} from '../../../features/home/homeSelectors';
-import {countUnits} from '../../../features/orders/orderStatistics';
+import {formatUnitCount} from '../../../features/orders/unitCount';
 import {selectNextOrderToPack} from '../../../features/packing/packingSelectors';
-import {formatCount, formatNumber, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
+import {formatNumber, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {DueTag} from '../../orders/components/DueTag';
 import {getStartPackingLabel, useStartPacking} from '../../packing/useStartPacking';
@@ -57,10 +57,7 @@ export function NextOrderSection(): ReactElement {
             {order.customer_name}
           </Text>
           <Text color="muted">
-            {joinDetails(
-              formatCount(countUnits(order.lines), 'item'),
-              FULFILMENT_LABELS[order.fulfilment_method],
-            )}
+            {joinDetails(formatUnitCount(order.lines), FULFILMENT_LABELS[order.fulfilment_method])}
           </Text>
         </Stack>
         <Button

@@ -15,8 +15,8 @@ import {
 } from '../../../components';
 import {formatOrderNumber, isClosedStatus, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {CHANNEL_LABELS, formatCount, joinDetails} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
+import {CHANNEL_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectCurrentRole, selectIsPending} from '../../../sync';
 import {DueTag} from './DueTag';
@@ -50,7 +50,7 @@ export const OrderCard = memo(
     const isSelectable = isSelected !== undefined;
     const details = joinDetails(
       CHANNEL_LABELS[order.channel],
-      formatCount(countUnits(order.lines), 'item'),
+      formatUnitCount(order.lines),
       (showsDate ? formatDateTime : formatTime)(order.created_at),
     );
 

@@ -1,6 +1,6 @@
 import {useState, type ReactNode} from 'react';
 import type {Action} from '../../../components';
-import {toApiError} from '../../../services/apiError';
+import {convertToApiError} from '../../../services/apiError';
 import {useAppDispatch} from '../../../store';
 import {queueChanges, type ChangeInput} from '../../../sync';
 import {useErrorToast} from '../../../sync/hooks';
@@ -18,7 +18,7 @@ interface OrderSubmission {
 }
 
 function findStockProblem(error: unknown): StockProblem | null {
-  const {code, details} = toApiError(error);
+  const {code, details} = convertToApiError(error);
   const isStockError = code === 'insufficient_stock' || code === 'product_unavailable';
   return isStockError && Array.isArray(details?.products)
     ? {code, products: details.products}

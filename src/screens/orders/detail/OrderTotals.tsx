@@ -3,8 +3,7 @@ import {StyleSheet} from 'react-native';
 import {Stack, ValueRow} from '../../../components';
 import type {Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {formatCount} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
 import {spacing} from '../../../theme';
 
 export function OrderTotals({order}: {order: Order}): ReactElement {
@@ -23,7 +22,7 @@ export function OrderTotals({order}: {order: Order}): ReactElement {
       {renderAmount('Discount', -discount_cents)}
       {renderAmount('Tax', tax_cents)}
       <ValueRow
-        label={`Total · ${formatCount(countUnits(order.lines), 'item')}`}
+        label={`Total · ${formatUnitCount(order.lines)}`}
         value={formatMoney(order.grand_total_cents)}
         isStrong
       />

@@ -4,7 +4,7 @@ import type {Product} from '../../../domain';
 import {getProductSearchText} from '../../../features/catalogue/productSearch';
 import {addProductUnit} from '../../../features/orders/form/draftLines';
 import {selectPopularProducts} from '../../../features/orders/form/productSuggestions';
-import {useSearchIndexing} from '../../../features/useSearchIndexing';
+import {useSearchIndexing} from '../../../features/search/useSearchIndexing';
 import {useAppSelector} from '../../../store';
 import {selectProducts} from '../../../sync';
 import {createStyles, radius} from '../../../theme';

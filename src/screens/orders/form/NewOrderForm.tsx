@@ -33,7 +33,7 @@ export function NewOrderForm({prefill}: {prefill: OrderPrefill}): ReactElement {
     if (await validateOrder()) {
       await submitOrder({
         payloads,
-        fallbackAction: {label: 'Save without confirming', onPress: saveUnconfirmed},
+        fallbackAction: {label: 'Save without confirming', onPress: saveUnconfirmedOrder},
         onQueued: () => {
           removeDraft();
           navigation.dispatch(nextScreenAction);
@@ -42,7 +42,7 @@ export function NewOrderForm({prefill}: {prefill: OrderPrefill}): ReactElement {
     }
   };
 
-  const saveUnconfirmed = () => saveOrder(buildNewOrder(input));
+  const saveUnconfirmedOrder = () => saveOrder(buildNewOrder(input));
 
   const completeSale = (method: PaymentMethod, changeCents: number) => {
     setIsChargeSheetOpen(false);
@@ -54,7 +54,7 @@ export function NewOrderForm({prefill}: {prefill: OrderPrefill}): ReactElement {
 
   const saveButtons = (
     <>
-      <Button label="Save" variant="secondary" onPress={saveUnconfirmed} />
+      <Button label="Save" variant="secondary" onPress={saveUnconfirmedOrder} />
       {isSale ? (
         <Button
           label="Charge"
@@ -86,7 +86,7 @@ export function NewOrderForm({prefill}: {prefill: OrderPrefill}): ReactElement {
               label={isSale ? 'Charge' : 'Save'}
               disabledReason="Add an item first"
               fill
-              onPress={saveUnconfirmed}
+              onPress={saveUnconfirmedOrder}
             />
           )}
         </OrderTotalBar>

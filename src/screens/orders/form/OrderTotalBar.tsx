@@ -2,8 +2,7 @@ import type {ReactElement, ReactNode} from 'react';
 import {Row, Stack, Text, useIsCompactWidth, ValueRow} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {computeInputTotal, type OrderInput} from '../../../features/orders/orderPayloads';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {formatCount} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
 
 const MAX_INLINE_TOTAL_LENGTH = 7;
 
@@ -16,7 +15,7 @@ interface OrderTotalBarProps {
 export function OrderTotalBar({input, children}: OrderTotalBarProps): ReactElement {
   const isCompact = useIsCompactWidth();
   const total = useFormatter().formatMoney(computeInputTotal(input));
-  const label = `Total · ${formatCount(countUnits(input.lines), 'item')}`;
+  const label = `Total · ${formatUnitCount(input.lines)}`;
   const isStacked = isCompact || total.length > MAX_INLINE_TOTAL_LENGTH;
   return (
     <>

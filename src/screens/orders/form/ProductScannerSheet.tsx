@@ -2,8 +2,8 @@ import type {ReactElement} from 'react';
 import {Button} from '../../../components';
 import type {Product} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {formatCount, joinDetails} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
+import {joinDetails} from '../../../formatting';
 import {ScannerSheet, type ScanResult} from '../../../scanning';
 import {useProductScanner} from '../../scan/useProductScanner';
 import type {ProductSheetProps} from './ProductPickerSheet';
@@ -21,7 +21,7 @@ export function ProductScannerSheet({lines, onAdd, onClose}: ProductSheetProps):
   };
   const {result, handleScan, linkSheet} = useProductScanner({onProduct: addProduct});
 
-  const doneLabel = joinDetails('Done', lines.length > 0 && formatCount(countUnits(lines), 'item'));
+  const doneLabel = joinDetails('Done', lines.length > 0 && formatUnitCount(lines));
   return (
     <>
       <ScannerSheet

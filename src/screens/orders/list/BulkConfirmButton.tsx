@@ -1,13 +1,13 @@
 import {useState, type ReactElement} from 'react';
 import {Button, IconTile, ListRow, RowGroup, Sheet, Text, useToast} from '../../../components';
-import {formatOrderNumber, type Order} from '../../../domain';
+import type {Order} from '../../../domain';
 import {usePermission} from '../../../features/business/usePermission';
 import {
   confirmOrders,
   MAX_BULK_CONFIRM_COUNT,
   type BulkConfirmResult,
 } from '../../../features/orders/confirmOrders';
-import {formatCount, formatNumber} from '../../../formatting';
+import {formatCount, formatNumber, formatOrderName} from '../../../formatting';
 import {useAppDispatch} from '../../../store';
 
 interface BulkConfirmButtonProps {
@@ -67,7 +67,7 @@ export function BulkConfirmButton({orders, onDone}: BulkConfirmButtonProps): Rea
             {partialResult.failures.map(({order, reason}) => (
               <ListRow
                 key={order.id}
-                title={`${formatOrderNumber(order)} ${order.customer_name}`}
+                title={formatOrderName(order)}
                 subtitle={reason}
                 leading={<IconTile icon="alert-outline" tone="warning" />}
               />

@@ -13,6 +13,7 @@ import {
   type SheetControlProps,
 } from '../../../components';
 import {addDays, ORDER_CHANNELS} from '../../../domain';
+import {getRecentRange} from '../../../features/business/dayRanges';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
 import {CHANNEL_LABELS} from '../../../formatting';
@@ -35,8 +36,8 @@ function listPeriods(today: string): ({label: string} & Pick<OrderFilter, 'fromD
     {label: 'Any time'},
     {label: 'Today', fromDay: today, toDay: today},
     {label: 'Yesterday', fromDay: yesterday, toDay: yesterday},
-    {label: 'Last 7 days', fromDay: addDays(today, -6), toDay: today},
-    {label: 'Last 30 days', fromDay: addDays(today, -29), toDay: today},
+    {label: 'Last 7 days', fromDay: getRecentRange(7, today).firstDay, toDay: today},
+    {label: 'Last 30 days', fromDay: getRecentRange(30, today).firstDay, toDay: today},
   ];
 }
 

@@ -5,7 +5,7 @@ import {List, SectionHeader, Stack} from '../../../components';
 import {getBusinessDay, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
-import type {HistoryStatus} from '../../../features/historyStatus';
+import type {HistoryStatus} from '../../../features/requests/pagination';
 import {formatRelativeDay} from '../../../formatting';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';

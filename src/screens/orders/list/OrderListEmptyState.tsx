@@ -3,7 +3,7 @@ import type {ReactElement} from 'react';
 import {ScrollView, StyleSheet} from 'react-native';
 import {EmptyState, ErrorState, SkeletonList} from '../../../components';
 import {usePermission} from '../../../features/business/usePermission';
-import type {HistoryStatus} from '../../../features/historyStatus';
+import type {HistoryStatus} from '../../../features/requests/pagination';
 import {useAppSelector} from '../../../store';
 import {selectCurrentRole} from '../../../sync';
 import {spacing} from '../../../theme';

@@ -21,11 +21,11 @@ export function useOrderSelection(listedOrders: Order[]): OrderSelection {
   const isActive = ids !== undefined;
   const orders = ids ? listedOrders.filter(order => ids.has(order.id)) : [];
   const isAllSelected = orders.length > 0 && orders.length === listedOrders.length;
-  const stop = () => setIds(undefined);
+  const stopSelecting = () => setIds(undefined);
 
-  useBackHandler(isActive && isFocused, stop);
+  useBackHandler(isActive && isFocused, stopSelecting);
 
-  const toggle = useCallback(({id}: Order) => {
+  const toggleOrder = useCallback(({id}: Order) => {
     setIds(currentIds => {
       const nextIds = new Set(currentIds);
       return nextIds.delete(id) ? nextIds : nextIds.add(id);
@@ -38,8 +38,8 @@ export function useOrderSelection(listedOrders: Order[]): OrderSelection {
     orders,
     isAllSelected,
     start: () => setIds(new Set()),
-    stop,
-    toggle,
+    stop: stopSelecting,
+    toggle: toggleOrder,
     toggleAll: () => setIds(new Set(isAllSelected ? [] : listedOrders.map(order => order.id))),
   };
 }

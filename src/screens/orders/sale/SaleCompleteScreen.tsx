@@ -16,8 +16,8 @@ import {
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {COUNTER_SALE_PREFILL} from '../../../features/orders/form/orderPrefill';
-import {countUnits} from '../../../features/orders/orderStatistics';
-import {formatCount, joinDetails, PAYMENT_METHOD_LABELS} from '../../../formatting';
+import {formatUnitCount} from '../../../features/orders/unitCount';
+import {joinDetails, PAYMENT_METHOD_LABELS} from '../../../formatting';
 import type {ScreenProps} from '../../../navigation/routes';
 import {OrderLoader} from '../components/OrderLoader';
 import {PrintButton} from '../components/PrintButton';
@@ -70,7 +70,7 @@ function SaleSummary({order, changeCents}: {order: Order; changeCents: number}):
           Sale complete
         </Text>
         <Text color="muted">
-          {joinDetails(formatOrderNumber(order), formatCount(countUnits(order.lines), 'item'))}
+          {joinDetails(formatOrderNumber(order), formatUnitCount(order.lines))}
         </Text>
       </Stack>
       <Card gap="sm">

@@ -2,9 +2,9 @@ import type {ReactElement} from 'react';
 import {Banner, Row, Screen, useAnnouncement} from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {countUnits} from '../../../features/orders/orderStatistics';
+import {formatUnitCount} from '../../../features/orders/unitCount';
 import {selectOtherPacker} from '../../../features/packing/packingSelectors';
-import {formatCount, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
+import {FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {PrintButton} from '../../orders/components/PrintButton';
 import {MissingProductsCard} from './MissingProductsCard';
@@ -46,7 +46,7 @@ export function PackedView({
         title={title}
         message={joinDetails(
           order.customer_name,
-          formatCount(countUnits(order.lines), 'item'),
+          formatUnitCount(order.lines),
           FULFILMENT_LABELS[order.fulfilment_method],
         )}
       />

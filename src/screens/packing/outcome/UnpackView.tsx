@@ -21,7 +21,7 @@ export function UnpackView({order}: {order: Order}): ReactElement {
   const orderNumber = formatOrderNumber(order);
   const itemCount = formatCount(countPackedUnits(lines), 'item');
 
-  const confirmUnpacked = async () => {
+  const confirmUnpacking = async () => {
     if (await queueChange({type: 'order.unpack', order_id: order.id})) {
       showToast(`Order ${orderNumber} unpacked`);
       navigation.goBack();
@@ -32,7 +32,7 @@ export function UnpackView({order}: {order: Order}): ReactElement {
     <Screen
       title={`Unpack ${orderNumber}`}
       layout="fixed"
-      footer={<Button label="Back on the shelf" icon="check" onPress={confirmUnpacked} />}>
+      footer={<Button label="Back on the shelf" icon="check" onPress={confirmUnpacking} />}>
       <List
         data={packedLines}
         keyExtractor={line => line.id}

@@ -9,7 +9,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../components';
-import {sumBy} from '../../../domain';
+import {countUnits} from '../../../features/orders/unitCount';
 import {selectNextPickListOrder} from '../../../features/packing/packingSelectors';
 import {
   selectPickedUnitCount,
@@ -43,7 +43,7 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
   const items = useAppSelector(selectPickItems);
   const pickedCount = useAppSelector(selectPickedUnitCount);
   const nextOrder = useAppSelector(selectNextPickListOrder);
-  const unitCount = sumBy(items, item => item.qty);
+  const unitCount = countUnits(items);
 
   const renderItem = ({item, index}: {item: PickItem; index: number}) => {
     const isFirst = !isSameShelf(item, items[index - 1]);

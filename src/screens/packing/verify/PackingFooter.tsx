@@ -2,7 +2,7 @@ import {useState, type ReactElement} from 'react';
 import {Button, Row} from '../../../components';
 import {sumByProduct} from '../../../domain';
 import {usePermission} from '../../../features/business/usePermission';
-import {markPacked, type OverrideInput} from '../../../features/packing/packingActions';
+import {markOrderPacked, type OverrideInput} from '../../../features/packing/packingActions';
 import {countRemainingUnits, getRemainingQty} from '../../../features/packing/packingProgress';
 import {selectOrderLines} from '../../../features/packing/packingSelectors';
 import {formatCount} from '../../../formatting';
@@ -27,7 +27,7 @@ export function PackingFooter({orderId, onProductsMissing}: PackingFooterProps):
 
   const completePacking = async (override?: OverrideInput) => {
     try {
-      await dispatch(markPacked(orderId, override));
+      await dispatch(markOrderPacked(orderId, override));
     } catch (error) {
       showError(error);
       return;

@@ -2,7 +2,7 @@ import {memo} from 'react';
 import {IconButton, Text} from '../../../components';
 import {isLinePacked} from '../../../domain';
 import {buildPack} from '../../../features/packing/packingActions';
-import {canTickByHand} from '../../../features/packing/packingProgress';
+import {canPackWithoutScan} from '../../../features/packing/packingProgress';
 import {selectOrderLine} from '../../../features/packing/packingSelectors';
 import {formatShelf} from '../../../features/packing/shelfOrder';
 import {formatNumber, joinDetails} from '../../../formatting';
@@ -48,7 +48,7 @@ export const PackingLineRow = memo(({orderId, lineId, onEdit}: PackingLineRowPro
         </Text>
       }
       control={
-        canTickByHand(product) && (
+        canPackWithoutScan(product) && (
           <IconButton
             icon="plus"
             variant="outlined"

@@ -1,5 +1,5 @@
 import type {ReactElement} from 'react';
-import {countUnits} from '../../../features/orders/orderStatistics';
+import {countUnits} from '../../../features/orders/unitCount';
 import {countPackedUnits} from '../../../features/packing/packingProgress';
 import {useAppSelector} from '../../../store';
 import {selectOrderById} from '../../../sync';

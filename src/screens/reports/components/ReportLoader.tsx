@@ -1,7 +1,7 @@
 import type {ReactElement, ReactNode} from 'react';
 import {Banner, EmptyState, ErrorState, SkeletonList} from '../../../components';
 import type {ReportQuery} from '../../../features/reports/useReports';
-import {useRefetchOnReturn} from '../../../features/useRefetchOnReturn';
+import {useRefetchOnReturn} from '../../../features/requests/useRefetchOnReturn';
 import {getErrorText} from '../../../services/errorText';
 import {useAppSelector} from '../../../store';
 import {selectIsOnline} from '../../../sync';

@@ -16,7 +16,7 @@ export interface DayCloseRow {
   target?: HistoryQuery | 'cash';
 }
 
-export interface DayCloseSection {
+interface DayCloseSection {
   title: string;
   rows: DayCloseRow[];
   /** Shown when `rows` is empty. */

@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row, Stack, useIsCompactWidth} from '../../../components';
+import {changeFirstDay, changeLastDay, type DayRange} from '../../../features/business/dayRanges';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {changeFirstDay, changeLastDay, type DayRange} from '../../../features/reports/dayRanges';
 import {DateField} from '../../orders/components/DateField';
 
 interface RangeFieldsProps {

@@ -7,8 +7,8 @@ import {
   useIsCompactWidth,
   type Option,
 } from '../../../components';
+import {getRecentRange} from '../../../features/business/dayRanges';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {getRecentRange} from '../../../features/reports/dayRanges';
 import {useReports} from '../../../features/reports/useReports';
 import type {ScreenProps} from '../../../navigation/routes';
 import {ReportLoader} from '../components/ReportLoader';

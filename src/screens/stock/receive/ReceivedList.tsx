@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {GroupedRow, IconTile, List, ListRow, RowGroup, SectionHeader} from '../../../components';
-import {sumBy} from '../../../domain';
+import {countUnits} from '../../../features/orders/unitCount';
 import {formatCount, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {spacing} from '../../../theme';
@@ -14,7 +14,7 @@ interface ReceivedListProps {
 
 export function ReceivedList({onEdit, onClear}: ReceivedListProps): ReactElement {
   const lines = useAppSelector(state => state.stockReceipt.lines);
-  const unitCount = sumBy(lines, line => line.qty);
+  const unitCount = countUnits(lines);
   const header =
     lines.length > 0 ? (
       <SectionHeader

@@ -1,18 +1,12 @@
 import {FormikProvider, useFormik} from 'formik';
 import Joi from 'joi';
 import type {ReactElement} from 'react';
-import {
-  Button,
-  createIntegerSchema,
-  createValidator,
-  FormTextField,
-  Row,
-  Sheet,
-} from '../../../components';
+import {Button, createIntegerSchema, createValidator, Row, Sheet} from '../../../components';
 import {MAX_STOCK_QTY} from '../../../domain';
 import {selectReceivedQty, setReceivedQty} from '../../../features/catalogue/stockReceiptSlice';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
+import {SheetQuantityField} from '../../components/forms/SheetQuantityField';
 
 const validate = createValidator<{qty: string}>(
   Joi.object({qty: createIntegerSchema(0, MAX_STOCK_QTY)}),
@@ -55,17 +49,7 @@ export function ReceivedQuantitySheet({
             <Button label="Set quantity" fill onPress={form.submitForm} />
           </Row>
         }>
-        <FormTextField
-          name="qty"
-          label="Quantity received"
-          hint="The total in this delivery."
-          background="surface"
-          keyboardType="number-pad"
-          returnKeyType="done"
-          autoFocus
-          selectTextOnFocus
-          onSubmitEditing={() => form.submitForm()}
-        />
+        <SheetQuantityField label="Quantity received" hint="The total in this delivery." />
       </Sheet>
     </FormikProvider>
   );

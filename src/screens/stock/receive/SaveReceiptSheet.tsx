@@ -9,9 +9,10 @@ import {
   useToast,
   type SheetControlProps,
 } from '../../../components';
-import {MAX_NAME_LENGTH, sumBy} from '../../../domain';
+import {MAX_NAME_LENGTH} from '../../../domain';
 import {saveStockReceipt} from '../../../features/catalogue/saveStockReceipt';
 import {setStockReceiptNote} from '../../../features/catalogue/stockReceiptSlice';
+import {countUnits} from '../../../features/orders/unitCount';
 import {formatCount, formatNumber} from '../../../formatting';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {useErrorToast} from '../../../sync/hooks';
@@ -26,7 +27,7 @@ export function SaveReceiptSheet(sheetProps: SheetControlProps): ReactElement {
   const [isSaving, setIsSaving] = useState(false);
   const storedReceipt = useAppSelector(state => state.stockReceipt);
   const receipt = useFrozenValue(storedReceipt, isSaving);
-  const unitCount = sumBy(receipt.lines, line => line.qty);
+  const unitCount = countUnits(receipt.lines);
 
   const closeScreen = () => {
     navigation.goBack();

@@ -1,7 +1,7 @@
 import {useIsFocused} from '@react-navigation/native';
 import {useEffect, useRef} from 'react';
-import {useAppSelector} from '../store';
-import {selectUnsentCount} from '../sync';
+import {useAppSelector} from '../../store';
+import {selectUnsentCount} from '../../sync';
 
 /**
  * Refetches when the user returns to the screen and this phone's changes have reached the server,
