@@ -16,6 +16,7 @@ export * from './display/Tag';
 export * from './feedback/Banner';
 export * from './feedback/EmptyState';
 export * from './feedback/ErrorState';
+export * from './feedback/NotAllowedState';
 export * from './feedback/Skeleton';
 export * from './feedback/ToastProvider';
 export * from './feedback/useAnnouncement';

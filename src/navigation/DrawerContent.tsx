@@ -4,7 +4,7 @@ import {ScrollView, View} from 'react-native';
 import {useSafeAreaInsets} from 'react-native-safe-area-context';
 import {Text} from '../components';
 import {usePermissionCheck} from '../features/business/usePermission';
-import {SignOutSheet} from '../screens/settings/components/SignOutSheet';
+import {SignOutSheet} from '../screens/components/account/SignOutSheet';
 import {createStyles, spacing} from '../theme';
 import {DrawerHeader} from './DrawerHeader';
 import {listDrawerGroups} from './drawerItems';

@@ -22,14 +22,3 @@ export function ErrorState({
     />
   );
 }
-
-export function NotAllowedState(): ReactElement {
-  return (
-    <EmptyState
-      icon="lock-outline"
-      tone="neutral"
-      title="Not allowed for your role"
-      message="Ask an Admin of your business if you need this."
-    />
-  );
-}

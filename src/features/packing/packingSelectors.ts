@@ -11,10 +11,10 @@ import {
   selectOrderTable,
   selectProductTable,
 } from '../../sync';
-import {selectOrdersToPack} from '../home/homeSelectors';
+import {compareByShelf} from '../catalogue/shelfOrder';
 import {getPackerId} from './packingProgress';
 import {selectPickListOrders} from './pickList';
-import {compareByShelf} from './shelfOrder';
+import {selectOrdersToPack} from './selectOrdersToPack';
 
 const NO_LINES: OrderLine[] = [];
 

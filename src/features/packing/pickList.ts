@@ -2,9 +2,9 @@ import {createSelector} from '@reduxjs/toolkit';
 import {formatOrderNumber, sumBy, sumByProduct, type Product} from '../../domain';
 import type {RootState} from '../../store';
 import {selectProductTable} from '../../sync';
-import {selectOrdersToPack} from '../home/homeSelectors';
+import {compareByShelf} from '../catalogue/shelfOrder';
 import {getRemainingQty} from './packingProgress';
-import {compareByShelf} from './shelfOrder';
+import {selectOrdersToPack} from './selectOrdersToPack';
 
 export interface PickItem {
   product: Product;

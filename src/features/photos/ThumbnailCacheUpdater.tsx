@@ -4,7 +4,7 @@ import {shallowEqual} from 'react-redux';
 import {useAppDispatch, useAppSelector} from '../../store';
 import {selectIsOnline, selectProductTable} from '../../sync';
 import {usePermission} from '../business/usePermission';
-import {selectOrdersToPack} from '../home/homeSelectors';
+import {selectOrdersToPack} from '../packing/selectOrdersToPack';
 import {prefetchThumbnail, pruneThumbnails} from './photoCache';
 
 const PREFETCHED_ORDER_COUNT = 150;

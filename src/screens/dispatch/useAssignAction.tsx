@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {isAssignable, type Order} from '../../domain';
 import {usePermission} from '../../features/business/usePermission';
-import {useSheetAction, type OrderSheetProps} from '../components/useSheetAction';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {OrderAction} from '../components/orders/orderAction';
+import {useSheetAction, type OrderSheetProps} from '../components/orders/useSheetAction';
 import {AddressSheet} from './assign/AddressSheet';
 import {AssignSheet} from './assign/AssignSheet';
 

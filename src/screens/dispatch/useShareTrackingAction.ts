@@ -5,7 +5,7 @@ import {useCreateTrackingLinkMutation} from '../../services/generatedApi';
 import {useAppSelector} from '../../store';
 import {selectBusiness} from '../../sync';
 import {useErrorToast} from '../../sync/hooks';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {OrderAction} from '../components/orders/orderAction';
 
 export function useShareTrackingAction(order: Order): OrderAction | null {
   const {sharing} = usePlatform();

@@ -4,8 +4,8 @@ import {ListRow, Row, Text, useTextScale, type ListRowProps} from '../../compone
 import type {Order} from '../../domain';
 import {useFormatter} from '../../features/business/useFormatter';
 import {formatOrderName} from '../../formatting';
-import {AlertTag} from '../orders/components/AlertTag';
-import {DueTag} from '../orders/components/DueTag';
+import {AlertTag} from '../components/orders/AlertTag';
+import {DueTag} from '../components/orders/DueTag';
 
 interface ParcelRowProps extends Pick<ListRowProps, 'leading' | 'control' | 'hasChevron'> {
   order: Order;

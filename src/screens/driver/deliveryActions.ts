@@ -1,8 +1,8 @@
 import {isDispatchedStatus, type Order} from '../../domain';
-import {useCustomerLinks} from '../../features/delivery/useCustomerLinks';
+import {useCustomerLinks} from '../../features/customers/useCustomerLinks';
 import {useCanTransition} from '../../features/orders/useCanTransition';
-import {useSheetAction} from '../components/useSheetAction';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {OrderAction} from '../components/orders/orderAction';
+import {useSheetAction} from '../components/orders/useSheetAction';
 import {usePickUp} from './loading/usePickUp';
 import {DeliveredSheet} from './outcome/DeliveredSheet';
 import {FailedSheet} from './outcome/FailedSheet';

@@ -3,7 +3,7 @@ import {Row, Text} from '../../components';
 import {formatOrderNumber, type Order} from '../../domain';
 import {formatUnitCount} from '../../features/orders/unitCount';
 import {joinDetails} from '../../formatting';
-import {DueTag} from '../orders/components/DueTag';
+import {DueTag} from '../components/orders/DueTag';
 
 /** The second line of a row for an order that is waiting to be packed. */
 export function OrderSubtitle({order}: {order: Order}): ReactElement {

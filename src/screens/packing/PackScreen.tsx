@@ -1,7 +1,7 @@
 import {useState, type ReactElement} from 'react';
 import {formatOrderNumber, isPackableStatus, type Order} from '../../domain';
 import type {ScreenProps} from '../../navigation/routes';
-import {OrderLoader} from '../orders/components/OrderLoader';
+import {OrderLoader} from '../components/orders/OrderLoader';
 import {CancelledView} from './outcome/CancelledView';
 import {PackedView} from './outcome/PackedView';
 import {UnconfirmedView} from './outcome/UnconfirmedView';

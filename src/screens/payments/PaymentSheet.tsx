@@ -10,11 +10,11 @@ import {
   type PaymentValues,
 } from '../../features/payments/paymentValues';
 import {useQueueChange} from '../../sync/hooks';
-import {FormSheet} from '../components/FormSheet';
+import {FormSheet} from '../components/forms/FormSheet';
+import type {OrderSheetProps} from '../components/orders/useSheetAction';
+import {AmountToCollect} from '../components/payments/AmountToCollect';
+import {PaymentFields} from '../components/payments/PaymentFields';
 import {useFrozenValue} from '../components/useFrozenValue';
-import type {OrderSheetProps} from '../components/useSheetAction';
-import {AmountToCollect} from './AmountToCollect';
-import {PaymentFields} from './PaymentFields';
 
 export function PaymentSheet({order, onClose}: OrderSheetProps): ReactElement {
   const queueChange = useQueueChange();

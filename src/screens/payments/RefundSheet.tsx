@@ -20,9 +20,9 @@ import {
 } from '../../features/payments/paymentValues';
 import {useAppSelector} from '../../store';
 import {useQueueChange} from '../../sync/hooks';
-import {FormSheet} from '../components/FormSheet';
-import type {OrderSheetProps} from '../components/useSheetAction';
-import {METHOD_OPTIONS} from './PaymentFields';
+import {FormSheet} from '../components/forms/FormSheet';
+import type {OrderSheetProps} from '../components/orders/useSheetAction';
+import {METHOD_OPTIONS} from '../components/payments/PaymentFields';
 
 export function RefundSheet({order, onClose}: OrderSheetProps): ReactElement {
   const queueChange = useQueueChange();

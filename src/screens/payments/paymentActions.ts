@@ -2,8 +2,8 @@ import type {Order} from '../../domain';
 import {usePermission} from '../../features/business/usePermission';
 import {useAppSelector} from '../../store';
 import {selectCurrentMember} from '../../sync';
-import {useSheetAction} from '../components/useSheetAction';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {OrderAction} from '../components/orders/orderAction';
+import {useSheetAction} from '../components/orders/useSheetAction';
 import {PaymentSheet} from './PaymentSheet';
 import {RefundSheet} from './RefundSheet';
 

@@ -6,7 +6,7 @@ import {useOrderQuery} from '../../features/orders/useOrderQuery';
 import {createContributionGetter} from '../../features/reports/orderContribution';
 import {formatCount, joinDetails} from '../../formatting';
 import type {ScreenProps} from '../../navigation/routes';
-import {OrderResultList} from './components/OrderResultList';
+import {OrderResultList} from '../components/orders/OrderResultList';
 
 /** Lists the orders of one figure, each with the amount that it adds. */
 export function ReportOrdersScreen({route}: ScreenProps<'ReportOrders'>): ReactElement {

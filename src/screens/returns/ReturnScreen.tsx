@@ -26,7 +26,7 @@ import {useAppStore} from '../../store';
 import {getOrderBase} from '../../sync';
 import {useQueueChange} from '../../sync/hooks';
 import {spacing} from '../../theme';
-import {OrderLoader} from '../orders/components/OrderLoader';
+import {OrderLoader} from '../components/orders/OrderLoader';
 import {ConfirmReturnSheet} from './ConfirmReturnSheet';
 import {ReturnLineCard} from './ReturnLineCard';
 

@@ -2,7 +2,7 @@ import {useNavigation} from '@react-navigation/native';
 import type {Order} from '../../domain';
 import {usePermission} from '../../features/business/usePermission';
 import {isReturnable} from '../../features/returns/returnDraft';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {OrderAction} from '../components/orders/orderAction';
 
 export function useReturnAction(order: Order): OrderAction | null {
   const navigation = useNavigation();

@@ -4,8 +4,8 @@ import {isSellable} from '../../domain';
 import {ProductPhoto} from '../../features/photos';
 import {useAppSelector} from '../../store';
 import {selectProductById} from '../../sync';
-import {ProductFigures} from '../catalogue/components/ProductFigures';
 import {useProductActions} from '../catalogue/components/useProductActions';
+import {ProductFigures} from '../components/products/ProductFigures';
 import {LookupHeading} from './LookupHeading';
 
 interface ProductPanelProps {

@@ -5,7 +5,7 @@ import {MAX_CODE_LENGTH} from '../../domain';
 import {usePermission} from '../../features/business/usePermission';
 import {useAppSelector} from '../../store';
 import {selectProductByCode} from '../../sync';
-import {LinkBarcodeSheet} from './LinkBarcodeSheet';
+import {LinkBarcodeSheet} from '../components/products/LinkBarcodeSheet';
 import {LookupHeading} from './LookupHeading';
 import {ProductPanel} from './ProductPanel';
 

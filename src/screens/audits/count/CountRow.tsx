@@ -3,7 +3,7 @@ import {Tag, Text} from '../../../components';
 import {selectAuditCount} from '../../../features/audits/auditSelectors';
 import {formatNumber} from '../../../formatting';
 import {useAppSelector} from '../../../store';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 
 interface CountRowProps {
   auditId: string;

@@ -7,7 +7,7 @@ import {ScannerPanel, type ScanResult} from '../../../scanning';
 import {useAppDispatch, useAppStore} from '../../../store';
 import {queueChange} from '../../../sync';
 import {useErrorToast} from '../../../sync/hooks';
-import {useProductScanner} from '../../scan/useProductScanner';
+import {useProductScanner} from '../../components/products/useProductScanner';
 
 interface CountScannerProps {
   auditId: string;

@@ -15,7 +15,7 @@ import {MAX_STOCK_QTY} from '../../../domain';
 import {buildCountReset} from '../../../features/audits/auditActions';
 import {selectAuditCount} from '../../../features/audits/auditSelectors';
 import {buildTypedCount, COUNT_MODES, type CountMode} from '../../../features/audits/typedCount';
-import {formatShelf} from '../../../features/packing/shelfOrder';
+import {formatShelf} from '../../../features/catalogue/shelfOrder';
 import {formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector, useAppStore} from '../../../store';
 import {selectProductById} from '../../../sync';

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Row, Screen, Sheet} from '../../../components';
-import {ProductSearchList} from '../../components/ProductSearchList';
+import {ProductSearchList} from '../../components/products/ProductSearchList';
 import {CountList} from './CountList';
 import {CountRow} from './CountRow';
 import {CountScanner} from './CountScanner';

@@ -1,7 +1,7 @@
 import {useMemo, type ReactElement, type ReactNode} from 'react';
 import type {AuditCount} from '../../../domain';
 import {listUncountedProducts} from '../../../features/audits/auditGroups';
-import {selectProductsByShelf} from '../../../features/packing/shelfOrder';
+import {selectProductsByShelf} from '../../../features/catalogue/shelfOrder';
 import {useAppSelector} from '../../../store';
 import {CountAsZeroButton} from './CountAsZeroButton';
 import {listCountFilters} from './summaryFilters';

@@ -5,7 +5,7 @@ import type {AuditCount} from '../../../domain';
 import {indexCountsByProduct} from '../../../features/audits/auditSelectors';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 import {SummaryFigures} from './SummaryFigures';
 import type {SummaryFilter} from './summaryFilters';
 import {VarianceHeadings, VarianceRow} from './VarianceRow';

@@ -1,6 +1,6 @@
 import {useState, type ReactElement} from 'react';
 import {Button, Card} from '../../../components';
-import {SignOutSheet} from '../../settings/components/SignOutSheet';
+import {SignOutSheet} from '../../components/account/SignOutSheet';
 import {AuthLayout} from '../components/AuthLayout';
 
 interface SignOutPromptProps {

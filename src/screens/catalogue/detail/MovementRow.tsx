@@ -6,7 +6,7 @@ import type {ListedMovement} from '../../../features/catalogue/useStockMovements
 import {formatDelta, formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectMemberById} from '../../../sync';
-import {MOVEMENT_APPEARANCE} from '../../stock/movementAppearance';
+import {MOVEMENT_APPEARANCE} from '../../components/products/movementAppearance';
 
 const PENDING_TILE = {icon: 'cloud-upload-outline', tone: 'neutral'} as const;
 

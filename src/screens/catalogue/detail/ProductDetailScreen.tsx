@@ -15,7 +15,7 @@ import type {ScreenProps} from '../../../navigation/routes';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
 import {HistoryFooter} from '../../components/HistoryFooter';
-import {ProductLoader} from '../components/ProductLoader';
+import {ProductLoader} from '../../components/products/ProductLoader';
 import {useProductActions} from '../components/useProductActions';
 import {MovementRow} from './MovementRow';
 import {ProductActionBar} from './ProductActionBar';

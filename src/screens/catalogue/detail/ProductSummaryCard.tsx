@@ -13,7 +13,7 @@ import {
 import type {Product} from '../../../domain';
 import {Photo, ProductPhoto} from '../../../features/photos';
 import {joinDetails} from '../../../formatting';
-import {ProductFigures} from '../components/ProductFigures';
+import {ProductFigures} from '../../components/products/ProductFigures';
 import {ProductStateTag} from '../components/ProductStateTag';
 
 export function ProductSummaryCard({product}: {product: Product}): ReactElement {

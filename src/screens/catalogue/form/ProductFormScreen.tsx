@@ -11,7 +11,7 @@ import {
 } from '../../../components';
 import type {Product} from '../../../domain';
 import type {ScreenProps} from '../../../navigation/routes';
-import {ProductLoader} from '../components/ProductLoader';
+import {ProductLoader} from '../../components/products/ProductLoader';
 import {IdentitySection} from './IdentitySection';
 import {LocationSection} from './LocationSection';
 import {PhotoField} from './PhotoField';

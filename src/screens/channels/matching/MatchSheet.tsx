@@ -11,7 +11,7 @@ import type {UnmatchedProduct} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
 import {selectProducts} from '../../../sync';
 import {spacing} from '../../../theme';
-import {ProductSearchList} from '../../components/ProductSearchList';
+import {ProductSearchList} from '../../components/products/ProductSearchList';
 import type {MatchActions} from './useMatchActions';
 
 interface MatchSheetProps {

@@ -1,5 +1,5 @@
 import * as screenModule from '../../../components/layout/Screen';
-import * as shelfRowModule from '../ShelfRow';
+import * as shelfRowModule from '../products/ShelfRow';
 
 interface RenderSpy {
   /** Runs `action`, and reports the rows and the number of screens that rendered meanwhile. */

@@ -2,15 +2,15 @@ import type {ReactElement} from 'react';
 import {shallowEqual} from 'react-redux';
 import {Button, Row, Screen, SectionHeader} from '../../../components';
 import {selectOrdersByCustomerKey} from '../../../features/customers/cachedCustomers';
+import {useCustomerLinks} from '../../../features/customers/useCustomerLinks';
 import {useOrderAgain} from '../../../features/customers/useOrderAgain';
-import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
 import {useOrderQuery} from '../../../features/orders/useOrderQuery';
 import {useRefetchOnReturn} from '../../../features/requests/useRefetchOnReturn';
 import {formatCount} from '../../../formatting';
 import type {ScreenProps} from '../../../navigation/routes';
 import {useGetCustomerQuery} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
-import {OrderResultList} from '../../reports/components/OrderResultList';
+import {OrderResultList} from '../../components/orders/OrderResultList';
 import {ContactCard} from './ContactCard';
 import {CustomerTotals} from './CustomerTotals';
 

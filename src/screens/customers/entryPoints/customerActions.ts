@@ -3,7 +3,7 @@ import {isAnonymousCustomer, isClosedStatus, type Order} from '../../../domain';
 import {usePermission} from '../../../features/business/usePermission';
 import {getCustomerContact} from '../../../features/customers/cachedCustomers';
 import {useOrderAgain} from '../../../features/customers/useOrderAgain';
-import type {OrderAction} from '../../orders/detail/actions/orderAction';
+import type {OrderAction} from '../../components/orders/orderAction';
 
 export function useViewCustomerAction(order: Order): OrderAction | null {
   const navigation = useNavigation();

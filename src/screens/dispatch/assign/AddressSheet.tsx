@@ -3,11 +3,11 @@ import Joi from 'joi';
 import type {ReactElement} from 'react';
 import {Button, createValidator, FormTextField, Text} from '../../../components';
 import {MAX_TEXT_LENGTH} from '../../../domain';
-import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
+import {useCustomerLinks} from '../../../features/customers/useCustomerLinks';
 import {formatOrderName} from '../../../formatting';
 import {useQueueChange} from '../../../sync/hooks';
-import {FormSheet} from '../../components/FormSheet';
-import type {OrderSheetProps} from '../../components/useSheetAction';
+import {FormSheet} from '../../components/forms/FormSheet';
+import type {OrderSheetProps} from '../../components/orders/useSheetAction';
 
 const ADDRESS_SCHEMA = Joi.object({
   address: Joi.string().trim().messages({'string.empty': 'Enter the delivery address'}),

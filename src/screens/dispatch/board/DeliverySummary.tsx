@@ -5,8 +5,8 @@ import {useFormatter} from '../../../features/business/useFormatter';
 import {joinDetails, STATUS_LABELS} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
-import {AlertTag} from '../../orders/components/AlertTag';
-import {DueTag} from '../../orders/components/DueTag';
+import {AlertTag} from '../../components/orders/AlertTag';
+import {DueTag} from '../../components/orders/DueTag';
 
 export function DeliverySummary({order}: {order: Order}): ReactElement {
   const {formatMoney, formatRelativeTime} = useFormatter();

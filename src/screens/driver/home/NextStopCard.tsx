@@ -15,13 +15,13 @@ import {
   useTextScale,
 } from '../../../components';
 import {formatOrderNumber, type Order} from '../../../domain';
-import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
+import {useCustomerLinks} from '../../../features/customers/useCustomerLinks';
 import {formatUnitCount} from '../../../features/orders/unitCount';
 import {joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending} from '../../../sync';
-import {OrderAlertBanner} from '../../orders/detail/OrderAlertBanner';
-import {AmountToCollect} from '../../payments/AmountToCollect';
+import {OrderAlertBanner} from '../../components/orders/OrderAlertBanner';
+import {AmountToCollect} from '../../components/payments/AmountToCollect';
 
 const ENTRANCE = FadeInDown.duration(220);
 

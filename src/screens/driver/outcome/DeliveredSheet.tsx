@@ -14,11 +14,11 @@ import {useFeedback} from '../../../scanning';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {selectOrderById} from '../../../sync';
 import {useErrorToast} from '../../../sync/hooks';
-import {FormSheet} from '../../components/FormSheet';
+import {FormSheet} from '../../components/forms/FormSheet';
+import type {OrderSheetProps} from '../../components/orders/useSheetAction';
+import {AmountToCollect} from '../../components/payments/AmountToCollect';
+import {PaymentFields} from '../../components/payments/PaymentFields';
 import {useFrozenValue} from '../../components/useFrozenValue';
-import type {OrderSheetProps} from '../../components/useSheetAction';
-import {AmountToCollect} from '../../payments/AmountToCollect';
-import {PaymentFields} from '../../payments/PaymentFields';
 import {ProofFields} from '../proof/ProofFields';
 import {RefusedItemsField} from './RefusedItemsField';
 

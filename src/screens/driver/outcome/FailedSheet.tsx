@@ -5,8 +5,8 @@ import {formatOrderNumber, MAX_NAME_LENGTH, MAX_TEXT_LENGTH} from '../../../doma
 import {buildTransition} from '../../../features/orders/orderPayloads';
 import {joinDetails} from '../../../formatting';
 import {useQueueChange} from '../../../sync/hooks';
-import {FormSheet} from '../../components/FormSheet';
-import type {OrderSheetProps} from '../../components/useSheetAction';
+import {FormSheet} from '../../components/forms/FormSheet';
+import type {OrderSheetProps} from '../../components/orders/useSheetAction';
 
 const REASON_OPTIONS = [
   'Nobody home',

@@ -17,7 +17,7 @@ import {countUnits} from '../../../features/orders/unitCount';
 import type {QtyByLineId} from '../../../features/returns/returnDraft';
 import {formatNumber} from '../../../formatting';
 import {spacing} from '../../../theme';
-import {AmountToCollect} from '../../payments/AmountToCollect';
+import {AmountToCollect} from '../../components/payments/AmountToCollect';
 
 interface RefusedItemsSheetProps extends SheetControlProps {
   order: Order;

@@ -13,12 +13,12 @@ import {
   Text,
 } from '../../../components';
 import {formatOrderNumber} from '../../../domain';
-import {selectOrdersToPack} from '../../../features/home/homeSelectors';
 import {formatUnitCount} from '../../../features/orders/unitCount';
 import {selectNextOrderToPack} from '../../../features/packing/packingSelectors';
+import {selectOrdersToPack} from '../../../features/packing/selectOrdersToPack';
 import {formatNumber, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
-import {DueTag} from '../../orders/components/DueTag';
+import {DueTag} from '../../components/orders/DueTag';
 import {getStartPackingLabel, useStartPacking} from '../../packing/useStartPacking';
 
 export function NextOrderSection(): ReactElement {

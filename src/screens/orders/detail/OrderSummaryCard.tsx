@@ -15,11 +15,11 @@ import {
 } from '../../../components';
 import type {Order} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {useCustomerLinks} from '../../../features/delivery/useCustomerLinks';
+import {useCustomerLinks} from '../../../features/customers/useCustomerLinks';
 import {CHANNEL_LABELS, FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
-import {DueTag} from '../components/DueTag';
+import {DueTag} from '../../components/orders/DueTag';
 import {OrderProgress} from './OrderProgress';
 
 export function OrderSummaryCard({order}: {order: Order}): ReactElement {

@@ -21,7 +21,7 @@ import {
   type OrderFormValues,
 } from '../../../features/orders/form/orderFormValues';
 import {formatDay, joinDetails} from '../../../formatting';
-import {DateField} from '../components/DateField';
+import {DateField} from '../../components/forms/DateField';
 
 const TITLE = 'Note, due date and fees';
 

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import type {ScreenProps} from '../../../navigation/routes';
-import {OrderLoader} from '../components/OrderLoader';
+import {OrderLoader} from '../../components/orders/OrderLoader';
 import {EditOrderForm} from './EditOrderForm';
 import {NewOrderForm} from './NewOrderForm';
 

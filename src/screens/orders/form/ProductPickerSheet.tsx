@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Button, Sheet} from '../../../components';
 import {sumByProduct, type Product} from '../../../domain';
 import type {DraftLine} from '../../../features/orders/form/draftLines';
-import {ProductSearchList} from '../../components/ProductSearchList';
+import {ProductSearchList} from '../../components/products/ProductSearchList';
 import {ProductOptionRow} from './ProductOptionRow';
 
 export interface ProductSheetProps {

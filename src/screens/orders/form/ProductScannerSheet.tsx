@@ -5,7 +5,7 @@ import {useFormatter} from '../../../features/business/useFormatter';
 import {formatUnitCount} from '../../../features/orders/unitCount';
 import {joinDetails} from '../../../formatting';
 import {ScannerSheet, type ScanResult} from '../../../scanning';
-import {useProductScanner} from '../../scan/useProductScanner';
+import {useProductScanner} from '../../components/products/useProductScanner';
 import type {ProductSheetProps} from './ProductPickerSheet';
 
 export function ProductScannerSheet({lines, onAdd, onClose}: ProductSheetProps): ReactElement {

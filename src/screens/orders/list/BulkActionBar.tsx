@@ -1,7 +1,7 @@
 import type {ReactElement} from 'react';
 import {Row} from '../../../components';
+import {PrintButton} from '../../components/orders/PrintButton';
 import {PickListButton} from '../../packing/entryPoints/PickListButton';
-import {PrintButton} from '../components/PrintButton';
 import {BulkConfirmButton} from './BulkConfirmButton';
 import type {OrderSelection} from './useOrderSelection';
 

@@ -17,7 +17,7 @@ import {getRecentRange} from '../../../features/business/dayRanges';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
 import {CHANNEL_LABELS} from '../../../formatting';
-import {DateField} from '../components/DateField';
+import {DateField} from '../../components/forms/DateField';
 
 const CHANNEL_OPTIONS = [
   {value: undefined, label: 'Any'},

@@ -10,7 +10,7 @@ import {formatRelativeDay} from '../../../formatting';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
 import {HistoryFooter} from '../../components/HistoryFooter';
-import {OrderCard} from '../components/OrderCard';
+import {OrderCard} from '../../components/orders/OrderCard';
 
 interface OrderListProps {
   orders: Order[];

@@ -19,8 +19,8 @@ import {COUNTER_SALE_PREFILL} from '../../../features/orders/form/orderPrefill';
 import {formatUnitCount} from '../../../features/orders/unitCount';
 import {joinDetails, PAYMENT_METHOD_LABELS} from '../../../formatting';
 import type {ScreenProps} from '../../../navigation/routes';
-import {OrderLoader} from '../components/OrderLoader';
-import {PrintButton} from '../components/PrintButton';
+import {OrderLoader} from '../../components/orders/OrderLoader';
+import {PrintButton} from '../../components/orders/PrintButton';
 
 export function SaleCompleteScreen({navigation, route}: ScreenProps<'SaleComplete'>): ReactElement {
   const {orderId, changeCents} = route.params;

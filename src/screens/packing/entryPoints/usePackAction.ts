@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {isPackableStatus, type Order} from '../../../domain';
 import {usePermission} from '../../../features/business/usePermission';
-import type {OrderAction} from '../../orders/detail/actions/orderAction';
+import type {OrderAction} from '../../components/orders/orderAction';
 import {getStartPackingLabel, useStartPacking} from '../useStartPacking';
 
 export function usePackAction(order: Order): OrderAction | null {

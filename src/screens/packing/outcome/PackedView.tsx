@@ -6,7 +6,7 @@ import {formatUnitCount} from '../../../features/orders/unitCount';
 import {selectOtherPacker} from '../../../features/packing/packingSelectors';
 import {FULFILMENT_LABELS, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
-import {PrintButton} from '../../orders/components/PrintButton';
+import {PrintButton} from '../../components/orders/PrintButton';
 import {MissingProductsCard} from './MissingProductsCard';
 import {NextOrderButton} from './NextOrderButton';
 import {NextOrderPreview} from './NextOrderPreview';

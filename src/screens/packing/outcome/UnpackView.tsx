@@ -9,7 +9,7 @@ import {formatCount, formatNumber} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {useQueueChange, useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 
 export function UnpackView({order}: {order: Order}): ReactElement {
   const navigation = useNavigation();

@@ -9,7 +9,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../components';
-import {selectOrdersToPack} from '../../../features/home/homeSelectors';
+import {selectOrdersToPack} from '../../../features/packing/selectOrdersToPack';
 import {formatCount} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {useRefresh} from '../../../sync/hooks';

@@ -9,6 +9,7 @@ import {
   Screen,
   SectionHeader,
 } from '../../../components';
+import {formatShelf} from '../../../features/catalogue/shelfOrder';
 import {countUnits} from '../../../features/orders/unitCount';
 import {selectNextPickListOrder} from '../../../features/packing/packingSelectors';
 import {
@@ -17,7 +18,6 @@ import {
   selectPickListOrders,
   type PickItem,
 } from '../../../features/packing/pickList';
-import {formatShelf} from '../../../features/packing/shelfOrder';
 import {formatCount, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {useRefresh} from '../../../sync/hooks';

@@ -17,7 +17,7 @@ import {
   getRemainingQty,
 } from '../../../features/packing/packingProgress';
 import {formatCount, formatNumber} from '../../../formatting';
-import {FormSheet} from '../../components/FormSheet';
+import {FormSheet} from '../../components/forms/FormSheet';
 
 const NAMED_LINE_COUNT = 3;
 

@@ -7,7 +7,7 @@ import {formatNumber} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
 import {useQueueChange} from '../../../sync/hooks';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 
 interface PackedQuantitySheetProps {
   orderId: string;

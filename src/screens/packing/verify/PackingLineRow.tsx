@@ -1,15 +1,15 @@
 import {memo} from 'react';
 import {IconButton, Text} from '../../../components';
 import {isLinePacked} from '../../../domain';
+import {formatShelf} from '../../../features/catalogue/shelfOrder';
 import {buildPack} from '../../../features/packing/packingActions';
 import {canPackWithoutScan} from '../../../features/packing/packingProgress';
 import {selectOrderLine} from '../../../features/packing/packingSelectors';
-import {formatShelf} from '../../../features/packing/shelfOrder';
 import {formatNumber, joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
 import {useQueueChange} from '../../../sync/hooks';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 import {PackedTile} from './PackedTile';
 
 interface PackingLineRowProps {

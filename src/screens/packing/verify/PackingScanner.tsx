@@ -6,7 +6,7 @@ import {selectOrderLine, selectOrderLines} from '../../../features/packing/packi
 import {ScannerPanel, type ScanResult} from '../../../scanning';
 import {useAppDispatch, useAppSelector, useAppStore} from '../../../store';
 import {useQueueChange} from '../../../sync/hooks';
-import {useProductScanner} from '../../scan/useProductScanner';
+import {useProductScanner} from '../../components/products/useProductScanner';
 import {OrderEditedNotice} from './OrderEditedNotice';
 import {PackedQuantitySheet} from './PackedQuantitySheet';
 import {PackingChecklist, type ChecklistHandle} from './PackingChecklist';

@@ -15,7 +15,7 @@ import {
 import {formatPlainAmount, MAX_TEXT_LENGTH, parseAmount, type Member} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {useQueueChange} from '../../../sync/hooks';
-import {FormSheet} from '../../components/FormSheet';
+import {FormSheet} from '../../components/forms/FormSheet';
 import {DifferenceTag} from './DifferenceTag';
 
 interface HandInSheetProps {

@@ -6,7 +6,7 @@ import {PrintSheet} from '../../../printing';
 import {useGetDayCloseQuery} from '../../../services/generatedApi';
 import {useAppSelector} from '../../../store';
 import {selectBusiness} from '../../../sync';
-import {DateField} from '../../orders/components/DateField';
+import {DateField} from '../../components/forms/DateField';
 import {ReportLoader} from '../components/ReportLoader';
 import {createDayCloseDocument} from './dayCloseDocument';
 import {DayCloseFigures} from './DayCloseFigures';

@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {Row, Stack, useIsCompactWidth} from '../../../components';
 import {changeFirstDay, changeLastDay, type DayRange} from '../../../features/business/dayRanges';
 import {useFormatter} from '../../../features/business/useFormatter';
-import {DateField} from '../../orders/components/DateField';
+import {DateField} from '../../components/forms/DateField';
 
 interface RangeFieldsProps {
   range: DayRange;

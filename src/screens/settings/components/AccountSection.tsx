@@ -1,10 +1,10 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
 import {RowGroup, SectionHeader, SettingsRow} from '../../../components';
+import {SignOutSheet} from '../../components/account/SignOutSheet';
 import {ChangeNameSheet} from './ChangeNameSheet';
 import {SheetRow} from './SheetRow';
 import {SignOutEverywhereSheet} from './SignOutEverywhereSheet';
-import {SignOutSheet} from './SignOutSheet';
 
 export function AccountSection(): ReactElement {
   const navigation = useNavigation();

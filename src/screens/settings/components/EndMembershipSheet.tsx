@@ -3,8 +3,8 @@ import {Banner} from '../../../components';
 import {selectCanLeaveBusiness, selectIsLastAdmin} from '../../../features/team/teamSelectors';
 import {useAppSelector} from '../../../store';
 import {selectCurrentMember} from '../../../sync';
+import {UnsentWorkWarning} from '../../components/account/UnsentWorkWarning';
 import {RequestSheet, type RequestSheetProps} from '../../components/forms/RequestSheet';
-import {UnsentWorkWarning} from './UnsentWorkWarning';
 
 /** Confirms an action that ends the user's own membership. */
 export function EndMembershipSheet({

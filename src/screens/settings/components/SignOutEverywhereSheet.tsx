@@ -3,9 +3,9 @@ import type {SheetControlProps} from '../../../components';
 import {signOut} from '../../../features/session';
 import {useLogOutEverywhereMutation} from '../../../services/generatedApi';
 import {useAppDispatch} from '../../../store';
+import {UNSENT_WORK_CONSEQUENCE} from '../../components/account/SignOutSheet';
+import {UnsentWorkWarning} from '../../components/account/UnsentWorkWarning';
 import {RequestSheet} from '../../components/forms/RequestSheet';
-import {UNSENT_WORK_CONSEQUENCE} from './SignOutSheet';
-import {UnsentWorkWarning} from './UnsentWorkWarning';
 
 export function SignOutEverywhereSheet({onClose}: SheetControlProps): ReactElement {
   const dispatch = useAppDispatch();

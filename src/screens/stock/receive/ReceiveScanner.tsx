@@ -9,7 +9,7 @@ import {
 import {formatNumber, joinDetails} from '../../../formatting';
 import {ScannerPanel, type ScanResult} from '../../../scanning';
 import {useActionListener, useAppStore} from '../../../store';
-import {useProductScanner} from '../../scan/useProductScanner';
+import {useProductScanner} from '../../components/products/useProductScanner';
 
 export function ReceiveScanner({onEdit}: {onEdit: (productId: string) => void}): ReactElement {
   const {dispatch, getState} = useAppStore();

@@ -4,7 +4,7 @@ import type {ReceivedLine} from '../../../features/catalogue/stockReceiptSlice';
 import {formatDelta, formatNumber} from '../../../formatting';
 import {useAppSelector} from '../../../store';
 import {selectProductById} from '../../../sync';
-import {ShelfRow} from '../../components/ShelfRow';
+import {ShelfRow} from '../../components/products/ShelfRow';
 
 interface ReceivedLineRowProps extends ReceivedLine {
   onEdit: (productId: string) => void;

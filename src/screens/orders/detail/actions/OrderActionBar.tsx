@@ -1,7 +1,7 @@
 import {Fragment, useState, type ReactElement} from 'react';
 import {Button, IconButton, MenuSheet, Row, useIsCompactWidth} from '../../../../components';
 import {formatOrderNumber, type Order} from '../../../../domain';
-import type {OrderAction} from './orderAction';
+import type {OrderAction} from '../../../components/orders/orderAction';
 
 interface OrderActionBarProps {
   order: Order;

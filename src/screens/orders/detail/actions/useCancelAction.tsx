@@ -5,7 +5,7 @@ import {useFormatter} from '../../../../features/business/useFormatter';
 import {buildTransition} from '../../../../features/orders/orderPayloads';
 import {useCanTransition} from '../../../../features/orders/useCanTransition';
 import {useQueueChange} from '../../../../sync/hooks';
-import type {OrderAction} from './orderAction';
+import type {OrderAction} from '../../../components/orders/orderAction';
 
 export function useCancelAction(order: Order): OrderAction | null {
   const canCancel = useCanTransition(order, 'cancelled');

@@ -2,8 +2,8 @@ import {useToast} from '../../../../components';
 import type {Order} from '../../../../domain';
 import {buildTransition} from '../../../../features/orders/orderPayloads';
 import {useCanTransition} from '../../../../features/orders/useCanTransition';
+import type {OrderAction} from '../../../components/orders/orderAction';
 import {useOrderSubmission} from '../../components/useOrderSubmission';
-import type {OrderAction} from './orderAction';
 
 export function useConfirmAction(order: Order): OrderAction | null {
   const canConfirm = useCanTransition(order, 'confirmed');

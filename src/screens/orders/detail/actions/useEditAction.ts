@@ -1,7 +1,7 @@
 import {useNavigation} from '@react-navigation/native';
 import {isClosedStatus, type Order} from '../../../../domain';
 import {usePermission} from '../../../../features/business/usePermission';
-import type {OrderAction} from './orderAction';
+import type {OrderAction} from '../../../components/orders/orderAction';
 
 export function useEditAction(order: Order): OrderAction | null {
   const navigation = useNavigation();

@@ -1,8 +1,8 @@
 import {useState} from 'react';
 import type {Order} from '../../../../domain';
 import {useCanTransition} from '../../../../features/orders/useCanTransition';
+import type {OrderAction} from '../../../components/orders/orderAction';
 import {HandOverSheet} from './HandOverSheet';
-import type {OrderAction} from './orderAction';
 
 export function useHandOverAction(order: Order): OrderAction | null {
   const canDeliver = useCanTransition(order, 'delivered');

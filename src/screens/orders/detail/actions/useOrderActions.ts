@@ -1,4 +1,5 @@
 import type {Order} from '../../../../domain';
+import type {OrderAction} from '../../../components/orders/orderAction';
 import {
   useOrderAgainAction,
   useViewCustomerAction,
@@ -14,7 +15,6 @@ import {
 import {usePackAction} from '../../../packing/entryPoints/usePackAction';
 import {usePaymentAction, useRefundAction} from '../../../payments/paymentActions';
 import {useReturnAction} from '../../../returns/useReturnAction';
-import type {OrderAction} from './orderAction';
 import {useCancelAction} from './useCancelAction';
 import {useConfirmAction} from './useConfirmAction';
 import {useEditAction} from './useEditAction';

@@ -1,7 +1,7 @@
 import {useState} from 'react';
 import {isCounterSale, type Order} from '../../../../domain';
 import {OrderPrintSheet} from '../../../../printing';
-import type {OrderAction} from './orderAction';
+import type {OrderAction} from '../../../components/orders/orderAction';
 
 export function usePrintAction(order: Order): OrderAction {
   const [isSheetOpen, setIsSheetOpen] = useState(false);

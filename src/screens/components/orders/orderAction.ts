@@ -1,5 +1,5 @@
 import type {ReactNode} from 'react';
-import type {MenuItem} from '../../../../components';
+import type {MenuItem} from '../../../components';
 
 export interface OrderAction extends MenuItem {
   /** The bar shows the first `primary` and the first `secondary` action; the menu has the rest. */

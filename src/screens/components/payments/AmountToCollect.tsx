@@ -1,9 +1,9 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Icon, Row, Text} from '../../components';
-import type {Order} from '../../domain';
-import {useFormatter} from '../../features/business/useFormatter';
-import {radius, spacing, useTheme} from '../../theme';
+import {Icon, Row, Text} from '../../../components';
+import type {Order} from '../../../domain';
+import {useFormatter} from '../../../features/business/useFormatter';
+import {radius, spacing, useTheme} from '../../../theme';
 
 export function AmountToCollect({order}: {order: Order}): ReactElement {
   const {tones} = useTheme();

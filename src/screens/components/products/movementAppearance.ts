@@ -1,6 +1,6 @@
-import type {IconName} from '../../components';
-import type {MovementReason} from '../../domain';
-import type {Tone} from '../../theme';
+import type {IconName} from '../../../components';
+import type {MovementReason} from '../../../domain';
+import type {Tone} from '../../../theme';
 
 export const MOVEMENT_APPEARANCE: Record<
   MovementReason,

@@ -1,10 +1,10 @@
 import type {ReactElement} from 'react';
-import {ListRow, type ListRowProps} from '../../components';
-import {formatShelf} from '../../features/packing/shelfOrder';
-import {ProductPhoto} from '../../features/photos';
-import {joinDetails} from '../../formatting';
-import {useAppSelector} from '../../store';
-import {selectProductById} from '../../sync';
+import {ListRow, type ListRowProps} from '../../../components';
+import {formatShelf} from '../../../features/catalogue/shelfOrder';
+import {ProductPhoto} from '../../../features/photos';
+import {joinDetails} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectProductById} from '../../../sync';
 
 interface ShelfRowProps extends Partial<ListRowProps> {
   productId: string;

@@ -1,11 +1,11 @@
 import {useDeferredValue, useMemo, useState, type ReactElement} from 'react';
 import {StyleSheet, View} from 'react-native';
-import {EmptyState, GroupedRow, List, SearchField} from '../../components';
-import type {Product} from '../../domain';
-import {searchProducts} from '../../features/catalogue/productSearch';
-import {useAppSelector} from '../../store';
-import {selectProducts} from '../../sync';
-import {spacing} from '../../theme';
+import {EmptyState, GroupedRow, List, SearchField} from '../../../components';
+import type {Product} from '../../../domain';
+import {searchProducts} from '../../../features/catalogue/productSearch';
+import {useAppSelector} from '../../../store';
+import {selectProducts} from '../../../sync';
+import {spacing} from '../../../theme';
 
 interface ProductSearchListProps {
   /** These products are listed before the others. */

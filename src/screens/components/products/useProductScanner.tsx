@@ -4,13 +4,13 @@ import {
   MAX_CODE_LENGTH,
   parseOrderLabelCode,
   type Product,
-} from '../../domain';
-import {usePermission} from '../../features/business/usePermission';
-import {createSerialQueue} from '../../platform/serialQueue';
-import {useScanResult, type Scan, type ScanResult} from '../../scanning';
-import {getErrorText} from '../../services/errorText';
-import {useAppStore} from '../../store';
-import {selectProductByCode} from '../../sync';
+} from '../../../domain';
+import {usePermission} from '../../../features/business/usePermission';
+import {createSerialQueue} from '../../../platform/serialQueue';
+import {useScanResult, type Scan, type ScanResult} from '../../../scanning';
+import {getErrorText} from '../../../services/errorText';
+import {useAppStore} from '../../../store';
+import {selectProductByCode} from '../../../sync';
 import {LinkBarcodeSheet} from './LinkBarcodeSheet';
 
 interface ProductScannerOptions {

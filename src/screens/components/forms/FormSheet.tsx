@@ -1,6 +1,6 @@
 import {FormikProvider, type FormikContextType} from 'formik';
 import {useState, type ReactElement, type ReactNode} from 'react';
-import {Button, ConfirmSheet, Sheet} from '../../components';
+import {Button, ConfirmSheet, Sheet} from '../../../components';
 
 interface FormSheetProps<Values> {
   title: string;

@@ -6,8 +6,8 @@ import type {Order} from '../../../domain';
 import type {OrderResults} from '../../../features/orders/useOrderQuery';
 import type {GetContribution} from '../../../features/reports/orderContribution';
 import {spacing} from '../../../theme';
-import {HistoryFooter} from '../../components/HistoryFooter';
-import {OrderCard} from '../../orders/components/OrderCard';
+import {HistoryFooter} from '../HistoryFooter';
+import {OrderCard} from './OrderCard';
 
 interface OrderResultListProps {
   results: OrderResults;

@@ -1,12 +1,12 @@
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {Button, RadioRow, Sheet, Text} from '../../components';
-import type {Product} from '../../domain';
-import {ProductPhoto} from '../../features/photos';
-import {joinDetails} from '../../formatting';
-import {useQueueChange} from '../../sync/hooks';
-import {spacing} from '../../theme';
-import {ProductSearchList} from '../components/ProductSearchList';
+import {Button, RadioRow, Sheet, Text} from '../../../components';
+import type {Product} from '../../../domain';
+import {ProductPhoto} from '../../../features/photos';
+import {joinDetails} from '../../../formatting';
+import {useQueueChange} from '../../../sync/hooks';
+import {spacing} from '../../../theme';
+import {ProductSearchList} from './ProductSearchList';
 
 interface LinkBarcodeSheetProps {
   barcode: string;

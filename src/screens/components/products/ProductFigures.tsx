@@ -2,7 +2,7 @@ import type {ReactElement} from 'react';
 import {isLowStock, type Product} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import {formatNumber} from '../../../formatting';
-import {FigureRow, type Figure} from '../../components/FigureRow';
+import {FigureRow, type Figure} from '../FigureRow';
 
 const NO_VALUE = '–';
 

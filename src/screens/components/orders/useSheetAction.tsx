@@ -1,6 +1,6 @@
 import {useState, type ComponentType} from 'react';
-import type {Order} from '../../domain';
-import type {OrderAction} from '../orders/detail/actions/orderAction';
+import type {Order} from '../../../domain';
+import type {OrderAction} from './orderAction';
 
 export interface OrderSheetProps {
   order: Order;

@@ -7,14 +7,14 @@ import {
   RowGroup,
   SegmentedControl,
   type Option,
-} from '../../components';
-import {PAYMENT_METHODS, type Order} from '../../domain';
-import {usePermission} from '../../features/business/usePermission';
-import {IN_PERSON_PAYMENT_METHODS} from '../../features/orders/orderPayloads';
-import {describeBalance, type PaymentValues} from '../../features/payments/paymentValues';
-import {PAYMENT_METHOD_LABELS} from '../../formatting';
-import {useAppSelector} from '../../store';
-import {selectMemberById} from '../../sync';
+} from '../../../components';
+import {PAYMENT_METHODS, type Order} from '../../../domain';
+import {usePermission} from '../../../features/business/usePermission';
+import {IN_PERSON_PAYMENT_METHODS} from '../../../features/orders/orderPayloads';
+import {describeBalance, type PaymentValues} from '../../../features/payments/paymentValues';
+import {PAYMENT_METHOD_LABELS} from '../../../formatting';
+import {useAppSelector} from '../../../store';
+import {selectMemberById} from '../../../sync';
 
 type MethodOptions = Option<PaymentValues['method']>[];
 
