@@ -55,6 +55,7 @@ test('navigateToTab closes the screens above the tabs', async () => {
   const {navigation} = await renderScreen('OrderForm');
 
   await act(async () => navigateToTab(navigation, 'Orders'));
+  await act(waitForNavigators);
 
   expect(navigation.getRootState()?.routes).toHaveLength(1);
 });

@@ -1,7 +1,7 @@
-import {screen} from '@testing-library/react-native';
+import {act, screen} from '@testing-library/react-native';
 import {MS_PER_DAY} from '../../domain';
 import {buildMember, buildOrder, buildProduct} from '../../testing';
-import {pressButton} from '../../testing/interactions';
+import {pressButton, waitForNavigators} from '../../testing/interactions';
 import {renderScreen} from '../../testing/renderScreen';
 
 const TWO_DAYS_AGO = new Date(Date.now() - 2 * MS_PER_DAY).toISOString();
@@ -65,6 +65,7 @@ test('opens the orders closed today from the Delivered count', async () => {
   await renderScreen('Home', {orders});
 
   await pressButton('1 Delivered');
+  await act(waitForNavigators);
 
   expect(screen.getByText(/^#\d$/)).toHaveTextContent('#2');
 });
