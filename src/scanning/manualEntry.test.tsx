@@ -1,13 +1,10 @@
-import {act, fireEvent, fireEventAsync, screen} from '@testing-library/react-native';
+import {act, fireEvent, screen} from '@testing-library/react-native';
 import {createFakePlatform} from '../../dev/fakes/createFakePlatform';
 import type {PermissionStatus} from '../platform';
+import {pressButton} from '../testing/interactions';
 import type {ScannerLayout} from './scan';
 import {ScannerPanel} from './ScannerPanel';
 import {renderScanner} from './testing/renderScanner';
-
-async function pressButton(name: string): Promise<void> {
-  await fireEventAsync.press(screen.getByRole('button', {name}));
-}
 
 describe.each<ScannerLayout>(['strip', 'fill'])('in the %s layout', layout => {
   async function renderPanel(cameraStatus: PermissionStatus) {

@@ -1,6 +1,6 @@
 import type {Role} from '../domain';
 
-/** Whom a cache and a queue belong to. */
+/** Identifies the owner of a cache and a queue. */
 export interface SyncOwner {
   server_url: string;
   user_id: string;

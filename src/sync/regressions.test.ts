@@ -17,12 +17,8 @@ import {
   selectUnsentCount,
   syncNow,
 } from '.';
-import {
-  buildOrderCreate,
-  buildTransition,
-  queueAndFlushChanges,
-  setConnected,
-} from './testing/changeInputs';
+import {buildOrderCreate, buildTransition} from './testing/changeInputs';
+import {queueAndFlushChanges, setConnected} from './testing/storeAccess';
 
 const product = buildProduct();
 

@@ -82,7 +82,7 @@ export function createFakeRouter(): FakeRouter {
     }
   }
 
-  function respond(route: string, response: RouteHandler | object | string): void {
+  function setResponse(route: string, response: RouteHandler | object | string): void {
     routes.unshift({
       route,
       handler: request => (typeof response === 'function' ? response(request) : response),
@@ -95,9 +95,9 @@ export function createFakeRouter(): FakeRouter {
         init.signal.addEventListener('abort', () => reject(new Error('Aborted')));
         handleRequest(parseRequest(url, init)).then(resolve, reject);
       }),
-    respond,
+    respond: setResponse,
     respondWithError(route, ...errorArguments) {
-      respond(route, () => Promise.reject(buildHttpError(...errorArguments)));
+      setResponse(route, () => Promise.reject(buildHttpError(...errorArguments)));
     },
     listRequests: route => requests.filter(request => matchesRoute(request, route)),
   };

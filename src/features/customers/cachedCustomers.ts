@@ -9,7 +9,7 @@ import type {Customer} from '../../services/generatedApi';
 import {createIndexSelector, memoizeByRecord, selectOrderTable} from '../../sync';
 import {getCachedSearchText} from '../orders/orderFilter';
 
-/** What one order tells about its customer. Totals need every order, which only the server has. */
+/** The customer fields of one order. Totals need every order, which only the server has. */
 export type CustomerContact = Pick<Customer, 'customer_key' | 'name' | 'phone' | 'address'>;
 
 export const getCachedCustomerKey = memoizeByRecord<Order, string>(getCustomerKey);

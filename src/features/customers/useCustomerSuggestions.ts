@@ -33,7 +33,7 @@ export function useCustomerSuggestions(typedText: string): CustomerContact[] {
     if (!search) {
       return [];
     }
-    // `data` answers an earlier keystroke until the next response arrives.
+    // `data` holds the result of an earlier search until the next response arrives.
     const serverMatches = (data?.customers ?? []).filter(customer =>
       matchesSearch(customer, search),
     );

@@ -12,7 +12,7 @@ export function listUnusedHeaders(
     .map(({header}) => header);
 }
 
-/** Gives `header` to one field, and takes it from any other. */
+/** Assigns `header` to `field`, and clears it on every other field. */
 export function assignColumn(
   fields: FieldMapping[],
   {field, header}: FieldMapping,

@@ -11,7 +11,7 @@ export interface BulkConfirmResult {
   failures: {order: Order; reason: string}[];
 }
 
-/** Confirms each order on its own, oldest first, so that scarce stock goes to the earliest. */
+/** Confirms each order on its own, oldest first, so that limited stock goes to the earliest. */
 export function confirmOrders(orders: Order[]): AppThunk<Promise<BulkConfirmResult>> {
   return async dispatch => {
     const failures: BulkConfirmResult['failures'] = [];

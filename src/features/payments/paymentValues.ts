@@ -73,7 +73,7 @@ export function buildEnteredRefund(order: Order, values: PaymentValues): ChangeI
   }));
 }
 
-/** Says what follows from an amount that differs from the amount due. */
+/** Describes the difference between `values.amount` and the amount due. */
 export function describeBalance(order: Order, values: PaymentValues): string | undefined {
   const excessCents = getEnteredCents(values) - order.amount_due_cents;
   const difference = formatMoney(Math.abs(excessCents), values.currency);

@@ -26,7 +26,7 @@ const {useHandInHistoryInfiniteQuery} = baseApi.injectEndpoints({
   }),
 });
 
-/** Rises with every hand-in, because each one changes its driver's member record. */
+/** Increases with every hand-in, because each one changes its driver's member record. */
 const selectMembersSyncVersion = createSelector([selectMembers], members =>
   Math.max(0, ...members.map(member => member.sync_version)),
 );

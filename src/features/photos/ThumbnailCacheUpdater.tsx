@@ -19,7 +19,7 @@ const selectPhotoUrlsToPack = createSelector(
   },
 );
 
-/** Stores the thumbnails that a packer will need without a signal, and removes unused ones. */
+/** Stores the thumbnails that a packer will need offline, and removes unused ones. */
 export function ThumbnailCacheUpdater(): null {
   const dispatch = useAppDispatch();
   const canPack = usePermission('orders.pack');

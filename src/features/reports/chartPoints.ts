@@ -10,7 +10,7 @@ export type ChartPoint = IntervalSales & {
   index: number;
   label: string;
   axisLabel: string;
-  /** Null for an hour that is still to come, so that the line ends at the present. */
+  /** Null for a future hour, so that the line ends at the present. */
   currentCents: number | null;
   previousCents: number;
 };

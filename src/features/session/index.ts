@@ -1,8 +1,4 @@
+export {selectServerUrl} from './lastSessionSlice';
 export type {AccessEndReason, Tokens} from '../../services/authClient';
 export {acknowledgeAccessEnd, setServerUrl, signIn, signOut} from './sessionActions';
-export {
-  selectAccessEndReason,
-  selectServerUrl,
-  selectSessionStatus,
-  type SessionStatus,
-} from './sessionSlice';
+export {selectAccessEndReason, selectSessionStatus, type SessionStatus} from './sessionSlice';

@@ -1,7 +1,8 @@
 import {createFakePlatform} from '../../../dev/fakes/createFakePlatform';
 import {generatedApi} from '../../services/generatedApi';
 import {selectOrders, selectUnsentCount, syncNow} from '../../sync';
-import {buildReceipt, queueAndFlushChanges} from '../../sync/testing/changeInputs';
+import {buildReceipt} from '../../sync/testing/changeInputs';
+import {queueAndFlushChanges} from '../../sync/testing/storeAccess';
 import {
   buildMember,
   buildOrder,
@@ -41,7 +42,7 @@ describe('tokens', () => {
     expect(server.listRequests('POST /auth/refresh')).toHaveLength(1);
   });
 
-  it('stays signed in when a refresh gets no answer', async () => {
+  it('stays signed in when a refresh gets no response', async () => {
     const {store, server} = await createTestStore();
     server.expireAccessTokens();
     server.respond('POST /auth/refresh', () =>

@@ -5,13 +5,8 @@ import {eraseSyncData, startSync, stopSync} from '../../sync/lifecycle';
 import {getOwnerKey} from '../../sync/owner';
 import {storageWriteFailed} from '../../sync/state/statusSlice';
 import {parseServerAddress} from '../account/serverAddress';
-import {
-  draftsErased,
-  lastSessionUpdated,
-  selectServerUrl,
-  selectSessionStatus,
-  sessionChanged,
-} from './sessionSlice';
+import {lastSessionUpdated, selectServerUrl} from './lastSessionSlice';
+import {draftsErased, selectSessionStatus, sessionChanged} from './sessionSlice';
 import {getTokenOwner, readStoredTokens, type StoredTokens} from './storedTokens';
 
 function storeTokens(tokens: Tokens | null): AppThunk<Promise<void>> {

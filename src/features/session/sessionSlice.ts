@@ -25,31 +25,8 @@ export const sessionSlice = createSlice({
   },
 });
 
-interface LastSessionState {
-  serverUrl: string;
-  /** Whose drafts and cache are on the phone. Outlives an expired session, but not a sign-out. */
-  ownerKey: string | null;
-}
-
-const initialLastSession: LastSessionState = {serverUrl: '', ownerKey: null};
-
-export const lastSessionSlice = createSlice({
-  name: 'lastSession',
-  initialState: initialLastSession,
-  reducers: {
-    lastSessionUpdated: (state, {payload}: PayloadAction<Partial<LastSessionState>>) => {
-      Object.assign(state, payload);
-    },
-  },
-  selectors: {
-    selectServerUrl: state => state.serverUrl,
-  },
-});
-
 /** The root reducer resets every draft slice on this action. */
 export const draftsErased = createAction('session/draftsErased');
 
 export const {sessionChanged} = sessionSlice.actions;
 export const {selectSessionStatus, selectAccessEndReason} = sessionSlice.selectors;
-export const {lastSessionUpdated} = lastSessionSlice.actions;
-export const {selectServerUrl} = lastSessionSlice.selectors;

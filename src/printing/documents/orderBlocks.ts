@@ -44,7 +44,7 @@ export function createOrderBarcode(order: Order): BarcodeBlock {
   return {type: 'barcode', candidates: [{symbology: 'code128', value: getOrderLabelCode(order)}]};
 }
 
-/** Says whether the order is paid, or how much is due to or from the customer. */
+/** States whether the order is paid, or how much is due to or from the customer. */
 export function createBalanceBlock(order: Order, currency: string): PairBlock | TextBlock {
   if (order.amount_due_cents === 0) {
     const isPaid = order.status !== 'cancelled' && order.paid_cents > 0;

@@ -63,7 +63,7 @@ test('starts at a pending invite', async () => {
   expect(screen.getByLabelText('Invite code')).toBeOnTheScreen();
 });
 
-test('tells a removed member why, and lets them start again', async () => {
+test('shows a removed member the reason, and lets them start again', async () => {
   const {server, member, clock} = await renderScreen('Home', {role: 'sales'});
   server.respond(
     'GET /me',

@@ -34,7 +34,7 @@ describe('Sign in', () => {
     expect(screen.getByLabelText('Password')).toHaveDisplayValue('test-password');
   });
 
-  test('says when the server is unreachable', async () => {
+  test('reports when the server is unreachable', async () => {
     await renderScreen('SignIn', {session, isOnline: false});
 
     await submitSignIn();
@@ -111,7 +111,7 @@ describe('magic code', () => {
     ]);
   });
 
-  test('points to the link after too many wrong codes', async () => {
+  test('suggests the link after too many wrong codes', async () => {
     const {server} = await renderScreen('MagicCode', {session, params: {email}});
     server.respondWithError('POST /auth/magic/verify', 'invalid_code', {
       remaining_attempt_count: 0,

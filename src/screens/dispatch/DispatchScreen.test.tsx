@@ -24,7 +24,7 @@ async function openAssignSheet(): Promise<void> {
 }
 
 describe('columns', () => {
-  test('leaves out packed orders that need no driver', async () => {
+  test('omits packed orders that need no driver', async () => {
     await renderDispatch([buildOrder({status: 'packed', fulfilment_method: 'collection'})]);
 
     expect(screen.getByText('Nothing to assign')).toBeOnTheScreen();
@@ -122,7 +122,7 @@ describe('assigning', () => {
     expect(screen.getByRole('button', {name: 'Show 5 more'})).toBeOnTheScreen();
   });
 
-  test('says that it needs a connection while offline', async () => {
+  test('reports that it needs a connection while offline', async () => {
     await renderDispatch([buildOrder({status: 'packed'})], {isOnline: false});
 
     await openAssignSheet();

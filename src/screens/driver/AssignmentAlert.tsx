@@ -10,7 +10,7 @@ import {orderAssigned, orderUnassigned, selectOrderById} from '../../sync';
 /** Assignments that follow each other within this interval share one banner and one tone. */
 const BATCH_INTERVAL_MS = 3000;
 
-/** Tells a driver, on whichever screen is open, that an order was given to or taken from them. */
+/** Notifies a driver, on any screen, of an order that was assigned to or unassigned from them. */
 export function AssignmentAlert(): null {
   const navigation = useNavigation();
   const store = useAppStore();

@@ -52,13 +52,13 @@ describe('without a printer', () => {
     expect(selectPrinter(store.getState())).toBeNull();
   });
 
-  it('says when nothing was found', async () => {
+  it('reports when nothing was found', async () => {
     await renderPrinters({hasPrinter, printerState: {isPoweredOn: false}});
 
     expect(screen.getByText('No printers found')).toBeOnTheScreen();
   });
 
-  it('says when a scan failed', async () => {
+  it('reports when a scan failed', async () => {
     const {platform} = await renderPrinters({hasPrinter});
     jest.spyOn(platform.printer, 'discoverDevices').mockRejectedValue(new Error('timeout'));
 

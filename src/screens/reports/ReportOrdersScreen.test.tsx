@@ -32,7 +32,7 @@ test('loads the next page', async () => {
   expect(await screen.findByText('Quay Deli')).toBeOnTheScreen();
 });
 
-test('says when the figure has no orders', async () => {
+test('reports when the figure has no orders', async () => {
   await renderOrders(() => ({orders: [], next_cursor: null}));
 
   expect(await screen.findByText('No orders')).toBeOnTheScreen();

@@ -1,7 +1,8 @@
 import {screen} from '@testing-library/react-native';
 
 import {Text} from '../../components';
-import {buildReceipt, queueAndFlushChanges} from '../../sync/testing/changeInputs';
+import {buildReceipt} from '../../sync/testing/changeInputs';
+import {queueAndFlushChanges} from '../../sync/testing/storeAccess';
 import {
   buildOrder,
   buildProduct,

@@ -6,8 +6,8 @@ import {
   buildOrderCreate,
   buildScan,
   buildTransition,
-  queueAndFlushChanges,
 } from '../../sync/testing/changeInputs';
+import {queueAndFlushChanges} from '../../sync/testing/storeAccess';
 import {
   buildOrder,
   buildOrderLine,
@@ -42,7 +42,7 @@ async function createConflict(): Promise<TestStore> {
   return testStore;
 }
 
-it('says that nothing is waiting', async () => {
+it('reports that nothing is waiting', async () => {
   await renderScreen('Sync');
 
   expect(screen.getByText('Nothing waiting to send')).toBeOnTheScreen();
@@ -125,7 +125,7 @@ it('only lets a forbidden change be dismissed', async () => {
   expect(screen.queryByRole('button', {name: 'Apply again'})).toBeNull();
 });
 
-it('offers Retry but not Discard for a change that got no answer', async () => {
+it('offers Retry but not Discard for a change without a response', async () => {
   const testStore = await createTestStore(records);
   testStore.server.respond('POST /changes', () =>
     Promise.reject(new TypeError('Network request failed')),

@@ -46,7 +46,7 @@ describe('Invite', () => {
     ]);
   });
 
-  test('says that it needs a connection', async () => {
+  test('reports that it needs a connection', async () => {
     await renderScreen('InviteMember', {isOnline: false});
 
     expect(screen.getByRole('button', {name: 'Send invite', disabled: true})).toHaveTextContent(

@@ -3,7 +3,8 @@ import {getErrorText} from '../../services/errorText';
 import type {AssignOrdersApiArg} from '../../services/generatedApi';
 import {buildMember, buildOrder, createTestStore, type FakeRequest} from '../../testing';
 import {assignOrders, selectOrderById} from '..';
-import {buildAddressEdit, listSentChanges, queueAndFlushChanges} from '../testing/changeInputs';
+import {buildAddressEdit} from '../testing/changeInputs';
+import {listSentChanges, queueAndFlushChanges} from '../testing/storeAccess';
 
 const ASSIGN_ROUTE = 'POST /assignments';
 
@@ -12,7 +13,7 @@ const order = buildOrder({status: 'packed'});
 const orderWithoutAddress = buildOrder({status: 'packed', address: null});
 const records = {members: [driver], orders: [order, orderWithoutAddress]};
 
-it('says that assigning needs a connection while offline', async () => {
+it('reports that assigning needs a connection while offline', async () => {
   const {store} = await createTestStore({...records, isOnline: false});
 
   const [result] = await store.dispatch(assignOrders([order.id], driver.id));
@@ -48,7 +49,7 @@ it('pushes a queued edit first and builds on it', async () => {
   ]);
 });
 
-it('stops after a request that gets no answer', async () => {
+it('stops after a request that gets no response', async () => {
   const {store, server} = await createTestStore(records);
   server.respond(ASSIGN_ROUTE, () => Promise.reject(new TypeError('Network request failed')));
 

@@ -74,7 +74,7 @@ function rebuildChanges(draft: QueueDraft, changes: PendingChange[]): PendingCha
   return rebuiltChanges;
 }
 
-/** Queues rejected changes under new ids. Resolves to the first refusal, if a rule still objects. */
+/** Queues rejected changes under new ids. Resolves to the first refusal, if a rule still fails. */
 export function applyChangesAgain(ids: string[]): AppThunk<Promise<ApiError | undefined>> {
   return async (_dispatch, _getState, services) => {
     const {context, requestSync} = requireSyncEngine(services);

@@ -1,6 +1,7 @@
 import {buildProduct, createTestStore, flushPromises} from '../../testing';
 import {savePhoto, selectFailedPhotos, selectUnsentCount} from '..';
-import {buildReceipt, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
+import {buildReceipt} from '../testing/changeInputs';
+import {queueAndFlushChanges, setConnected} from '../testing/storeAccess';
 
 const UPLOAD_ROUTE = 'PUT /photos/:id';
 const PHOTO_BASE64 = '/9j/4AAQ';
@@ -52,7 +53,7 @@ describe('a photo above the row size of Android', () => {
   });
 });
 
-it('sends changes while an upload hangs', async () => {
+it('sends changes while an upload is pending', async () => {
   const product = buildProduct();
   const app = await createTestStore({products: [product]});
   app.server.answerChanges(() => ({status: 'applied'}));

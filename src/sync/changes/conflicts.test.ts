@@ -14,14 +14,8 @@ import {
   selectOrderById,
   selectUnsentCount,
 } from '..';
-import {
-  buildAddressEdit,
-  buildPayment,
-  buildScan,
-  buildTransition,
-  listSentChanges,
-  queueAndFlushChanges,
-} from '../testing/changeInputs';
+import {buildAddressEdit, buildPayment, buildScan, buildTransition} from '../testing/changeInputs';
+import {listSentChanges, queueAndFlushChanges} from '../testing/storeAccess';
 
 const order = buildOrder({status: 'assigned', driver_member_id: TEST_MEMBER_ID});
 
@@ -63,7 +57,7 @@ async function applyFailedChangesAgain({store}: TestStore): Promise<void> {
   await flushPromises();
 }
 
-it('repeats pickup and delivery by itself after an edited note', async () => {
+it('repeats pickup and delivery automatically after an edited note', async () => {
   const app = await startOutdatedApp(order, {note: 'Side door'});
 
   await queueAndFlushChanges(

@@ -42,7 +42,7 @@ export function needsAttention({outcome}: PendingChange): boolean {
   return outcome.status === 'rejected' || outcome.status === 'unanswered';
 }
 
-/** Whether the queue has gone on without this change's result, so that a record may contain it. */
+/** Whether the queue has continued without this change's result, so that a record may contain it. */
 export function isIndeterminate({outcome}: PendingChange): boolean {
   return outcome.status === 'waiting'
     ? outcome.is_retried === true

@@ -1,6 +1,7 @@
 import {buildProduct, createTestStore, flushPromises, type TestStore} from '../../testing';
-import {retryChanges, selectFailedChanges, selectProductById, selectUnsentCount} from '..';
-import {buildReceipt, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
+import {retryChanges, selectFailedChanges, selectUnsentCount} from '..';
+import {buildReceipt} from '../testing/changeInputs';
+import {getStock, queueAndFlushChanges, setConnected} from '../testing/storeAccess';
 
 /** Past the fifth attempt, and before the next backoff or poll would end. */
 const ALL_ATTEMPTS_MS = 23_000;
@@ -37,10 +38,6 @@ async function exhaustAttempts(
   return app;
 }
 
-function getStock({store}: TestStore): number | undefined {
-  return selectProductById(store.getState(), product.id)?.stock;
-}
-
 async function retryOffline(app: TestStore): Promise<void> {
   await setConnected(app, false);
   const ids = selectFailedChanges(app.store.getState()).map(({id}) => id);
@@ -52,14 +49,14 @@ describe('a change whose responses were all lost', () => {
     const app = await exhaustAttempts('response');
 
     expect(selectUnsentCount(app.store.getState())).toBe(0);
-    expect(getStock(app)).toBe(11);
+    expect(getStock(app, product)).toBe(11);
   });
 
   it('releases the change that waited for its batch', async () => {
     const app = await exhaustAttempts('response', 501);
 
     expect(selectFailedChanges(app.store.getState())).toEqual([]);
-    expect(getStock(app)).toBe(511);
+    expect(getStock(app, product)).toBe(511);
   });
 });
 
@@ -86,7 +83,7 @@ describe('a change whose requests were all lost', () => {
 
     await queueAndFlushChanges(app, buildReceipt(product));
 
-    expect(getStock(app)).toBe(12);
+    expect(getStock(app, product)).toBe(12);
   });
 
   it('is shown once after Retry when an event already contained it', async () => {
@@ -97,6 +94,6 @@ describe('a change whose requests were all lost', () => {
 
     await retryOffline(app);
 
-    expect(getStock(app)).toBe(11);
+    expect(getStock(app, product)).toBe(11);
   });
 });

@@ -9,7 +9,7 @@ import {readValues} from '../storage/storageAccess';
 import {countsAsAttempt, isRejection} from './requestErrors';
 import type {SyncContext} from './syncContext';
 
-/** A part is up to 500 KB, too much for the usual timeout on a weak signal. */
+/** A part is up to 500 KB, too much for the default timeout on a slow network. */
 const UPLOAD_TIMEOUT_PER_PART_MS = 90_000;
 
 export async function readPhoto(

@@ -16,12 +16,8 @@ import {
   selectProducts,
   syncNow,
 } from '..';
-import {
-  buildPayment,
-  buildReceipt,
-  queueAndFlushChanges,
-  setConnected,
-} from '../testing/changeInputs';
+import {buildPayment, buildReceipt} from '../testing/changeInputs';
+import {queueAndFlushChanges, setConnected} from '../testing/storeAccess';
 
 const product = buildProduct({stock: 10});
 const order = buildOrder();
@@ -45,7 +41,7 @@ describe('events', () => {
     expect(selectProductById(store.getState(), product.id)?.stock).toBe(4);
   });
 
-  it("removes a driver's order when it is given to someone else", async () => {
+  it("removes a driver's order when it is reassigned", async () => {
     const delivery = buildOrder({status: 'assigned', driver_member_id: TEST_MEMBER_ID});
     const {store, server} = await createTestStore({role: 'driver', orders: [delivery]});
     server.saveRecords({orders: [{...delivery, driver_member_id: 'another-driver'}]});

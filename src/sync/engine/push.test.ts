@@ -15,10 +15,8 @@ import {
   buildReceipt,
   buildScan,
   buildTransition,
-  listSentChanges,
-  queueAndFlushChanges,
-  setConnected,
 } from '../testing/changeInputs';
+import {listSentChanges, queueAndFlushChanges, setConnected} from '../testing/storeAccess';
 
 const FIVE_MINUTES_MS = 300_000;
 

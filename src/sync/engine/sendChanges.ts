@@ -12,7 +12,7 @@ import type {PendingChange, QueuedPayload} from '../changes/pendingChange';
 import {isRejection} from './requestErrors';
 import type {SyncContext} from './syncContext';
 
-/** Far below the server's limit, so that a batch uploads within the timeout on a weak signal. */
+/** Far below the server's limit, so that a batch uploads within the timeout on a slow network. */
 const MAX_BATCH_LENGTH = 200_000;
 
 /** `order` is the latest order, which a direct call returns with a version conflict. */

@@ -10,10 +10,10 @@ export function useRefresh(): () => Promise<void> {
   const showError = useErrorToast();
 
   return useCallback(
-    async function refresh() {
+    async function refreshRecords() {
       const error = await dispatch(syncNow());
       if (error) {
-        showError(error, refresh);
+        showError(error, refreshRecords);
       }
     },
     [dispatch, showError],

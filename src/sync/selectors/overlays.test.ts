@@ -14,12 +14,8 @@ import {
   selectProducts,
   selectShelfQty,
 } from '..';
-import {
-  buildOrderCreate,
-  buildScan,
-  buildTransition,
-  queueAndFlushChanges,
-} from '../testing/changeInputs';
+import {buildOrderCreate, buildScan, buildTransition} from '../testing/changeInputs';
+import {queueAndFlushChanges} from '../testing/storeAccess';
 
 const product = buildProduct({stock: 10, barcode: '036000291452', sku: 'COF-1'});
 const order = buildOrder({lines: [buildOrderLine(product, {qty: 3})]});

@@ -5,22 +5,11 @@ import {
   flushPromises,
   type TestStore,
 } from '../../testing';
-import {
-  queueChange,
-  queueChanges,
-  restartSync,
-  selectOrders,
-  selectProductById,
-  selectSyncStatus,
-  syncNow,
-} from '..';
-import {buildReceipt, buildScan, queueAndFlushChanges, setConnected} from '../testing/changeInputs';
+import {queueChange, queueChanges, restartSync, selectOrders, selectSyncStatus, syncNow} from '..';
+import {buildReceipt, buildScan} from '../testing/changeInputs';
+import {getStock, queueAndFlushChanges, setConnected} from '../testing/storeAccess';
 
 const product = buildProduct({stock: 10});
-
-function getStock({store}: TestStore): number | undefined {
-  return selectProductById(store.getState(), product.id)?.stock;
-}
 
 function findKey({platform}: TestStore, pattern: RegExp): string {
   return [...platform.storage.values.keys()].find(key => pattern.test(key))!;
@@ -60,7 +49,7 @@ describe('queueing', () => {
       .dispatch(queueChanges([buildReceipt(product), buildReceipt(buildProduct())]))
       .catch(() => undefined);
 
-    expect(getStock(await restartOffline(app))).toBe(10);
+    expect(getStock(await restartOffline(app), product)).toBe(10);
   });
 
   it('rolls back 501 changes whose second batch was not written', async () => {
@@ -79,7 +68,7 @@ describe('queueing', () => {
     );
 
     await expect(queueing).rejects.toMatchObject({code: 'storage_failed'});
-    expect(getStock(await restartOffline(app))).toBe(10);
+    expect(getStock(await restartOffline(app), product)).toBe(10);
   });
 });
 
@@ -92,7 +81,7 @@ describe('full storage', () => {
     const queueing = queueAndFlushChanges(app, buildReceipt(product, 5));
 
     await expect(queueing).rejects.toMatchObject({code: 'storage_failed'});
-    expect(getStock(app)).toBe(11);
+    expect(getStock(app, product)).toBe(11);
   });
 
   it('stores the records that it missed before the cursor moves past them', async () => {
@@ -104,7 +93,7 @@ describe('full storage', () => {
 
     await app.store.dispatch(syncNow());
 
-    expect(getStock(await restartOffline(app))).toBe(4);
+    expect(getStock(await restartOffline(app), product)).toBe(4);
   });
 
   it('does not count an applied change twice when it could not be deleted', async () => {
@@ -118,7 +107,7 @@ describe('full storage', () => {
 
     const restartedApp = await restartOffline(app);
 
-    expect(getStock(restartedApp)).toBe(15);
+    expect(getStock(restartedApp, product)).toBe(15);
   });
 });
 
@@ -141,7 +130,7 @@ describe('loading', () => {
 
     await restartedApp.store.dispatch(restartSync());
 
-    expect(getStock(restartedApp)).toBe(15);
+    expect(getStock(restartedApp, product)).toBe(15);
   });
 
   it('reports a change in an unknown format and leaves it in storage', async () => {

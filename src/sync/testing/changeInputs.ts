@@ -1,9 +1,7 @@
 import {v4 as createUuid} from 'uuid';
 
 import type {ChangePayload, Order, OrderStatus, Product} from '../../domain';
-import type {Change} from '../../services/generatedApi';
-import {flushPromises, type TestStore} from '../../testing';
-import {queueChanges, type ChangeInput} from '..';
+import type {ChangeInput} from '..';
 
 export function buildOrderCreate(product: Product, qty = 1): ChangePayload<'order.create'> {
   return {
@@ -39,25 +37,4 @@ export function buildPayment(order: Order): ChangePayload<'payment.record'> {
 
 export function buildReceipt(product: Product, delta = 1): ChangePayload<'stock.adjust'> {
   return {type: 'stock.adjust', product_id: product.id, delta, reason: 'received'};
-}
-
-/** Queues the changes and lets the engine run until it waits for a timer. */
-export async function queueAndFlushChanges(
-  {store}: TestStore,
-  ...inputs: ChangeInput[]
-): Promise<void> {
-  await store.dispatch(queueChanges(inputs));
-  await flushPromises();
-}
-
-export async function setConnected({platform}: TestStore, isConnected: boolean): Promise<void> {
-  platform.network.setConnected(isConnected);
-  await flushPromises();
-}
-
-/** Lists the changes of every POST /changes so far, repeats included. */
-export function listSentChanges({server}: TestStore): Change[] {
-  return server
-    .listRequests('POST /changes')
-    .flatMap(({body}) => (body as {changes: Change[]}).changes);
 }

@@ -45,7 +45,7 @@ it("merges cached audits with the server's history without duplicates", async ()
   expect(screen.getAllByText('1 product · 1 difference')).toHaveLength(1);
 });
 
-it('says that older audits need a connection', async () => {
+it('reports that older audits need a connection', async () => {
   await renderAuditList([], {audits: [cachedAudit], isOnline: false});
 
   expect(screen.getByText("Older audits will load when you're back online.")).toBeOnTheScreen();

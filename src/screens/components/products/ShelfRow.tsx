@@ -10,7 +10,7 @@ interface ShelfRowProps extends Partial<ListRowProps> {
   productId: string;
 }
 
-/** A product as stockroom staff look for it: photo, name, shelf and SKU. */
+/** A product row with the photo, name, shelf and SKU. */
 export function ShelfRow({productId, ...rowProps}: ShelfRowProps): ReactElement {
   const product = useAppSelector(state => selectProductById(state, productId));
   const title = rowProps.title ?? product?.name ?? 'Unknown product';

@@ -34,7 +34,7 @@ test('searches on the server', async () => {
   expect(await screen.findByText('No matching customers')).toBeOnTheScreen();
 });
 
-test('says when nobody owes', async () => {
+test('shows the empty state when no customer has an amount due', async () => {
   await renderCustomers();
 
   await pressControl('radio', 'Owing');

@@ -3,7 +3,7 @@ import {flushPromises} from '../../../testing';
 import {pressButton} from '../../../testing/interactions';
 import {buildStop, renderDriverHome} from '../testing/driverFixtures';
 
-test('says that there are no deliveries yet', async () => {
+test('reports that there are no deliveries yet', async () => {
   await renderDriverHome([]);
 
   expect(screen.getByText('No deliveries yet')).toBeOnTheScreen();
@@ -69,7 +69,7 @@ test('alerts once for orders that are assigned together', async () => {
   expect(platform.feedback).toMatchObject({playedSounds: ['alert'], triggeredHaptics: ['alert']});
 });
 
-test('names an order that was given to another driver', async () => {
+test('names an order that was reassigned to another driver', async () => {
   const order = buildStop({status: 'assigned', number: 7, customer_name: 'Corner Café'});
   const {server} = await renderDriverHome([order]);
 

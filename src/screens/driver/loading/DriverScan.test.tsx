@@ -1,7 +1,6 @@
-import {act, screen} from '@testing-library/react-native';
+import {screen} from '@testing-library/react-native';
 import type {OrderStatus} from '../../../domain';
 import {scanWithHardware} from '../../../scanning/testing/hardwareScanner';
-import {flushPromises} from '../../../testing';
 import {fillField, pressButton} from '../../../testing/interactions';
 import {renderScreen} from '../../../testing/renderScreen';
 import {buildStop} from '../testing/driverFixtures';
@@ -13,15 +12,10 @@ function renderScan(status: OrderStatus = 'assigned') {
   });
 }
 
-async function scanCode(code: string): Promise<void> {
-  await scanWithHardware(code);
-  await act(flushPromises);
-}
-
-test('says how many parcels remain after a pick-up', async () => {
+test('reports how many parcels remain after a pick-up', async () => {
   await renderScan();
 
-  await scanCode('ORD-7');
+  await scanWithHardware('ORD-7');
 
   expect(screen.getByText('1 more to load')).toBeOnTheScreen();
 });
@@ -46,7 +40,7 @@ test.each([
   async ({status, code, expected, sound}) => {
     const {platform, listQueuedPayloads} = await renderScan(status);
 
-    await scanCode(code);
+    await scanWithHardware(code);
 
     expect(screen.getByText(expected)).toBeOnTheScreen();
     expect(platform.feedback.playedSounds).toEqual([sound]);

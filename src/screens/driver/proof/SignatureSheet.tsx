@@ -4,7 +4,7 @@ import {SignaturePad} from './SignaturePad';
 
 interface SignatureSheetProps {
   initialPath: string | null;
-  /** Called however the sheet is closed, so that a stray tap outside it loses no signature. */
+  /** Called however the sheet is closed, so that an accidental outside tap loses no signature. */
   onClose: (path: string | null) => void;
 }
 

@@ -10,7 +10,7 @@ import {ReportRow} from './ReportRow';
 
 type RowFilter = ImportOutcome | 'warnings';
 
-/** What needs the user's attention comes first. */
+/** Outcomes that require user action are listed first. */
 const ROW_FILTERS: RowFilter[] = [
   'skipped',
   'warnings',

@@ -14,7 +14,7 @@ export interface StockProblem {
 
 interface StockProblemSheetProps {
   problem: StockProblem;
-  /** Another way forward, such as saving without confirming. */
+  /** An alternative action, such as saving without confirming. */
   fallbackAction?: Action;
   onOverride: () => unknown;
   onClose: () => void;

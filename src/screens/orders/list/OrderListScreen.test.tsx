@@ -104,7 +104,7 @@ describe('history', () => {
     expect(await screen.findByText('Quayside Gym')).toBeOnTheScreen();
   });
 
-  test('says that an offline search covered only recent orders', async () => {
+  test('reports that an offline search covered only recent orders', async () => {
     await renderScreen('Orders', {...records, isOnline: false});
 
     await fillField('Number, name or phone', 'gym');
@@ -121,7 +121,7 @@ describe('confirming in bulk', () => {
     return app;
   }
 
-  test('gives scarce stock to the oldest order', async () => {
+  test('allocates insufficient stock to the oldest order', async () => {
     const {listQueuedPayloads} = await renderWithAllSelected();
 
     await pressButton('Confirm 2 orders');
