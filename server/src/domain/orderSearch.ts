@@ -4,7 +4,7 @@ import type {Order} from './records.ts';
 
 const MIN_PHONE_QUERY_LENGTH = 3;
 
-export interface OrderSearch {
+interface OrderSearch {
   /** Matches an order whose getOrderSearchText contains it. */
   text: string;
   /** Each matches one order exactly. */
