@@ -1025,6 +1025,7 @@ export type ChangePayload =
     }
   | {
       type: 'product.update';
+      previous_barcodes?: string[];
       product_id: string;
       name?: string;
       sku?: string;

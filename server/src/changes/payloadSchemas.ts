@@ -123,6 +123,10 @@ export const changePayloadSchema = z
     }),
     z.object({
       type: z.literal('product.update'),
+      previous_barcodes: z
+        .array(codeSchema)
+        .max(MAX_ALTERNATE_BARCODE_COUNT + 1)
+        .optional(),
       product_id,
       ...productFieldsSchema.partial().shape,
     }),

@@ -86,6 +86,24 @@ describe('product codes', () => {
 });
 
 describe('product.update', () => {
+  it('keeps a barcode that was linked while the form was open', async () => {
+    const {id} = await createProduct(business, {barcode: 'A1', alternate_barcodes: ['B2']});
+    await commitChange(business.warehouse, {
+      type: 'product.link_barcode',
+      product_id: id,
+      barcode: 'C3',
+    });
+
+    await commitChange(business.manager, {
+      type: 'product.update',
+      product_id: id,
+      alternate_barcodes: ['D4'],
+      previous_barcodes: ['A1', 'B2'],
+    });
+
+    expect((await getProduct(business, id)).alternate_barcodes).toEqual(['D4', 'C3']);
+  });
+
   it('keeps a sale that happened while the form was open', async () => {
     const product = await createProduct(business, {stock: 10});
     await createOrder(business, {lines: [buildLine(product, 3)], status: 'confirmed'});

@@ -1,4 +1,4 @@
-import {parseAmount, type ProductFields} from '../../domain';
+import {listBarcodes, parseAmount, type ProductFields} from '../../domain';
 import type {ChangeInput} from '../../sync';
 import type {ProductFormValues} from './productFormValues';
 import {buildAdjustment} from './stockAdjustment';
@@ -46,9 +46,13 @@ export function buildProductEdits({
   initialValues,
   values,
 }: ProductSubmission): ChangeInput[] {
-  const initialFields: Record<string, unknown> = parseFields(initialValues, currency);
+  const initialFields = parseFields(initialValues, currency);
   const changedEntries = Object.entries(parseFields(values, currency)).filter(
-    ([name, value]) => JSON.stringify(value) !== JSON.stringify(initialFields[name]),
+    ([name, value]) =>
+      JSON.stringify(value) !== JSON.stringify(initialFields[name as keyof FormFields]),
+  );
+  const areBarcodesChanged = changedEntries.some(
+    ([name]) => name === 'barcode' || name === 'alternate_barcodes',
   );
   const stockDelta = Number(values.stock) - Number(initialValues.stock);
 
@@ -58,6 +62,7 @@ export function buildProductEdits({
       type: 'product.update',
       product_id: productId,
       ...Object.fromEntries(changedEntries),
+      ...(areBarcodesChanged && {previous_barcodes: listBarcodes(initialFields)}),
     });
   }
   if (stockDelta !== 0) {

@@ -47,7 +47,11 @@ interface OrderVersion {
 interface PayloadFieldsByType {
   'product.create': Partial<ProductFields> &
     Pick<Product, 'name' | 'sku' | 'price_cents'> & {product_id: string; stock?: number};
-  'product.update': Partial<ProductFields> & {product_id: string};
+  'product.update': Partial<ProductFields> & {
+    product_id: string;
+    /** The barcodes that the user saw. Any that were linked since are kept. */
+    previous_barcodes?: string[];
+  };
   'product.link_barcode': {product_id: string; barcode: string};
   'stock.adjust': {
     product_id: string;

@@ -45,6 +45,30 @@ function assertUniqueCodes(
   }
 }
 
+function assertBarcodeCount(alternate_barcodes: string[]): void {
+  assertValid(
+    alternate_barcodes.length <= MAX_ALTERNATE_BARCODE_COUNT,
+    'alternate_barcodes',
+    `must have at most ${MAX_ALTERNATE_BARCODE_COUNT} items`,
+  );
+}
+
+/** Adds to `fields` the barcodes that another phone linked after the user saw previousBarcodes. */
+function keepLinkedBarcodes(
+  product: Product,
+  fields: Partial<ProductFields>,
+  previousBarcodes: string[],
+): Partial<ProductFields> {
+  const updatedProduct = {...product, ...fields};
+  const knownKeys = [...previousBarcodes, ...listBarcodes(updatedProduct)].map(normalizeBarcode);
+  const linkedBarcodes = listBarcodes(product).filter(
+    code => !knownKeys.includes(normalizeBarcode(code)),
+  );
+  const alternate_barcodes = [...updatedProduct.alternate_barcodes, ...linkedBarcodes];
+  assertBarcodeCount(alternate_barcodes);
+  return {...fields, alternate_barcodes};
+}
+
 export function decideProductCreate(
   payload: ChangePayload<'product.create'>,
   context: ChangeContext,
@@ -87,7 +111,10 @@ export function decideProductUpdate(
   assertPermission(context.actor.role, 'products.manage');
   const product = requireProduct(context, payload.product_id);
   assertUniqueCodes(context, product.id, payload);
-  const fields = pickDefinedFields(payload, PRODUCT_FIELD_NAMES);
+  const sentFields = pickDefinedFields(payload, PRODUCT_FIELD_NAMES);
+  const fields = payload.previous_barcodes
+    ? keepLinkedBarcodes(product, sentFields, payload.previous_barcodes)
+    : sentFields;
   return {products: [{product_id: product.id, at: context.at, fields}]};
 }
 
@@ -105,11 +132,7 @@ export function decideBarcodeLink(
     return {products: [{product_id, at: context.at, fields: {barcode}}]};
   }
   const alternate_barcodes = [...product.alternate_barcodes, barcode];
-  assertValid(
-    alternate_barcodes.length <= MAX_ALTERNATE_BARCODE_COUNT,
-    'alternate_barcodes',
-    `must have at most ${MAX_ALTERNATE_BARCODE_COUNT} items`,
-  );
+  assertBarcodeCount(alternate_barcodes);
   return {products: [{product_id, at: context.at, fields: {alternate_barcodes}}]};
 }
 
