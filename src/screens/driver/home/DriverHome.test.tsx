@@ -25,6 +25,33 @@ test('makes a parcel the next stop once it is picked up', async () => {
   expect(screen.getByTestId('next-stop')).toHaveTextContent(/#7/);
 });
 
+describe('Pick up all', () => {
+  const parcels = [1, 2].map(number => buildStop({status: 'assigned', number}));
+  const expected = parcels.map(({id}) => ({order_id: id, to_status: 'out_for_delivery'}));
+
+  test('picks up every assigned parcel', async () => {
+    const {listQueuedPayloads} = await renderDriverHome(parcels);
+    await pressButton('Pick up all 2');
+
+    await pressButton('Pick up 2 parcels');
+
+    expect(listQueuedPayloads()).toMatchObject(expected);
+  });
+
+  test('excludes a parcel that is assigned while its sheet is open', async () => {
+    const {listQueuedPayloads, server} = await renderDriverHome(parcels);
+    await pressButton('Pick up all 2');
+    await act(async () => {
+      server.emitEvent('order:assigned', buildStop({status: 'assigned', number: 3}));
+      await flushPromises();
+    });
+
+    await pressButton('Pick up 2 parcels');
+
+    expect(listQueuedPayloads()).toMatchObject(expected);
+  });
+});
+
 test('moves a later stop to the front', async () => {
   await renderDriverHome([1, 2, 3].map(number => buildStop({number})));
 

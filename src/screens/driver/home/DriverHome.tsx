@@ -21,6 +21,7 @@ import {ParcelRow} from '../ParcelRow';
 import {DaySummaryCard} from './DaySummaryCard';
 import {NextStopCard} from './NextStopCard';
 import {NoStopsState} from './NoStopsState';
+import {PickUpAllButton} from './PickUpAllButton';
 import {listSectionRows, SectionRow} from './SectionRow';
 import {StopNumber} from './StopNumber';
 import {StopSequenceSheet} from './StopSequenceSheet';
@@ -37,6 +38,9 @@ export function DriverHome(): ReactElement {
   const isCompact = useIsCompactWidth();
   const outcomeButtons = nextStop && (
     <OutcomeButtons order={nextStop} onOutcome={openOutcomeSheet} />
+  );
+  const pickUpAllButton = columns.assigned.length > 1 && (
+    <PickUpAllButton orders={columns.assigned} />
   );
 
   const rows = listSectionRows([
@@ -73,7 +77,10 @@ export function DriverHome(): ReactElement {
   ]);
 
   return (
-    <Screen title="My deliveries" layout="fixed" footer={isCompact && outcomeButtons}>
+    <Screen
+      title="My deliveries"
+      layout="fixed"
+      footer={nextStop ? isCompact && outcomeButtons : pickUpAllButton}>
       <List
         data={rows}
         keyExtractor={({section, index}) => `${section.title}/${index}`}
