@@ -87,3 +87,11 @@ it('keeps the scans when they cannot be saved', async () => {
 
   expect(store.getState().stockReceipt.lines).toEqual([{productId: honey.id, qty: 1}]);
 });
+
+it.each(['Product', 'Item'])('labels a total of 1 with the singular "%s"', async label => {
+  await renderAfterScans([honey.sku]);
+
+  await pressButton('Finish');
+
+  expect(screen.getByText(label)).toBeOnTheScreen();
+});

@@ -50,8 +50,15 @@ export function SaveReceiptSheet(sheetProps: SheetControlProps): ReactElement {
         <FigureRow
           variant="title"
           figures={[
-            {label: 'Products', value: formatNumber(receipt.lines.length)},
-            {label: 'Items', value: formatNumber(unitCount), color: 'success'},
+            {
+              label: receipt.lines.length === 1 ? 'Product' : 'Products',
+              value: formatNumber(receipt.lines.length),
+            },
+            {
+              label: unitCount === 1 ? 'Item' : 'Items',
+              value: formatNumber(unitCount),
+              color: 'success',
+            },
           ]}
         />
         <Divider />
