@@ -3,7 +3,7 @@ import {buildOrder, buildProduct} from '../testing';
 import {setFontScale} from '../testing/fontScale';
 import {renderScreen} from '../testing/renderScreen';
 
-describe('text at 200% has twice the lines', () => {
+describe('text at 200% wraps', () => {
   beforeAll(() => setFontScale(2));
 
   test('for the customer in Pack & verify', async () => {

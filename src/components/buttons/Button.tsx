@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator, View, type StyleProp, type ViewStyle} from 'react-native';
 import {
+  COMPACT_MAX_FONT_SCALE,
   createStyles,
   getForegroundColor,
   radius,
@@ -78,7 +79,11 @@ export function Button({
           {label}
         </Text>
         {isDisabled && (
-          <Text variant="small" color={color} align="center">
+          <Text
+            variant="small"
+            color={color}
+            align="center"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
             {disabledReason}
           </Text>
         )}

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {Button, Icon, Row, Stack, Text, Touchable, useIsCompactWidth} from '../../components';
-import {createStyles, radius, spacing} from '../../theme';
+import {COMPACT_MAX_FONT_SCALE, createStyles, radius, spacing} from '../../theme';
 import type {ScanResult} from '../scan';
 
 const STATUS_ICONS = {success: 'check-circle', error: 'alert-circle'} as const;
@@ -14,11 +14,19 @@ export function ScanResultBanner({result}: {result: ScanResult}): ReactElement {
     <Row style={[styles.banner, styles[status], isCompact && styles.compact]}>
       <Icon name={STATUS_ICONS[status]} size={isCompact ? 22 : 28} color="onSolid" />
       <Stack accessible role={status === 'error' ? 'alert' : 'status'} gap="none" fill>
-        <Text variant={isCompact ? 'bodyStrong' : 'subheading'} color="onSolid" numberOfLines={2}>
+        <Text
+          variant={isCompact ? 'bodyStrong' : 'subheading'}
+          color="onSolid"
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          numberOfLines={2}>
           {title}
         </Text>
         {detail !== undefined && (
-          <Text variant="caption" color="onSolid" numberOfLines={3}>
+          <Text
+            variant="caption"
+            color="onSolid"
+            maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+            numberOfLines={3}>
             {detail}
           </Text>
         )}
@@ -41,7 +49,11 @@ export function ScanHintBanner({hint}: {hint: string}): ReactElement {
   return (
     <Row gap="md" style={[styles.banner, styles.hint]}>
       <Icon name="barcode-scan" size={24} color="primary" />
-      <Text variant="bodyStrong" color="primary" fill>
+      <Text
+        variant="bodyStrong"
+        color="primary"
+        maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+        fill>
         {hint}
       </Text>
     </Row>

@@ -1,8 +1,8 @@
 import type {ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
-import {ProgressBar, Stack, Text, TitleRow, useTextScale} from '../../components';
+import {ProgressBar, Row, Stack, Text} from '../../components';
 import {formatNumber} from '../../formatting';
-import {spacing} from '../../theme';
+import {COMPACT_MAX_FONT_SCALE, spacing} from '../../theme';
 
 interface ProgressHeaderProps {
   title: string;
@@ -12,22 +12,26 @@ interface ProgressHeaderProps {
   suffix: string;
 }
 
-/** Stays above a checklist while it scrolls. */
+/** Stays above a checklist while it scrolls, so its font scale is limited to keep rows visible. */
 export function ProgressHeader({title, value, max, suffix}: ProgressHeaderProps): ReactElement {
-  const {scaleLineCount} = useTextScale();
   const progressText = `${formatNumber(value)} of ${formatNumber(max)} ${suffix}`;
   return (
     <Stack gap="sm" style={styles.header}>
-      <TitleRow
-        title={
-          <Text variant="bodyStrong" numberOfLines={scaleLineCount(1)}>
-            {title}
-          </Text>
-        }>
-        <Text variant="captionStrong" color={value > 0 && value === max ? 'success' : 'muted'}>
+      <Row gap="md">
+        <Text
+          variant="bodyStrong"
+          numberOfLines={2}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}
+          fill>
+          {title}
+        </Text>
+        <Text
+          variant="captionStrong"
+          color={value > 0 && value === max ? 'success' : 'muted'}
+          maxFontSizeMultiplier={COMPACT_MAX_FONT_SCALE}>
           {progressText}
         </Text>
-      </TitleRow>
+      </Row>
       <ProgressBar value={value} max={max} label={progressText} />
     </Stack>
   );

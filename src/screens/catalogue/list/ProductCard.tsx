@@ -26,8 +26,9 @@ const LONG_STOCK = 10_000;
 
 export const ProductCard = memo(({product, actions}: ProductItemProps) => {
   const styles = useStyles();
-  const isCompact = useIsCompactWidth();
-  const {scaleLineCount} = useTextScale();
+  const {hasLargeText, scaleLineCount} = useTextScale();
+  // With large text the grid has one column.
+  const isCompact = useIsCompactWidth() && !hasLargeText;
   const {formatMoney} = useFormatter();
   const openMenu = () => actions.openMenu(product);
 
