@@ -99,5 +99,5 @@ const styles = StyleSheet.create({
     paddingVertical: spacing.md,
   },
   // Trailing content that needs more than the remaining width wraps under the labels.
-  wideLabels: {flexGrow: 1, flexBasis: '60%'},
+  wideLabels: {flexGrow: 1, flexShrink: 1, flexBasis: 190},
 });
