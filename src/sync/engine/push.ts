@@ -1,7 +1,7 @@
 import {RequestError} from '../../services/apiError';
 import {resolveConflict} from '../changes/conflicts';
 import {applyResults, countAttempt} from '../changes/outcomes';
-import {getSubjectId, needsAttention, type PendingChange} from '../changes/pendingChange';
+import {needsAttention, type PendingChange} from '../changes/pendingChange';
 import {removeChanges, saveChanges, updateQueue} from '../changes/updateQueue';
 import {selectHasIndeterminateChanges, selectWaitingChanges} from '../selectors/queueSelectors';
 import {recordsReceived} from '../state/recordsSlice';
@@ -44,14 +44,7 @@ async function recordResults(
   } else {
     await saveChanges(context, applyResults(waiting, results));
   }
-  // An increment that overtook `first` and lost its response is still waiting, yet already in
-  // `latestOrder`. The pull that follows merges the order instead.
-  const mayContainQueuedChange =
-    selectHasIndeterminateChanges(context.getState()) ||
-    waiting.some(
-      ({payload}) => !('version' in payload) && getSubjectId(payload) === latestOrder?.id,
-    );
-  if (latestOrder && !mayContainQueuedChange) {
+  if (latestOrder && !selectHasIndeterminateChanges(context.getState())) {
     context.dispatch(recordsReceived({orders: [latestOrder]}));
   }
   const rejection = results.find(({status}) => status === 'rejected')?.error;
