@@ -38,6 +38,11 @@ export function startAppProcess({platform, transport, clock, random}: Device): A
     closeSocket();
   }
 
+  /** A killed process neither sends a request nor receives the response to an earlier one. */
+  function suspendIfKilled(): Promise<never> | undefined {
+    return isRunning ? undefined : createPendingPromise();
+  }
+
   async function passKillPoint(): Promise<void> {
     remainingKillPointCount -= 1;
     if (remainingKillPointCount === 0) {
@@ -77,7 +82,7 @@ export function startAppProcess({platform, transport, clock, random}: Device): A
     },
   };
   const processTransport: Transport = {
-    fetch: (url, init) => (isRunning ? transport.fetch(url, init) : createPendingPromise()),
+    fetch: (url, init) => suspendIfKilled() ?? transport.fetch(url, init).finally(suspendIfKilled),
     openSocket(...socketArguments) {
       closeSocket = isRunning ? transport.openSocket(...socketArguments) : () => undefined;
       return closeSocket;
