@@ -41,6 +41,15 @@ defineScenes('auth', [
   },
   {name: 'forgot-password', steps: ({phone}) => phone.pressButton('Forgot password?')},
   {name: 'reset-password', steps: ({phone}) => requestPasswordReset(phone, buildAccount().email)},
+  {
+    name: 'your-name',
+    async steps({phone}) {
+      const {email} = buildAccount();
+      await requestMagicLink(phone, email);
+      await phone.getField('Code').fill((await takeAccountMail(email, 'magic')).code);
+      await phone.waitForText('Your name');
+    },
+  },
   {name: 'create-business', steps: openGetStarted},
   {
     name: 'currency',

@@ -1,6 +1,6 @@
 import {sql} from 'kysely';
 import type {ServerContext} from '../context.ts';
-import {MAX_NAME_LENGTH} from '../domain/index.ts';
+import {getDefaultName} from '../domain/index.ts';
 import {consumeMailToken, createInvalidCodeError} from './mailTokens.ts';
 import {hashPassword} from './passwords.ts';
 import {resetRateLimit} from './rateLimits.ts';
@@ -15,11 +15,6 @@ export const CONFIRMED_EMAIL_VALUES = {
   email_confirmed_at: sql<string>`coalesce(email_confirmed_at, now())`,
   signup_device_hash: null,
 };
-
-/** The display name of someone who has not given one yet. */
-export function getDefaultName(email: string): string {
-  return email.slice(0, Math.min(email.indexOf('@'), MAX_NAME_LENGTH));
-}
 
 /** An unknown address becomes a user. */
 export async function signInWithMagicLink(

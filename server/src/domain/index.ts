@@ -2,6 +2,7 @@ export * from './barcodes.ts';
 export * from './businessDays.ts';
 export * from './currencies.ts';
 export * from './customers.ts';
+export * from './defaultName.ts';
 export * from './enums.ts';
 export * from './errors.ts';
 export * from './limits.ts';

@@ -1,9 +1,8 @@
-import {getDefaultName} from '../auth/mailSignIn.ts';
 import {deleteMailTokens, issueMailToken} from '../auth/mailTokens.ts';
 import {consumeRateLimit} from '../auth/rateLimits.ts';
 import {runBusinessTransaction, type BusinessTransaction} from '../changes/businessTransaction.ts';
 import type {ServerContext} from '../context.ts';
-import {DomainError, type Member} from '../domain/index.ts';
+import {DomainError, getDefaultName, type Member} from '../domain/index.ts';
 import {createTokenMail, getInviteWording} from '../mail/templates.ts';
 import {readBusiness} from '../records/readRecords.ts';
 import {requireMember, updateMember} from './membership.ts';

@@ -94,6 +94,21 @@ test('an invite link returns after sign-in', async () => {
   expect(await screen.findByRole('button', {name: 'Accept invite'})).toBeEnabled();
 });
 
+test('an invite link asks for a name when the account has none', async () => {
+  const app = await renderScreen('SignIn', {session: 'signed_out'});
+  app.server.respond('GET /me', buildAccount({name: 'owner', has_password: false}));
+  app.server.respond('GET /invites/preview', buildInvite());
+  app.server.respond(VERIFY_ROUTE, buildTokens());
+  await openLink(app, 'magic');
+  await screen.findByText('Set up your business');
+
+  await openLink(app, 'invite');
+
+  await screen.findByText("You're invited");
+  expect(await screen.findByLabelText('Your name')).toBeOnTheScreen();
+  expect(screen.queryByRole('button', {name: 'Accept invite'})).toBeNull();
+});
+
 test('an invite for another address offers to switch account', async () => {
   const app = await renderScreen('GetStarted', {session: 'no_business'});
   app.server.respond('GET /me', buildAccount());

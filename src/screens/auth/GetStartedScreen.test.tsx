@@ -3,7 +3,7 @@ import {selectSessionStatus} from '../../features/session';
 import {buildTokens, flushPromises} from '../../testing';
 import {buildAccount, buildInvite} from '../../testing/accountFactories';
 import {fillField, pressButton, pressControl} from '../../testing/interactions';
-import {renderScreen} from '../../testing/renderScreen';
+import {renderScreen, type RenderedApp} from '../../testing/renderScreen';
 
 const session = 'no_business';
 
@@ -61,6 +61,38 @@ test('starts at a pending invite', async () => {
 
   expect(await screen.findByText('Corner Café')).toBeOnTheScreen();
   expect(screen.getByLabelText('Invite code')).toBeOnTheScreen();
+});
+
+describe('an account that a sign-in link created', () => {
+  async function renderNameStep(): Promise<RenderedApp> {
+    const app = await renderScreen('GetStarted', {
+      session,
+      setUpServer(server) {
+        server.respond('GET /me', buildAccount({name: 'owner', has_password: false}));
+        server.respond('PATCH /me', {});
+      },
+    });
+    await screen.findByLabelText('Your name');
+    return app;
+  }
+
+  test('saves the name that the user enters', async () => {
+    const {server} = await renderNameStep();
+    await fillField('Your name', 'Shop owner');
+
+    await pressButton('Continue');
+
+    expect(server.listRequests('PATCH /me')).toMatchObject([{body: {name: 'Shop owner'}}]);
+  });
+
+  test('continues to the business form once the name is saved', async () => {
+    await renderNameStep();
+    await fillField('Your name', 'owner');
+
+    await pressButton('Continue');
+
+    expect(await screen.findByLabelText('Business name')).toBeOnTheScreen();
+  });
 });
 
 test('shows a removed member the reason, and lets them start again', async () => {

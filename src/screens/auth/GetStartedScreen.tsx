@@ -7,6 +7,7 @@ import {useAppDispatch} from '../../store';
 import {AuthLayout} from './components/AuthLayout';
 import {CreateBusinessForm} from './components/CreateBusinessForm';
 import {JoinTeamForm} from './components/JoinTeamForm';
+import {RequireName} from './components/RequireName';
 
 const MODE_OPTIONS = [
   {value: 'create', label: 'New business'},
@@ -51,13 +52,15 @@ export function GetStartedScreen({navigation}: ScreenProps<'GetStarted'>): React
         </Stack>
       }>
       <Card>
-        <SegmentedControl
-          label="How to start"
-          options={MODE_OPTIONS}
-          value={mode}
-          onChange={setChosenMode}
-        />
-        {mode === 'create' ? <CreateBusinessForm /> : <JoinTeamForm invites={invites} />}
+        <RequireName>
+          <SegmentedControl
+            label="How to start"
+            options={MODE_OPTIONS}
+            value={mode}
+            onChange={setChosenMode}
+          />
+          {mode === 'create' ? <CreateBusinessForm /> : <JoinTeamForm invites={invites} />}
+        </RequireName>
       </Card>
     </AuthLayout>
   );

@@ -7,6 +7,7 @@ import {selectSessionStatus} from '../../../features/session';
 import {useAcceptInviteMutation} from '../../../services/generatedApi';
 import {useAppDispatch, useAppSelector} from '../../../store';
 import {useErrorToast} from '../../../sync/hooks';
+import {RequireName} from '../components/RequireName';
 
 export function InviteActions({email, token}: {email: string; token: string}): ReactElement {
   const dispatch = useAppDispatch();
@@ -41,11 +42,13 @@ export function InviteActions({email, token}: {email: string; token: string}): R
     );
   }
   return (
-    <Button
-      label="Accept invite"
-      onPress={() =>
-        dispatch(enterBusiness(acceptInvite({body: {token}}).unwrap())).catch(showError)
-      }
-    />
+    <RequireName>
+      <Button
+        label="Accept invite"
+        onPress={() =>
+          dispatch(enterBusiness(acceptInvite({body: {token}}).unwrap())).catch(showError)
+        }
+      />
+    </RequireName>
   );
 }
