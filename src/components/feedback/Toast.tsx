@@ -59,6 +59,8 @@ const useStyles = createStyles(({colors}) => ({
     pointerEvents: 'box-none',
   },
   background: {
+    borderWidth: 1,
+    borderColor: colors.border,
     borderRadius: radius.control,
     backgroundColor: colors.surface,
     boxShadow: FLOATING_SHADOW,

@@ -1,7 +1,7 @@
-import {useRef, type ReactElement, type ReactNode} from 'react';
-import {ScrollView, StyleSheet, TextInput, View} from 'react-native';
+import {useRef, useState, type ReactElement, type ReactNode} from 'react';
+import {ScrollView, TextInput, View} from 'react-native';
 import {KeyboardController} from 'react-native-keyboard-controller';
-import {spacing} from '../../theme';
+import {createStyles, spacing} from '../../theme';
 
 /** The space under a focused field that shows its hint or error. */
 const FIELD_CLEARANCE = spacing.xxl;
@@ -11,8 +11,11 @@ const FIELD_CLEARANCE = spacing.xxl;
  * KeyboardAwareScrollView cannot correct that, because it assumes a view that does not move.
  */
 export function SheetScrollView({children}: {children: ReactNode}): ReactElement {
+  const styles = useStyles();
   const scrollRef = useRef<ScrollView>(null);
   const contentRef = useRef<View>(null);
+  const [visibleHeight, setVisibleHeight] = useState(0);
+  const [contentHeight, setContentHeight] = useState(0);
 
   const revealFocusedField = (viewportHeight: number) => {
     if (!KeyboardController.isVisible() || !contentRef.current) {
@@ -31,7 +34,12 @@ export function SheetScrollView({children}: {children: ReactNode}): ReactElement
       tabIndex={0}
       keyboardShouldPersistTaps="handled"
       alwaysBounceVertical={false}
-      onLayout={event => revealFocusedField(event.nativeEvent.layout.height)}>
+      style={[styles.viewport, contentHeight > visibleHeight && styles.overflowingViewport]}
+      onContentSizeChange={(_width, height) => setContentHeight(height)}
+      onLayout={({nativeEvent: {layout}}) => {
+        setVisibleHeight(layout.height);
+        revealFocusedField(layout.height);
+      }}>
       <View ref={contentRef} collapsable={false} style={styles.content}>
         {children}
       </View>
@@ -39,6 +47,8 @@ export function SheetScrollView({children}: {children: ReactNode}): ReactElement
   );
 }
 
-const styles = StyleSheet.create({
+const useStyles = createStyles(({colors}) => ({
+  viewport: {borderBottomWidth: 1, borderBottomColor: 'transparent'},
+  overflowingViewport: {borderBottomColor: colors.border},
   content: {gap: spacing.md, paddingHorizontal: spacing.lg, paddingBottom: spacing.lg},
-});
+}));
