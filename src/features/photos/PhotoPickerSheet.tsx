@@ -3,8 +3,7 @@ import {Banner, RowGroup, SettingsRow, Sheet, type SheetControlProps} from '../.
 import {usePlatform, type ImageSource} from '../../platform';
 
 const FAILURE_TEXTS = {
-  permission_denied:
-    'Packrun needs the camera to take a photo. Allow it in Settings, or choose from your library.',
+  permission_denied: 'Allow the camera to take a photo.',
   too_large: 'That picture is too large. Take a photo, or choose another one.',
   failed: "That picture couldn't be opened. Try another one.",
 };

@@ -58,7 +58,7 @@ export function OrdersToMatchScreen({navigation}: ScreenProps<'OrdersToMatch'>):
   ];
   const header = (
     <Stack style={styles.header}>
-      <Banner message="Say once what each product is. Packrun remembers it, and adds the orders that were waiting." />
+      <Banner message="Match each product once, and its waiting orders are added." />
       <ChipRow label="List to show" options={viewOptions} value={view} onChange={setView} />
     </Stack>
   );

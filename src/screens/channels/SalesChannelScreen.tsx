@@ -48,13 +48,13 @@ export function SalesChannelScreen({route}: ScreenProps<'SalesChannel'>): ReactE
       <ConnectionCard connection={connection}>
         <CredentialValue label={KIND_APPEARANCE[connection.kind].urlLabel} value={connection.url} />
       </ConnectionCard>
-      <SectionHeader title="Last deliveries" />
+      <SectionHeader title="Recent activity" />
       {connection.deliveries.length === 0 ? (
         <EmptyState
           icon="tray-arrow-down"
           tone="neutral"
           title="Nothing received"
-          message="Place a test order in your store, and it shows up here."
+          message="Place a test order in your store to see it here."
         />
       ) : (
         <RowGroup>

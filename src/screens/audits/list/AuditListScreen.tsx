@@ -53,7 +53,7 @@ export function AuditListScreen(): ReactElement {
         onRefresh={refresh}
         ListHeaderComponent={
           <Stack style={styles.header}>
-            <OpenAuditSection />
+            <OpenAuditSection isMainAction />
             {audits.length > 0 && <SectionHeader title="Past audits" />}
           </Stack>
         }

@@ -17,7 +17,12 @@ import {useAppSelector} from '../../../store';
 import {selectIsPending, selectMemberById} from '../../../sync';
 import {useAuditDate} from '../useAuditDate';
 
-export function OpenAuditSection(): ReactElement | null {
+interface OpenAuditSectionProps {
+  /** Gives "Continue counting" the primary button style. */
+  isMainAction?: boolean;
+}
+
+export function OpenAuditSection({isMainAction}: OpenAuditSectionProps): ReactElement | null {
   const audits = useAppSelector(selectOpenAudits);
   if (audits.length === 0) {
     return null;
@@ -26,13 +31,16 @@ export function OpenAuditSection(): ReactElement | null {
     <>
       <SectionHeader title={audits.length === 1 ? 'Open audit' : 'Open audits'} />
       {audits.map(audit => (
-        <OpenAuditCard key={audit.id} audit={audit} />
+        <OpenAuditCard key={audit.id} audit={audit} isMainAction={isMainAction} />
       ))}
     </>
   );
 }
 
-function OpenAuditCard({audit}: {audit: Audit}): ReactElement {
+function OpenAuditCard({
+  audit,
+  isMainAction,
+}: OpenAuditSectionProps & {audit: Audit}): ReactElement {
   const navigation = useNavigation();
   const startedDate = useAuditDate(audit);
   const startedByMember = useAppSelector(state => selectMemberById(state, audit.started_by));
@@ -47,14 +55,14 @@ function OpenAuditCard({audit}: {audit: Audit}): ReactElement {
             {isPending && <PendingTag />}
           </Row>
           <Text variant="caption" color="muted">
-            {joinDetails(startedByMember && `Started by ${startedByMember.name}`, startedDate)}
+            {joinDetails(startedByMember?.name, startedDate)}
           </Text>
         </Stack>
       </Row>
       <Button
         label="Continue counting"
         icon="barcode-scan"
-        variant="secondary"
+        variant={isMainAction ? 'primary' : 'secondary'}
         onPress={() => navigation.navigate('Audit', {auditId: audit.id})}
       />
     </Card>

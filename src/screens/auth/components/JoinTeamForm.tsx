@@ -16,8 +16,7 @@ export function JoinTeamForm({invites}: {invites: InviteSummary[]}): ReactElemen
       ))}
       <Text color="muted">
         Open the link in your invite e-mail, or type its code.
-        {invites.length === 0 &&
-          ' No invite yet? Ask your Admin to send one to your e-mail address.'}
+        {invites.length === 0 && ' No invite yet? Ask your Admin.'}
       </Text>
       <CodeForm
         label="Invite code"

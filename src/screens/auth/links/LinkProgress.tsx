@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Button, Card} from '../../../components';
+import {Button, Stack} from '../../../components';
 import {convertToApiError} from '../../../services/apiError';
 import {getErrorText} from '../../../services/errorText';
 import {useTheme} from '../../../theme';
@@ -30,12 +30,12 @@ export function LinkProgress({title, error, onRetry, onClose}: LinkProgressProps
       icon="link-variant-off"
       title="That link didn't work"
       subtitle={getErrorText(error)}>
-      <Card>
+      <Stack>
         {!FINAL_ERROR_CODES.includes(convertToApiError(error).code) && (
           <Button label="Try again" onPress={onRetry} />
         )}
         <Button label="Close" variant="secondary" onPress={onClose} />
-      </Card>
+      </Stack>
     </AuthLayout>
   );
 }

@@ -1,5 +1,5 @@
 import {useState, type ReactElement} from 'react';
-import {Button, Card} from '../../../components';
+import {Button, Stack} from '../../../components';
 import {SignOutSheet} from '../../components/account/SignOutSheet';
 import {AuthLayout} from '../components/AuthLayout';
 
@@ -15,10 +15,10 @@ export function SignOutPrompt({
   const [isConfirming, setIsConfirming] = useState(false);
   return (
     <AuthLayout icon="account-switch-outline" title="You're already signed in" subtitle={message}>
-      <Card>
+      <Stack>
         <Button label="Stay signed in" onPress={onClose} />
         <Button label="Switch account" variant="secondary" onPress={() => setIsConfirming(true)} />
-      </Card>
+      </Stack>
       <SignOutSheet isOpen={isConfirming} onClose={() => setIsConfirming(false)} />
     </AuthLayout>
   );

@@ -21,7 +21,7 @@ export function PhotoField(): ReactElement {
       <RowGroup>
         <ListRow
           title={title}
-          subtitle="Helps packers pick the right item"
+          subtitle="Helps packers find it"
           leading={<PhotoPreview {...values} />}
           aria-label={title}
           hasChevron

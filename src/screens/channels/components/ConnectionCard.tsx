@@ -44,7 +44,7 @@ export function ConnectionCard({connection, onPress, children}: ConnectionCardPr
           <Text variant="caption" color="muted">
             {joinDetails(
               label,
-              lastDelivery && `last delivery ${formatRelativeTime(lastDelivery.received_at)}`,
+              lastDelivery && `active ${formatRelativeTime(lastDelivery.received_at)}`,
             )}
           </Text>
           <Row>

@@ -23,7 +23,7 @@ export function RejectedOrderSheet({
       onClose={onClose}>
       <Banner tone="danger" title="Not accepted" message={reason} />
       <Text color="muted">
-        Correct it in {connection_name} and it arrives by itself, or enter it here by hand.
+        Correct it in {connection_name} to send it again, or enter it here by hand.
       </Text>
     </RequestSheet>
   );

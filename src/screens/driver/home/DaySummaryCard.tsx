@@ -1,6 +1,6 @@
 import {useNavigation} from '@react-navigation/native';
 import type {ReactElement} from 'react';
-import {Card, ProgressBar, Row, Text} from '../../../components';
+import {Card, ProgressBar, Row, Text, useIsCompactWidth} from '../../../components';
 import {sumBy} from '../../../domain';
 import {useFormatter} from '../../../features/business/useFormatter';
 import type {DeliveryColumns} from '../../../features/dispatch/useDeliveryColumns';
@@ -10,6 +10,7 @@ import {selectCurrentMember} from '../../../sync';
 
 export function DaySummaryCard({columns}: {columns: DeliveryColumns}): ReactElement {
   const navigation = useNavigation();
+  const isCompact = useIsCompactWidth();
   const {formatMoney} = useFormatter();
   const cashCents = useAppSelector(state => selectCurrentMember(state)?.cash_in_hand_cents ?? 0);
   const deliveredCount = columns.delivered.length;
@@ -22,7 +23,7 @@ export function DaySummaryCard({columns}: {columns: DeliveryColumns}): ReactElem
         <Text variant="subheading">{orderCount > 0 ? progressText : 'Today'}</Text>
         <Row>
           <Text variant="caption" color="muted">
-            Cash in hand
+            {isCompact ? 'Cash' : 'Cash in hand'}
           </Text>
           <Text variant="bodyStrong">{formatMoney(cashCents)}</Text>
         </Row>

@@ -7,7 +7,7 @@ export function NoStopsState({hasDelivered}: {hasDelivered: boolean}): ReactElem
       icon={hasDelivered ? 'check-all' : 'truck-outline'}
       tone={hasDelivered ? 'success' : 'primary'}
       title={hasDelivered ? 'All delivered' : 'No deliveries yet'}
-      message="Keep Packrun open, and it will alert you when an order is assigned to you."
+      message="Keep Packrun open to get an alert for each new delivery."
     />
   );
 }

@@ -33,14 +33,14 @@ export function FirstStepsSection(): ReactElement | null {
     },
     {
       title: 'Create an order',
-      subtitle: 'From the counter, phone or web',
+      subtitle: 'Counter, phone or web',
       icon: 'receipt-text-plus-outline',
       isDone: hasOrders,
       onPress: () => navigation.navigate('OrderForm'),
     },
     {
       title: 'Invite your team',
-      subtitle: 'Sales staff, packers and drivers',
+      subtitle: 'Sales, packers, drivers',
       icon: 'account-plus-outline',
       isDone: hasTeam,
       onPress: () => navigation.navigate('InviteMember'),
