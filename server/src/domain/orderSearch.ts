@@ -7,6 +7,8 @@ const MIN_PHONE_QUERY_LENGTH = 3;
 interface OrderSearch {
   /** Matches an order whose getOrderSearchText contains it. */
   text: string;
+  /** True for one or two letters, which match only at the start of a word. */
+  isWordPrefix: boolean;
   /** Each matches one order exactly. */
   labels: OrderLabel[];
 }
@@ -54,6 +56,7 @@ export function parseOrderSearch(query: string): OrderSearch {
   return {
     // The phone digits end the search text, so a trailing space keeps them from matching.
     text: isOrderNumber ? `${text} ` : text,
+    isWordPrefix: /^[a-z]{1,2}$/.test(text),
     labels: [text, `ORD-${text}`, `REF-${text}`].flatMap(code => parseOrderLabelCode(code) ?? []),
   };
 }
@@ -64,7 +67,8 @@ export function matchesOrderSearch(
   searchText: string,
   search: OrderSearch,
 ): boolean {
-  return (
-    searchText.includes(search.text) || search.labels.some(label => matchesOrderLabel(order, label))
-  );
+  const hasText = search.isWordPrefix
+    ? searchText.startsWith(search.text) || searchText.includes(` ${search.text}`)
+    : searchText.includes(search.text);
+  return hasText || search.labels.some(label => matchesOrderLabel(order, label));
 }

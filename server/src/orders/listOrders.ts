@@ -21,8 +21,11 @@ import type {OrderListQuery} from './orderListQuery.ts';
 const orderKeySchema = z.object({created_at: timestampSchema, number: z.int32()});
 
 function buildSearchCondition(search: string): Condition {
-  const {text, labels} = parseOrderSearch(search);
-  const textCondition = buildSubstringCondition('search_text', text);
+  const {text, isWordPrefix, labels} = parseOrderSearch(search);
+  // Below three characters, the trigram index can find only the start of a word.
+  const textCondition = isWordPrefix
+    ? sql`search_text like ${`${text}%`} or search_text like ${`% ${text}%`}`
+    : buildSubstringCondition('search_text', text);
   const labelConditions = labels.map(label =>
     'number' in label
       ? sql`number = ${label.number}`

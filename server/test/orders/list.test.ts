@@ -37,6 +37,8 @@ describe('GET /orders', () => {
     it.each([
       [{}, [3, 2, 1]],
       [{search: 'CAFE'}, [1]],
+      [{search: 'co'}, [1]],
+      [{search: 'o'}, [2]],
       [{search: '555-07'}, [1]],
       [{search: '#3'}, [3]],
       [{search: '7'}, []],
