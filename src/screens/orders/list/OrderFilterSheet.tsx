@@ -8,7 +8,6 @@ import {
   Row,
   RowGroup,
   Sheet,
-  Stack,
   Switch,
   type SheetControlProps,
 } from '../../../components';
@@ -18,6 +17,7 @@ import {useFormatter} from '../../../features/business/useFormatter';
 import type {OrderFilter} from '../../../features/orders/orderFilter';
 import {CHANNEL_LABELS} from '../../../formatting';
 import {DateField} from '../../components/forms/DateField';
+import {FieldPair} from '../../components/forms/FieldPair';
 
 const CHANNEL_OPTIONS = [
   {value: undefined, label: 'Any'},
@@ -67,6 +67,19 @@ export function OrderFilterSheet({
           <Button label="Show orders" fill onPress={sheetProps.onClose} />
         </Row>
       }>
+      <RowGroup>
+        <ListRow
+          title="Unpaid"
+          subtitle="Only orders with an amount due"
+          control={
+            <Switch
+              label="Unpaid"
+              value={filter.isUnpaid ?? false}
+              onChange={isUnpaid => updateFilter({isUnpaid})}
+            />
+          }
+        />
+      </RowGroup>
       <Field label="Channel">
         <ChipRow
           label="Channel"
@@ -87,40 +100,23 @@ export function OrderFilterSheet({
           onChange={selectPeriod}
         />
       </Field>
-      <Row gap="md">
-        <Stack fill>
-          <DateField
-            label="From"
-            placeholder="Any day"
-            value={fromDay}
-            maximumDate={toDay ?? today}
-            onChange={day => updateFilter({fromDay: day})}
-          />
-        </Stack>
-        <Stack fill>
-          <DateField
-            label="To"
-            placeholder="Any day"
-            value={toDay}
-            minimumDate={fromDay}
-            maximumDate={today}
-            onChange={day => updateFilter({toDay: day})}
-          />
-        </Stack>
-      </Row>
-      <RowGroup>
-        <ListRow
-          title="Unpaid"
-          subtitle="Only orders with an amount due"
-          control={
-            <Switch
-              label="Unpaid"
-              value={filter.isUnpaid ?? false}
-              onChange={isUnpaid => updateFilter({isUnpaid})}
-            />
-          }
+      <FieldPair>
+        <DateField
+          label="From"
+          placeholder="Any day"
+          value={fromDay}
+          maximumDate={toDay ?? today}
+          onChange={day => updateFilter({fromDay: day})}
         />
-      </RowGroup>
+        <DateField
+          label="To"
+          placeholder="Any day"
+          value={toDay}
+          minimumDate={fromDay}
+          maximumDate={today}
+          onChange={day => updateFilter({toDay: day})}
+        />
+      </FieldPair>
     </Sheet>
   );
 }

@@ -11,6 +11,7 @@ import {formatPlainAmount, parseAmount, type PaymentMethod} from '../../../domai
 import {useFormatter} from '../../../features/business/useFormatter';
 import {IN_PERSON_PAYMENT_METHODS} from '../../../features/orders/orderPayloads';
 import {PAYMENT_METHOD_LABELS} from '../../../formatting';
+import {AmountBanner} from '../../components/payments/AmountBanner';
 
 interface ChargeSheetProps {
   totalCents: number;
@@ -61,15 +62,14 @@ export function ChargeSheet({totalCents, onCharge, onClose}: ChargeSheetProps): 
         placeholder={formatPlainAmount(totalCents, currency)}
         value={cashText}
         onChangeText={setCashText}
-        hint={
-          changeCents > 0
-            ? `Change: ${formatMoney(changeCents)}`
-            : 'Enter it to work out the change.'
-        }
+        hint={changeCents > 0 ? undefined : 'Enter it to work out the change.'}
         error={
           isCashAttempted && changeCents < 0 ? `Enter at least ${formatMoney(totalCents)}` : null
         }
       />
+      {changeCents > 0 && (
+        <AmountBanner label="Change" icon="cash" tone="success" cents={changeCents} />
+      )}
     </Sheet>
   );
 }

@@ -1,6 +1,7 @@
 import type {ReactElement} from 'react';
 import {ListRow, PendingTag, Row, Stack, Text} from '../../../components';
 import {useFormatter} from '../../../features/business/useFormatter';
+import {usePermission} from '../../../features/business/usePermission';
 import type {ListedHandIn} from '../../../features/payments/useCashHandIns';
 import {joinDetails} from '../../../formatting';
 import {useAppSelector} from '../../../store';
@@ -9,11 +10,12 @@ import {DifferenceTag} from './DifferenceTag';
 
 export function HandInRow({handIn}: {handIn: ListedHandIn}): ReactElement {
   const {formatMoney, formatDateTime} = useFormatter();
+  const canSeeAllDrivers = usePermission('cash.receive');
   const driver = useAppSelector(state => selectMemberById(state, handIn.driver_member_id));
   const receiver = useAppSelector(state => selectMemberById(state, handIn.member_id));
   return (
     <ListRow
-      title={driver?.name ?? 'Driver'}
+      title={canSeeAllDrivers ? (driver?.name ?? 'Driver') : 'Handed in'}
       subtitle={
         <>
           <Text variant="caption" color="muted">

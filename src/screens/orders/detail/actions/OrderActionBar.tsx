@@ -40,7 +40,7 @@ export function OrderActionBar({order, actions}: OrderActionBarProps): ReactElem
             fill={!primary}
           />
         ))}
-      {primary && <Button {...primary} fill />}
+      {primary && <Button {...primary} icon={isCompact ? undefined : primary.icon} fill />}
       <MenuSheet
         isOpen={isMenuOpen}
         title={`Order ${formatOrderNumber(order)}`}
