@@ -1,7 +1,16 @@
 import type {ReactElement} from 'react';
-import {StyleSheet, View} from 'react-native';
+import {StyleSheet} from 'react-native';
 import {KeyboardAwareScrollView} from 'react-native-keyboard-controller';
-import {Button, Card, EmptyState, Icon, TextField} from '../../components';
+import {
+  Banner,
+  Button,
+  Card,
+  EmptyState,
+  Icon,
+  Stack,
+  TextField,
+  useIsCompactWidth,
+} from '../../components';
 import {spacing} from '../../theme';
 import {useManualEntry, type ManualEntryProps} from './useManualEntry';
 
@@ -10,6 +19,8 @@ const SUBMIT_BUTTON_CLEARANCE = 96;
 export function ManualEntryPage(props: ManualEntryProps): ReactElement {
   const {notice, onUseCamera} = props;
   const {fieldProps, submitCode} = useManualEntry(props);
+  const isCompact = useIsCompactWidth();
+  const Notice = isCompact ? Banner : EmptyState;
 
   return (
     <KeyboardAwareScrollView
@@ -17,10 +28,10 @@ export function ManualEntryPage(props: ManualEntryProps): ReactElement {
       keyboardShouldPersistTaps="handled"
       contentContainerStyle={styles.content}>
       {notice && (
-        <View>
-          <EmptyState icon="camera-off-outline" title={notice.title} message={notice.message} />
+        <Stack gap="sm">
+          <Notice icon="camera-off-outline" title={notice.title} message={notice.message} />
           {notice.action && <Button {...notice.action} variant="secondary" />}
-        </View>
+        </Stack>
       )}
       <Card>
         <TextField {...fieldProps} trailing={<Icon name="keyboard-outline" color="muted" />} />

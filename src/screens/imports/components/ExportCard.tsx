@@ -41,7 +41,6 @@ export function ExportCard({
   const buttonProps = {
     icon: 'share-variant-outline',
     variant: 'secondary',
-    size: 'small',
     disabledReason: record_count === 0 ? 'Nothing to export' : offlineReason,
   } as const;
 

@@ -8,7 +8,7 @@ import type {StepProps} from './stepProps';
 const SWITCH_TEXTS = {
   update_stock: {
     title: 'Update stock too',
-    subtitle: "Sets products you already have to the file's stock",
+    subtitle: 'Replaces the stock of existing products',
   },
   create_products: {
     title: 'Create missing products',

@@ -1,3 +1,4 @@
+import {useNavigation} from '@react-navigation/native';
 import {useState, type ReactElement} from 'react';
 import {StyleSheet} from 'react-native';
 import {
@@ -11,12 +12,14 @@ import {
 } from '../../../components';
 import {selectOrdersToPack} from '../../../features/packing/selectOrdersToPack';
 import {formatCount} from '../../../formatting';
+import {navigateToTab} from '../../../navigation/navigateToTab';
 import {useAppSelector} from '../../../store';
 import {useRefresh} from '../../../sync/hooks';
 import {spacing} from '../../../theme';
 import {OrderSubtitle} from '../OrderSubtitle';
 
 export function OrderChooser({onSubmit}: {onSubmit: (orderIds: string[]) => void}): ReactElement {
+  const navigation = useNavigation();
   const refresh = useRefresh();
   const orders = useAppSelector(selectOrdersToPack);
   const [checkedIds, setCheckedIds] = useState<ReadonlySet<string>>(new Set());
@@ -37,7 +40,8 @@ export function OrderChooser({onSubmit}: {onSubmit: (orderIds: string[]) => void
         <EmptyState
           icon="format-list-checks"
           title="Nothing to pick"
-          message="Once orders are confirmed, choose them here and collect their items in one walk."
+          message="Confirmed orders appear here, ready to collect in one walk."
+          action={{label: 'Open Orders', onPress: () => navigateToTab(navigation, 'Orders')}}
         />
       </Screen>
     );

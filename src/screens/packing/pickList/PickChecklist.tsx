@@ -77,32 +77,33 @@ export function PickChecklist({onNewList}: {onNewList: () => void}): ReactElemen
           )}
         </Row>
       }>
-      {items.length > 0 && (
-        <ProgressHeader
-          title={joinDetails(
-            formatCount(orders.length, 'order'),
-            formatCount(items.length, 'product'),
-          )}
-          value={pickedCount}
-          max={unitCount}
-          suffix="picked"
+      {items.length === 0 ? (
+        <EmptyState
+          icon="check-all"
+          tone="success"
+          title="Nothing left to pick"
+          message="Every item of these orders has been scanned."
         />
-      )}
-      <List
-        data={items}
-        keyExtractor={item => item.product.id}
-        onRefresh={refresh}
-        renderItem={renderItem}
-        ListEmptyComponent={
-          <EmptyState
-            icon="check-all"
-            tone="success"
-            title="Nothing left to pick"
-            message="Every item of these orders has been scanned."
+      ) : (
+        <>
+          <ProgressHeader
+            title={joinDetails(
+              formatCount(orders.length, 'order'),
+              formatCount(items.length, 'product'),
+            )}
+            value={pickedCount}
+            max={unitCount}
+            suffix="picked"
           />
-        }
-        contentContainerStyle={styles.list}
-      />
+          <List
+            data={items}
+            keyExtractor={item => item.product.id}
+            onRefresh={refresh}
+            renderItem={renderItem}
+            contentContainerStyle={styles.list}
+          />
+        </>
+      )}
     </Screen>
   );
 }

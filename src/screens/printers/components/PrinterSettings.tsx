@@ -54,7 +54,7 @@ export function PrinterSettings({printer}: {printer: PrinterConfig}): ReactEleme
         <SettingsRow
           icon="package-variant-closed-check"
           title="Print label when packed"
-          subtitle="On “Mark packed” on this phone"
+          subtitle="For orders packed on this phone"
           control={
             <Switch
               label="Print label when packed"

@@ -1,6 +1,6 @@
 import type {ReactElement} from 'react';
 import {ActivityIndicator} from 'react-native';
-import {Card, EmptyState, Row, Text} from '../../../components';
+import {Button, Card, IconTile, Row, Text} from '../../../components';
 import {usePlatform, type PrinterTransportType} from '../../../platform';
 import {PRINTER_ERROR_TEXT} from '../../../printing/printerErrorText';
 import {useTheme} from '../../../theme';
@@ -40,15 +40,24 @@ export function ScanStatusCard({scanStatus, hasOtherDevices}: ScanStatusCardProp
     title: hasOtherDevices ? 'No other printers found' : 'No printers found',
     message: `${PRINTER_ERROR_TEXT.connection_failed.message} ${NOT_FOUND_HINTS[transport.type]}`,
   };
+  const {title, message} =
+    scanStatus === 'failed' ? PRINTER_ERROR_TEXT.discovery_failed : notFoundText;
   return (
     <Card>
-      <EmptyState
-        icon="printer-search"
-        {...(scanStatus === 'failed' ? PRINTER_ERROR_TEXT.discovery_failed : notFoundText)}
-        secondaryAction={{
-          label: 'Open Bluetooth settings',
-          onPress: () => transport.openBluetoothSettings(),
-        }}
+      <Row gap="md">
+        <IconTile icon="printer-search" tone="warning" />
+        <Text role="heading" variant="subheading" fill>
+          {title}
+        </Text>
+      </Row>
+      <Text variant="caption" color="muted">
+        {message}
+      </Text>
+      <Button
+        label="Open Bluetooth settings"
+        variant="secondary"
+        size="small"
+        onPress={() => transport.openBluetoothSettings()}
       />
     </Card>
   );

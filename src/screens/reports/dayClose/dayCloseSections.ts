@@ -29,10 +29,11 @@ function describeTakings(
   takings: Takings,
   formatAmount: FormatAmount,
 ): Pick<DayCloseRow, 'cents' | 'detail'> {
-  const payments = formatCount(takings.payment_count, 'payment');
-  const refunds =
-    takings.refund_count > 0 ? `, ${formatAmount(takings.refunded_cents)} refunded` : '';
-  return {cents: takings.net_cents, detail: payments + refunds};
+  const parts = [
+    takings.payment_count > 0 && formatCount(takings.payment_count, 'payment'),
+    takings.refund_count > 0 && `${formatAmount(takings.refunded_cents)} refunded`,
+  ];
+  return {cents: takings.net_cents, detail: parts.filter(Boolean).join(', ')};
 }
 
 function listTillRows({cash}: DayClose, formatAmount: FormatAmount): DayCloseRow[] {

@@ -25,6 +25,7 @@ export function DeleteAccountSheet({onClose}: SheetControlProps): ReactElement {
       {hasPassword && (
         <TextField
           label="Password"
+          background="surface"
           isPassword
           autoComplete="current-password"
           maxLength={MAX_PASSWORD_LENGTH}

@@ -42,6 +42,7 @@ export function RequestDeletionSheet({onClose}: SheetControlProps): ReactElement
       />
       <TextField
         label={`Type ${CONFIRMATION_WORD} to confirm`}
+        background="surface"
         autoCapitalize="characters"
         autoCorrect={false}
         value={typedText}

@@ -81,8 +81,12 @@ export function StatusCard(): ReactElement {
             <Text variant="subheading">{title}</Text>
             <Text variant="caption" color="muted">
               {message}
-              {status.lastSyncedAt && ` Last synced ${formatDateTime(status.lastSyncedAt)}.`}
             </Text>
+            {status.lastSyncedAt ? (
+              <Text variant="captionStrong" color="muted">
+                Last synced {formatDateTime(status.lastSyncedAt)}
+              </Text>
+            ) : null}
           </Stack>
         </Row>
       </Card>

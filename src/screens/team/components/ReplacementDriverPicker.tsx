@@ -25,7 +25,7 @@ export function ReplacementDriverPicker({
   return (
     <Field
       label={`Who takes their ${formatCount(orderCount, 'open order')}?`}
-      hint="Collect any parcels that they have already picked up.">
+      hint="Collect any parcels they already have.">
       <RowGroup>
         {otherDrivers.map(({id, name}) => (
           <RadioRow
