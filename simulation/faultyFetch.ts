@@ -76,9 +76,14 @@ export function createFaultyFetch(link: Link): Fetch {
     if (fault === 'overload') {
       return buildErrorResponse(random.pickItem(['rate_limited', 'service_unavailable']));
     }
-    return fault === 'defer'
-      ? sendPartOfBatch(link, url, {...init, headers})
-      : sendToServer(url, {...init, headers});
+    if (fault === 'defer') {
+      return sendPartOfBatch(link, url, {...init, headers});
+    }
+    const response = await sendToServer(url, {...init, headers});
+    if (url.endsWith('/auth/refresh') && response.status === 200) {
+      link.renewToken(JSON.parse(await response.text()).access_token);
+    }
+    return response;
   }
 
   return (url, init) =>

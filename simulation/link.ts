@@ -16,6 +16,8 @@ export interface Link {
   /** The server's clock is real, so an expired token is replaced with one that it refuses. */
   presentToken(accessToken: string): string;
   expireTokens(): void;
+  /** Tokens issued within one real second are identical, so a new one can equal an expired one. */
+  renewToken(accessToken: string): void;
 }
 
 export function createLink(scheduler: Scheduler, random: Random): Link {
@@ -34,6 +36,9 @@ export function createLink(scheduler: Scheduler, random: Random): Link {
     },
     expireTokens() {
       expiredTokens = new Set(usedTokens);
+    },
+    renewToken(accessToken) {
+      expiredTokens.delete(accessToken);
     },
   };
 }
