@@ -36,6 +36,8 @@ async function createPopulatedBusiness(): Promise<TestBusiness> {
   const {id: product_id} = await createProduct(business, {barcode: '036000291452'});
   const {id: order_id} = await createOrder(business, {status: 'delivered'});
   const openOrder = await createOrder(business);
+  // Reading customers empties replaced_customer_keys, so it precedes the change of name.
+  await business.admin.api.get('/customers').expect(200);
   const [audit_id, driver_member_id] = [randomUUID(), business.driver.memberId];
   const payloads: QueuedPayload[] = [
     {
@@ -60,7 +62,6 @@ async function createPopulatedBusiness(): Promise<TestBusiness> {
   for (const payload of payloads) {
     await commitChange(business.admin, payload);
   }
-  await business.admin.api.get('/customers').expect(200);
   await uploadPhoto(business.admin);
   await business.admin.api.post(`/orders/${order_id}/tracking-link`).expect(200);
   await inviteByMail(server, business, createUniqueEmail());
