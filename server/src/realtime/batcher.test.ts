@@ -34,7 +34,7 @@ describe('createBatcher', () => {
   it('sends waiting items on flush', () => {
     [1, 2].forEach(item => batcher.addItems([item]));
 
-    batcher.flush();
+    batcher.flushBatch();
 
     expect(batches).toEqual([[1], [2]]);
   });

@@ -1,7 +1,7 @@
 export interface Batcher<Item> {
   addItems(items: Item[]): void;
   /** Sends the waiting items now. */
-  flush(): void;
+  flushBatch(): void;
 }
 
 /** Sends items at once when idle, and otherwise together, `intervalMs` after the previous batch. */
@@ -12,21 +12,21 @@ export function createBatcher<Item>(
   const waitingItems: Item[] = [];
   let timer: NodeJS.Timeout | undefined;
 
-  function flush(): void {
+  function flushBatch(): void {
     clearTimeout(timer);
     timer = undefined;
     if (waitingItems.length > 0) {
-      timer = setTimeout(flush, intervalMs);
+      timer = setTimeout(flushBatch, intervalMs);
       sendBatch(waitingItems.splice(0));
     }
   }
 
   return {
-    flush,
+    flushBatch,
     addItems(items) {
       waitingItems.push(...items);
       if (!timer) {
-        flush();
+        flushBatch();
       }
     },
   };

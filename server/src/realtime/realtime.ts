@@ -73,7 +73,7 @@ export function createRealtime(
   }
 
   function disconnectRooms(...rooms: string[]): void {
-    relay.flush();
+    relay.flushBatch();
     io.in(rooms).disconnectSockets(true);
   }
 
@@ -96,7 +96,7 @@ export function createRealtime(
     attachTo: httpServer => void io.attach(httpServer),
     async stop() {
       await io.close();
-      relay.flush();
+      relay.flushBatch();
       // The pool serves queries in order, so this one ends after every queued NOTIFY.
       await adapterPool.query('select').catch(logError);
       await adapterPool.end();

@@ -159,7 +159,12 @@ describe('importJob', () => {
     const {id} = await createProduct(business, {sku: 'TEA-1'});
     const enqueue = vi.spyOn(server.context.jobs, 'enqueue');
     await importFile(business, 'products', FILE, {update_stock: true});
-    await commitChange(business.admin, {type: 'stock.adjust', product_id: id, delta: 1, reason: 'received'});
+    await commitChange(business.admin, {
+      type: 'stock.adjust',
+      product_id: id,
+      delta: 1,
+      reason: 'received',
+    });
     const [job, data] = enqueue.mock.lastCall!;
 
     await job.run(server.context, data);
