@@ -56,7 +56,11 @@ async function rebuildCustomers(
 export async function refreshCustomers(database: Database, businessId: string): Promise<void> {
   await database
     .insertInto('customer_lists')
-    .values({business_id: businessId})
+    .columns(['business_id'])
+    // Selects nothing when the business has been deleted since the job listed it.
+    .expression(
+      database.selectFrom('businesses').select('id').where('id', '=', businessId).forKeyShare(),
+    )
     .onConflict(conflict => conflict.doNothing())
     .execute();
   await database.transaction().execute(async transaction => {

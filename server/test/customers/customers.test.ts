@@ -1,4 +1,6 @@
+import {randomUUID} from 'node:crypto';
 import {describe, expect, it} from 'vitest';
+import {refreshCustomers} from '../../src/customers/refreshCustomers.ts';
 import {refreshCustomersJob} from '../../src/customers/refreshCustomersJob.ts';
 import {getCustomerKey, WALK_IN_CUSTOMER_NAME} from '../../src/domain/index.ts';
 import {createSale, recordPayment} from '../reports/reportRequests.ts';
@@ -141,6 +143,10 @@ describe('totals', () => {
     );
 
     expect((await getPage(business)).customers).toMatchObject([{spent_cents: 800}]);
+  });
+
+  it('skips the refresh of a business that no longer exists', async () => {
+    await expect(refreshCustomers(server.context.database, randomUUID())).resolves.toBeUndefined();
   });
 
   it('is computed by the scheduled job before any read', async () => {
