@@ -35,9 +35,16 @@ async function createPopulatedBusiness(): Promise<TestBusiness> {
   const business = await createTestBusiness(server);
   const {id: product_id} = await createProduct(business, {barcode: '036000291452'});
   const {id: order_id} = await createOrder(business, {status: 'delivered'});
-  const openOrder = await createOrder(business);
-  // Reading customers empties replaced_customer_keys, so it precedes the change of name.
   await business.admin.api.get('/customers').expect(200);
+  // The scheduled customer refresh can run at any time, and deletes the keys of past versions.
+  await server.context.database
+    .insertInto('replaced_customer_keys')
+    .values({
+      business_id: business.id,
+      customer_key: 'name:station deli',
+      sync_version: Number.MAX_SAFE_INTEGER,
+    })
+    .execute();
   const [audit_id, driver_member_id] = [randomUUID(), business.driver.memberId];
   const payloads: QueuedPayload[] = [
     {
@@ -50,12 +57,6 @@ async function createPopulatedBusiness(): Promise<TestBusiness> {
     },
     {type: 'cash.hand_in', driver_member_id, expected_cents: 500, received_cents: 500},
     {type: 'order.proof', order_id, recipient_name: 'Receptionist'},
-    {
-      type: 'order.update',
-      order_id: openOrder.id,
-      version: openOrder.version,
-      customer_name: 'Station Deli',
-    },
     {type: 'audit.start', audit_id},
     {type: 'audit.count', audit_id, product_id, delta: 4},
   ];
